@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { amountOrZeroField, instantField, optionalText, phoneField, requiredText } from '../fields';
+import { APP_ROLES, PAYMENT_METHODS, ROLES, VEHICLE_TYPES } from '../kinds';
+import { latLngSchema } from './geo';
+import { orderSchema, orderSummarySchema } from './order-shapes';
+import { defineRoutes } from './route';
+import { idParams, pageOf, pageQuery } from './shapes';
+import { loadInput, stopsApartCheck } from './vehicles';
+
+export const MAX_DAYS_AHEAD = 14;
+
+export const contactInput = z.object({
+  contactName: requiredText(100, 'Enter a contact name'),
+  contactPhone: phoneField,
+  note: optionalText(200),
+});
+
+export const stopInput = latLngSchema.extend({
+  label: requiredText(200, 'Choose an address'),
+  detail: optionalText(300),
+  ...contactInput.shape,
+});
+
+export const cargoInput = loadInput.extend({
+  description: requiredText(300, 'Say what the cargo is'),
+  reference: optionalText(60),
+  /** Left out for a pickup now. */
+  scheduledAt: instantField.nullish(),
+});
+
+const bookingInput = cargoInput
+  .extend({
+    pickup: stopInput,
+    dropoff: stopInput,
+    vehicleType: z.enum(VEHICLE_TYPES, 'Choose a vehicle'),
+    paymentMethod: z.enum(PAYMENT_METHODS, 'Choose how to pay'),
+    /** The price that the customer saw. */
+    priceQuote: amountOrZeroField,
+  })
+  .check(stopsApartCheck);
+export type Booking = z.output<typeof bookingInput>;
+
+const orderListQuery = pageQuery.extend({ list: z.enum(['current', 'past']).default('current') });
+export type OrderListQuery = z.output<typeof orderListQuery>;
+
+export const orderRoutes = defineRoutes({
+  book: {
+    method: 'POST',
+    path: '/orders',
+    summary: 'Book a vehicle',
+    access: ['customer'],
+    body: bookingInput,
+    response: orderSchema,
+  },
+  list: {
+    method: 'GET',
+    path: '/orders',
+    summary: "A customer's orders or a driver's jobs, newest first",
+    access: APP_ROLES,
+    query: orderListQuery,
+    response: pageOf(orderSummarySchema),
+  },
+  counts: {
+    method: 'GET',
+    path: '/orders/counts',
+    summary: 'How many orders each list holds',
+    access: APP_ROLES,
+    response: z.object({ current: z.number(), past: z.number() }),
+  },
+  get: {
+    method: 'GET',
+    path: '/orders/:id',
+    summary: 'An order with its timeline, readings, driver and position',
+    access: ROLES,
+    params: idParams,
+    response: orderSchema,
+  },
+  cancel: {
+    method: 'POST',
+    path: '/orders/:id/cancel',
+    summary: 'Cancel free of charge, until the driver reaches the pickup',
+    access: ['customer'],
+    params: idParams,
+    response: orderSchema,
+  },
+});

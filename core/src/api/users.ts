@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { dayField, optionalText, phoneField, plateField, requiredText } from '../fields';
+import { BUSINESS_TYPES, PAYMENT_METHODS, ROLES, VEHICLE_TYPES } from '../kinds';
+import { defineRoutes } from './route';
+import { idSchema, instantSchema } from './shapes';
+import { vehicleLimitsSchema } from './vehicles';
+
+const person = z.object({
+  name: requiredText(100, 'Enter your name'),
+  phone: phoneField,
+  businessName: optionalText(120),
+  businessType: z.enum(BUSINESS_TYPES, 'Choose a business type').nullish(),
+});
+
+export const customerProfileInput = person.extend({ role: z.literal('customer') });
+export const driverProfileInput = person.extend({
+  role: z.literal('driver'),
+  plate: plateField,
+  vehicleType: z.enum(VEHICLE_TYPES, 'Choose your vehicle type'),
+  licenceExpiry: dayField('Pick the day your licence expires'),
+});
+export const profileInput = z.discriminatedUnion(
+  'role',
+  [customerProfileInput, driverProfileInput],
+  'Choose customer or driver',
+);
+export type Profile = z.output<typeof profileInput>;
+export type DriverProfile = z.output<typeof driverProfileInput>;
+
+export const driverStateSchema = vehicleLimitsSchema.extend({
+  plate: z.string(),
+  vehicleType: z.enum(VEHICLE_TYPES),
+  licenceExpiry: z.string(),
+  approved: z.boolean(),
+  suspended: z.boolean(),
+  online: z.boolean(),
+});
+export type DriverState = z.infer<typeof driverStateSchema>;
+
+export const userSchema = z.object({
+  id: idSchema,
+  /** The e-mail address or phone number that signs this account in. */
+  authSubject: z.string().nullable(),
+  /** Null until the profile is first saved. */
+  role: z.enum(ROLES).nullable(),
+  name: z.string(),
+  phone: z.string(),
+  businessName: z.string().nullable(),
+  businessType: z.enum(BUSINESS_TYPES).nullable(),
+  preferredPayment: z.enum(PAYMENT_METHODS).nullable(),
+  notificationsOn: z.boolean(),
+  driver: driverStateSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const userRoutes = defineRoutes({
+  me: {
+    method: 'GET',
+    path: '/me',
+    summary: 'The signed-in user',
+    access: 'signed_in',
+    response: userSchema,
+  },
+  saveProfile: {
+    method: 'PUT',
+    path: '/me',
+    summary: 'Save the profile. The role is chosen once',
+    access: 'signed_in',
+    body: profileInput,
+    response: userSchema,
+  },
+});

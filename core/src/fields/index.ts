@@ -1,0 +1,5 @@
+export * from './codes';
+export * from './contact';
+export * from './dates';
+export * from './numbers';
+export * from './text';

@@ -1,0 +1,33 @@
+export interface LatLng {
+  lat: number;
+  lng: number;
+}
+
+/** A point of a line, in GeoJSON's order. */
+export type LngLat = [lng: number, lat: number];
+
+const EARTH_RADIUS_M = 6_371_008.8;
+const RADIANS = Math.PI / 180;
+
+export const toLatLng = ([lng, lat]: LngLat): LatLng => ({ lat, lng });
+export const toLngLat = ({ lat, lng }: LatLng): LngLat => [lng, lat];
+
+export function metresBetween(a: LatLng, b: LatLng): number {
+  const north = Math.sin(((b.lat - a.lat) * RADIANS) / 2);
+  const east = Math.sin(((b.lng - a.lng) * RADIANS) / 2);
+  const haversine = north ** 2 + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * east ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Degrees clockwise from north, for points within a city of each other. */
+export function bearing(from: LatLng, to: LatLng): number {
+  const east = (to.lng - from.lng) * Math.cos(from.lat * RADIANS);
+  return (Math.atan2(east, to.lat - from.lat) / RADIANS + 360) % 360;
+}
+
+export function between(from: LatLng, to: LatLng, share: number): LatLng {
+  return { lat: from.lat + (to.lat - from.lat) * share, lng: from.lng + (to.lng - from.lng) * share };
+}
+
+/** The figure that is shown is the figure that is priced. */
+export const toDistanceKm = (metres: number): number => Math.round(metres / 100) / 10;
