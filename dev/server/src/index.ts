@@ -1,0 +1,5 @@
+export * from './client';
+export * from './databases';
+export * from './link';
+export * from './local-server';
+export * from './mailbox';

@@ -1,0 +1,77 @@
+import { authRoutes, type Clock, userRoutes } from '@frostlane/core';
+import {
+  addStaff,
+  buildServer,
+  type Geo,
+  readSettings,
+  type Server,
+  settingsSchema,
+  smtpMailer,
+} from '@frostlane/server';
+import { apiClient, type CallApi } from './client';
+import type { Mailbox } from './mailbox';
+
+export interface SignedIn {
+  id: string;
+  email: string;
+  token: string;
+  call: CallApi;
+}
+
+export interface LocalServer extends Server {
+  url: string;
+  /** Through the real code flow. */
+  signIn(email: string): Promise<SignedIn>;
+  signInStaff(email: string, role?: 'staff' | 'admin'): Promise<SignedIn>;
+}
+
+interface LocalParts {
+  databaseUrl: string;
+  mailbox: Mailbox;
+  clock: Clock;
+  geo: Geo;
+  settings?: NodeJS.ProcessEnv;
+}
+
+const LOOPBACK_PAGES = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
+/** The real server on real PostgreSQL, with its e-mail and texts going to a mailbox. */
+export async function startLocalServer({
+  databaseUrl,
+  mailbox,
+  clock,
+  geo,
+  ...given
+}: LocalParts): Promise<LocalServer> {
+  const settings = readSettings(settingsSchema, {
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: mailbox.smtpUrl,
+    MAIL_FROM: 'Frostlane <hello@frostlane.test>',
+    PUBLIC_URL: 'http://localhost',
+    PORT: '0',
+    ...given.settings,
+  });
+  const server = await buildServer(
+    { settings, clock, geo, mailer: smtpMailer(settings), sms: mailbox.sms },
+    { allowedOrigins: [LOOPBACK_PAGES], logger: { level: 'error' } },
+  );
+  const url = await server.listen();
+
+  async function signIn(email: string): Promise<SignedIn> {
+    await apiClient(url)(authRoutes.start, { email });
+    const { token } = await apiClient(url)(authRoutes.verify, { email, code: mailbox.codeFor(email) });
+    const call = apiClient(url, token);
+    const { id } = await call(userRoutes.me, undefined);
+    return { id, email, token, call };
+  }
+
+  return {
+    ...server,
+    url,
+    signIn,
+    async signInStaff(email, role = 'admin') {
+      await addStaff({ db: server.services.db, now: clock.now() }, email, role);
+      return signIn(email);
+    },
+  };
+}

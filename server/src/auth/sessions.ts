@@ -1,0 +1,48 @@
+import { hash, randomBytes } from 'node:crypto';
+import { DAY, type Role } from '@frostlane/core';
+import type { Context, Work } from '../services';
+
+const SESSION_LIFE_MS = 90 * DAY;
+
+/** Who is behind a request or a socket. */
+export interface Caller {
+  id: string;
+  role: Role | null;
+  sessionHash: string;
+}
+
+export const bearerToken = (header?: string): string | undefined => /^Bearer (\S+)$/i.exec(header ?? '')?.[1];
+
+export async function startSession({ db, now }: Work, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  const expiresAt = new Date(now.getTime() + SESSION_LIFE_MS);
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: hash('sha256', token), userId, expiresAt })
+    .execute();
+  return token;
+}
+
+export async function findCaller(
+  { db, now }: Pick<Context, 'db' | 'now'>,
+  token: string | undefined,
+): Promise<Caller | undefined> {
+  if (!token) return undefined;
+  return db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'role', 'tokenHash as sessionHash'])
+    .where('tokenHash', '=', hash('sha256', token))
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+}
+
+export async function endSession(work: Work, sessionHash: string): Promise<void> {
+  await work.db.deleteFrom('sessions').where('tokenHash', '=', sessionHash).execute();
+  work.afterCommit(() => work.sockets.in(sessionHash).disconnectSockets(true));
+}
+
+export async function endAllSessions(work: Work, userId: string): Promise<void> {
+  await work.db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  work.afterCommit(() => work.sockets.in(userId).disconnectSockets(true));
+}

@@ -1,0 +1,26 @@
+import type { Kysely } from 'kysely';
+import type { AuthTables } from '../auth/tables';
+import type { DispatchTables } from '../dispatch/tables';
+import type { NotificationTables } from '../notifications/tables';
+import type { OrderTables } from '../orders/tables';
+import type { PaymentTables } from '../payments/tables';
+import type { SupportTables } from '../support/tables';
+import type { TemperatureTables } from '../temperature/tables';
+import type { TrackingTables } from '../tracking/tables';
+import type { UserTables } from '../users/tables';
+import type { VehicleTables } from '../vehicles/tables';
+
+export interface Tables
+  extends
+    AuthTables,
+    DispatchTables,
+    NotificationTables,
+    OrderTables,
+    PaymentTables,
+    SupportTables,
+    TemperatureTables,
+    TrackingTables,
+    UserTables,
+    VehicleTables {}
+
+export type Db = Kysely<Tables>;

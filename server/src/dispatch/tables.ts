@@ -1,0 +1,3 @@
+export interface DispatchTables {
+  declinedOffers: { orderId: string; driverId: string };
+}

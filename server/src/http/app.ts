@@ -1,0 +1,40 @@
+import cors from '@fastify/cors';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { answerError } from './errors';
+import { notFound } from './problems';
+
+export interface HttpOptions {
+  /** Web pages elsewhere that may call the API. None may, unless named here. */
+  allowedOrigins?: (string | RegExp)[];
+  logger?: FastifyServerOptions['logger'];
+}
+
+export async function createHttpApp({
+  allowedOrigins,
+  logger = true,
+}: HttpOptions): Promise<FastifyInstance> {
+  const app = Fastify({ logger, bodyLimit: 128 * 1024, frameworkErrors: answerError });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => Promise.reject(notFound('address')));
+
+  // Many clients declare JSON on a POST that has nothing to say.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    parseJson(request, text || '{}', done),
+  );
+  app.addHook('preValidation', async (request) => {
+    request.body ??= {};
+  });
+
+  if (allowedOrigins) {
+    await app.register(cors, {
+      origin: allowedOrigins,
+      methods: ['GET', 'POST', 'PUT', 'DELETE'],
+      maxAge: 600,
+    });
+  }
+  return app;
+}

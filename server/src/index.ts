@@ -1,0 +1,7 @@
+export type { Geo } from './geo/geo';
+export { smtpMailer } from './messaging/mail';
+export type { Sms } from './messaging/sms';
+export { buildServer, type Server } from './server';
+export { readSettings, settingsSchema } from './settings';
+export { runProgram, StartupError, stopOnSignal } from './startup';
+export { addStaff } from './users/staff';

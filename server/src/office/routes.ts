@@ -1,0 +1,8 @@
+import type { Api } from '../http/api';
+import { serveStaffCustomers } from '../payments/staff-routes';
+import { serveStaffDrivers } from '../users/staff-routes';
+
+export function serveOffice(api: Api): void {
+  serveStaffCustomers(api);
+  serveStaffDrivers(api);
+}

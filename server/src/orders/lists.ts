@@ -1,0 +1,31 @@
+import type { OrderListQuery, OrderSummary, Page } from '@frostlane/core';
+import type { Caller } from '../auth/sessions';
+import { newestFirst } from '../db/page';
+import type { Context } from '../services';
+import { selectSummaries, toSummary } from './view';
+
+const ownerColumn = ({ role }: Caller): 'driverId' | 'customerId' =>
+  role === 'driver' ? 'driverId' : 'customerId';
+
+export function listOrders(
+  { db }: Context,
+  caller: Caller,
+  query: OrderListQuery,
+): Promise<Page<OrderSummary>> {
+  const own = selectSummaries(db)
+    .where(ownerColumn(caller), '=', caller.id)
+    .where('finishedAt', query.list === 'current' ? 'is' : 'is not', null);
+  return newestFirst(own, 'orders.serial', query, (row) => toSummary(row, caller));
+}
+
+export async function countOrders(
+  { db }: Context,
+  caller: Caller,
+): Promise<{ current: number; past: number }> {
+  const { all, past } = await db
+    .selectFrom('orders')
+    .select(({ fn }) => [fn.countAll<number>().as('all'), fn.count<number>('finishedAt').as('past')])
+    .where(ownerColumn(caller), '=', caller.id)
+    .executeTakeFirstOrThrow();
+  return { current: all - past, past };
+}

@@ -1,0 +1,43 @@
+import { setHomeRegion } from '@frostlane/core';
+import { openDatabase } from './db/connect';
+import { createApi } from './http/api';
+import { createHttpApp, type HttpOptions } from './http/app';
+import { createJobRunner, type JobRunner } from './jobs/runner';
+import { openSockets } from './realtime/sockets';
+import type { Services, Surroundings } from './services';
+import { subjects } from './subjects';
+
+export interface Server {
+  services: Services;
+  jobs: JobRunner;
+  /** Resolves to the address that it listens on. */
+  listen(): Promise<string>;
+  close(): Promise<void>;
+}
+
+export async function buildServer(surroundings: Surroundings, options: HttpOptions = {}): Promise<Server> {
+  const { settings, clock } = surroundings;
+  setHomeRegion(settings.PHONE_REGION);
+
+  const app = await createHttpApp(options);
+  const warn = (error: Error): void => app.log.warn({ err: error }, 'Database connection failed');
+  const { db, pool } = await openDatabase(settings.DATABASE_URL, warn);
+  const sockets = openSockets(app.server, { db, pool, clock, onError: warn });
+  const services: Services = { ...surroundings, db, sockets, log: app.log };
+  const jobs = createJobRunner(services, pool);
+
+  const api = createApi(app, services, jobs);
+  for (const serve of subjects) serve(api);
+  app.addHook('preClose', () => sockets.close());
+  await app.ready();
+
+  return {
+    services,
+    jobs,
+    listen: () => app.listen({ host: settings.HOST, port: settings.PORT }),
+    async close() {
+      await Promise.all([jobs.stop(), app.close()]);
+      await db.destroy();
+    },
+  };
+}

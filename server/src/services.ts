@@ -1,0 +1,49 @@
+import type { Clock } from '@frostlane/core';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Transaction } from 'kysely';
+import type { Db, Tables } from './db/tables';
+import type { Geo } from './geo/geo';
+import type { Mailer } from './messaging/mail';
+import type { Sms } from './messaging/sms';
+import type { Sockets } from './realtime/sockets';
+import type { Settings } from './settings';
+
+/** What an entry point hands in. */
+export interface Surroundings {
+  settings: Settings;
+  clock: Clock;
+  geo: Geo;
+  mailer: Mailer;
+  sms?: Sms;
+}
+
+export interface Services extends Surroundings {
+  db: Db;
+  sockets: Sockets;
+  log: FastifyBaseLogger;
+}
+
+/** The services, with the one "now" of a request or a job. */
+export interface Context extends Services {
+  now: Date;
+}
+
+/** A context inside a transaction. */
+export interface Work extends Context {
+  db: Transaction<Tables>;
+  afterCommit(effect: () => void): void;
+}
+
+export const contextOf = (services: Services): Context => ({ ...services, now: services.clock.now() });
+
+export async function transact<Result>(
+  services: Services,
+  run: (work: Work) => Promise<Result>,
+): Promise<Result> {
+  const effects: (() => void)[] = [];
+  const result = await services.db
+    .transaction()
+    .execute((db) => run({ ...contextOf(services), db, afterCommit: (effect) => effects.push(effect) }));
+  for (const effect of effects) effect();
+  return result;
+}

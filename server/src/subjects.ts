@@ -1,0 +1,26 @@
+import { serveAuth } from './auth/routes';
+import { serveDispatch } from './dispatch/routes';
+import { serveGeo } from './geo/routes';
+import type { Api } from './http/api';
+import { serveNotifications } from './notifications/routes';
+import { serveOffice } from './office/routes';
+import { serveOperator } from './operator/routes';
+import { serveOrders } from './orders/routes';
+import { servePayments } from './payments/routes';
+import { serveSupport } from './support/routes';
+import { serveUsers } from './users/routes';
+import { serveVehicles } from './vehicles/routes';
+
+export const subjects: ((api: Api) => void)[] = [
+  serveAuth,
+  serveDispatch,
+  serveGeo,
+  serveNotifications,
+  serveOffice,
+  serveOperator,
+  serveOrders,
+  servePayments,
+  serveSupport,
+  serveUsers,
+  serveVehicles,
+];

@@ -1,0 +1,21 @@
+import { STAFF_ROLES } from '@frostlane/core';
+import type { Context } from '../services';
+
+/** Undefined if the address belongs to a customer or a driver. */
+export function addStaff(
+  { db, now }: Pick<Context, 'db' | 'now'>,
+  email: string,
+  role: (typeof STAFF_ROLES)[number],
+): Promise<{ id: string } | undefined> {
+  return db
+    .insertInto('users')
+    .values({ authSubject: email, role, createdAt: now })
+    .onConflict((known) =>
+      known
+        .column('authSubject')
+        .doUpdateSet({ role })
+        .where((user) => user('users.role', 'is', null).or('users.role', 'in', STAFF_ROLES)),
+    )
+    .returning('id')
+    .executeTakeFirst();
+}

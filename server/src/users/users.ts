@@ -1,0 +1,40 @@
+import type { DriverState, User } from '@frostlane/core';
+import type { Db } from '../db/tables';
+import { notFound } from '../http/problems';
+import type { Context, Work } from '../services';
+
+export async function findOrCreateUser({ db, now }: Work, authSubject: string): Promise<string> {
+  const { id } = await db
+    .insertInto('users')
+    .values({ authSubject, createdAt: now })
+    .onConflict((known) => known.column('authSubject').doUpdateSet({ authSubject }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+const selectDriver = (db: Db, id: string) =>
+  db
+    .selectFrom('drivers')
+    .innerJoin('vehicles', 'vehicles.driverId', 'drivers.userId')
+    .select(['plate', 'type as vehicleType', 'maxWeightKg', 'maxPallets', 'minTempC'])
+    .select(['licenceExpiry', 'approved', 'suspended', 'online'])
+    .where('userId', '=', id);
+
+/** Makes one driver's actions take turns. Where an order is locked too, the driver comes first. */
+export function lockDriver({ db }: Work, id: string): Promise<DriverState> {
+  return selectDriver(db, id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('driver'));
+}
+
+export async function viewUser({ db }: Context, id: string): Promise<User> {
+  const user = await db
+    .selectFrom('users')
+    .select(['id', 'authSubject', 'role', 'name', 'phone', 'businessName', 'businessType'])
+    .select(['preferredPayment', 'notificationsOn', 'createdAt'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('user'));
+  const driver = user.role === 'driver' ? await selectDriver(db, id).executeTakeFirst() : null;
+  return { ...user, driver: driver ?? null, createdAt: user.createdAt.toISOString() };
+}
