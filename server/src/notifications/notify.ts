@@ -7,6 +7,8 @@ import type { NotificationTables } from './tables';
 export interface Notice extends Pick<Notification, 'kind' | 'title' | 'body'> {
   orderId?: string;
   ticketId?: string;
+  /** It cannot wait, so a user who is not connected also gets it by e-mail or SMS. */
+  urgent?: boolean;
 }
 
 export function toNotification(row: Selectable<NotificationTables['notifications']>): Notification {
@@ -15,7 +17,7 @@ export function toNotification(row: Selectable<NotificationTables['notifications
 }
 
 /** Stored with the change that causes it, so that a user who is away finds it on return. */
-export async function notify(work: Work, userIds: string[], notice: Notice): Promise<void> {
+export async function notify(work: Work, userIds: string[], { urgent, ...notice }: Notice): Promise<void> {
   if (userIds.length === 0) return;
   const rows = await work.db
     .insertInto('notifications')
