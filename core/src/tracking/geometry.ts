@@ -7,7 +7,9 @@ export interface LatLng {
 export type LngLat = [lng: number, lat: number];
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
+/** Of latitude. */
+export const METRES_A_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 export const toLatLng = ([lng, lat]: LngLat): LatLng => ({ lat, lng });
 export const toLngLat = ({ lat, lng }: LatLng): LngLat => [lng, lat];

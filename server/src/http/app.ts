@@ -1,4 +1,5 @@
 import cors from '@fastify/cors';
+import { type Clock, SERVER_TIME_HEADER } from '@frostlane/core';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { answerError } from './errors';
@@ -10,10 +11,10 @@ export interface HttpOptions {
   logger?: FastifyServerOptions['logger'];
 }
 
-export async function createHttpApp({
-  allowedOrigins,
-  logger = true,
-}: HttpOptions): Promise<FastifyInstance> {
+export async function createHttpApp(
+  clock: Clock,
+  { allowedOrigins, logger = true }: HttpOptions,
+): Promise<FastifyInstance> {
   const app = Fastify({ logger, bodyLimit: 128 * 1024, frameworkErrors: answerError });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -29,10 +30,16 @@ export async function createHttpApp({
     request.body ??= {};
   });
 
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
+    done();
+  });
+
   if (allowedOrigins) {
     await app.register(cors, {
       origin: allowedOrigins,
       methods: ['GET', 'POST', 'PUT', 'DELETE'],
+      exposedHeaders: [SERVER_TIME_HEADER],
       maxAge: 600,
     });
   }

@@ -48,6 +48,7 @@ export function openSockets(httpServer: HttpServer, { db, pool, clock, onError }
   sockets.on('connection', (socket) => {
     const { id, role, sessionHash } = socket.data;
     void socket.join(isStaff(role) ? [id, sessionHash, STAFF] : [id, sessionHash]);
+    socket.emit('clock', { now: clock.now().toISOString() });
   });
 
   return sockets;
