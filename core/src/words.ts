@@ -1,4 +1,4 @@
-import type { BusinessType, PaymentMethod, TempClass, TicketStatus, VehicleType } from './kinds';
+import type { BusinessType, LedgerKind, PaymentMethod, TempClass, TicketStatus, VehicleType } from './kinds';
 import type { OrderStatus } from './rules/order-states';
 
 /** What the app, the back office and documents call each code. */
@@ -24,6 +24,14 @@ export const words = {
     PaymentMethod,
     string
   >,
+  ledgerKind: {
+    credit: 'Top-up',
+    hold: 'Put on hold',
+    capture: 'Paid from the hold',
+    release: 'Hold released',
+    refund: 'Refund',
+    debit: 'Payout or correction',
+  } satisfies Record<LedgerKind, string>,
   businessType: {
     restaurant_cafe: 'Restaurant or cafe',
     frozen_food_company: 'Frozen food company',

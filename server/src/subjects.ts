@@ -7,6 +7,7 @@ import { serveOffice } from './office/routes';
 import { serveOperator } from './operator/routes';
 import { serveOrders } from './orders/routes';
 import { servePayments } from './payments/routes';
+import { servePlaces } from './places/routes';
 import { serveSupport } from './support/routes';
 import { serveUsers } from './users/routes';
 import { serveVehicles } from './vehicles/routes';
@@ -20,6 +21,7 @@ export const subjects: ((api: Api) => void)[] = [
   serveOperator,
   serveOrders,
   servePayments,
+  servePlaces,
   serveSupport,
   serveUsers,
   serveVehicles,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amountOrZeroField, instantField, optionalText, phoneField, requiredText } from '../fields';
+import { amountOrZeroField, freeText, instantField, optionalText, phoneField, requiredText } from '../fields';
 import { APP_ROLES, PAYMENT_METHODS, ROLES, VEHICLE_TYPES } from '../kinds';
 import { latLngSchema } from './geo';
 import { orderSchema, orderSummarySchema } from './order-shapes';
@@ -40,8 +40,34 @@ const bookingInput = cargoInput
   .check(stopsApartCheck);
 export type Booking = z.output<typeof bookingInput>;
 
-const orderListQuery = pageQuery.extend({ list: z.enum(['current', 'past']).default('current') });
+const orderListQuery = pageQuery.extend({
+  /** Left out for both. */
+  list: z.enum(['current', 'past']).optional(),
+  /** An order number, or words of the reference, places or description. */
+  q: freeText(100).optional(),
+});
 export type OrderListQuery = z.output<typeof orderListQuery>;
+
+/** What Book again takes over from an order: all but its time, reference and price. */
+const repeatTripSchema = orderSummarySchema.pick({
+  id: true,
+  pickup: true,
+  dropoff: true,
+  tempClass: true,
+  weightKg: true,
+  pallets: true,
+  description: true,
+  vehicleType: true,
+  paymentMethod: true,
+});
+export type RepeatTrip = z.infer<typeof repeatTripSchema>;
+
+const repeatsSchema = pageOf(repeatTripSchema).extend({
+  lastPaymentMethod: z.enum(PAYMENT_METHODS).nullable(),
+});
+export type Repeats = z.infer<typeof repeatsSchema>;
+
+const RATING_HINT = 'Choose 1 to 5 stars';
 
 export const orderRoutes = defineRoutes({
   book: {
@@ -67,6 +93,13 @@ export const orderRoutes = defineRoutes({
     access: APP_ROLES,
     response: z.object({ current: z.number(), past: z.number() }),
   },
+  repeats: {
+    method: 'GET',
+    path: '/orders/repeats',
+    summary: 'Recent distinct trips to book again, and the last payment method',
+    access: ['customer'],
+    response: repeatsSchema,
+  },
   get: {
     method: 'GET',
     path: '/orders/:id',
@@ -81,6 +114,15 @@ export const orderRoutes = defineRoutes({
     summary: 'Cancel free of charge, until the driver reaches the pickup',
     access: ['customer'],
     params: idParams,
+    response: orderSchema,
+  },
+  rate: {
+    method: 'POST',
+    path: '/orders/:id/rating',
+    summary: 'Rate a delivered order, or change its rating',
+    access: ['customer'],
+    params: idParams,
+    body: z.object({ rating: z.int(RATING_HINT).min(1, RATING_HINT).max(5, RATING_HINT) }),
     response: orderSchema,
   },
 });

@@ -4,6 +4,7 @@ import type { DispatchTables } from '../dispatch/tables';
 import type { NotificationTables } from '../notifications/tables';
 import type { OrderTables } from '../orders/tables';
 import type { PaymentTables } from '../payments/tables';
+import type { PlaceTables } from '../places/tables';
 import type { SupportTables } from '../support/tables';
 import type { TemperatureTables } from '../temperature/tables';
 import type { TrackingTables } from '../tracking/tables';
@@ -17,6 +18,7 @@ export interface Tables
     NotificationTables,
     OrderTables,
     PaymentTables,
+    PlaceTables,
     SupportTables,
     TemperatureTables,
     TrackingTables,

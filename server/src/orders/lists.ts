@@ -2,6 +2,7 @@ import type { OrderListQuery, OrderSummary, Page } from '@frostlane/core';
 import type { Caller } from '../auth/sessions';
 import { newestFirst } from '../db/page';
 import type { Context } from '../services';
+import { matchesSearch } from './search';
 import { selectSummaries, toSummary } from './view';
 
 const ownerColumn = ({ role }: Caller): 'driverId' | 'customerId' =>
@@ -12,9 +13,9 @@ export function listOrders(
   caller: Caller,
   query: OrderListQuery,
 ): Promise<Page<OrderSummary>> {
-  const own = selectSummaries(db)
-    .where(ownerColumn(caller), '=', caller.id)
-    .where('finishedAt', query.list === 'current' ? 'is' : 'is not', null);
+  let own = selectSummaries(db).where(ownerColumn(caller), '=', caller.id);
+  if (query.list) own = own.where('finishedAt', query.list === 'current' ? 'is' : 'is not', null);
+  if (query.q) own = own.where(matchesSearch(query.q));
   return newestFirst(own, 'orders.serial', query, (row) => toSummary(row, caller));
 }
 

@@ -2,6 +2,7 @@ import { isStaff } from '@frostlane/core';
 import type { Insertable, Updateable } from 'kysely';
 import type { Caller } from '../auth/sessions';
 import { notFound } from '../http/problems';
+import { announce, STAFF } from '../realtime/announce';
 import type { Work } from '../services';
 import type { OrderRow, OrderTables } from './tables';
 
@@ -53,4 +54,14 @@ export async function updateOrder(
     .returningAll()
     .executeTakeFirstOrThrow();
   return updated as LockedOrder;
+}
+
+/** Tells everyone who has the order on screen of a change that no `status` message carries. */
+export function announceOrder(work: Work, { id, customerId, driverId }: OrderRow): void {
+  announce(work, [customerId, driverId, STAFF], 'changed', { record: 'order', id });
+}
+
+export function amendOrder(work: Work, order: LockedOrder, changes: OrderChanges): Promise<LockedOrder> {
+  announceOrder(work, order);
+  return updateOrder(work, order, changes);
 }

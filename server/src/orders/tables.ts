@@ -9,7 +9,7 @@ import type {
   TempClass,
   VehicleType,
 } from '@frostlane/core';
-import type { Generated, Selectable } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 export interface OrderTables {
   orders: {
@@ -28,6 +28,7 @@ export interface OrderTables {
     pallets: number;
     description: string;
     reference: string | null;
+    searchText: GeneratedAlways<string>;
     scheduledAt: Date;
     /** When it was last put on offer. Null until its payment is covered. */
     offeredAt: Date | null;

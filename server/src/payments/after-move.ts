@@ -1,34 +1,31 @@
-import type { LedgerKind } from '@frostlane/core';
-import { type LockedOrder, type OrderChanges, updateOrder } from '../orders/lock';
+import { isCovered } from '@frostlane/core';
+import type { LockedOrder } from '../orders/lock';
 import type { Moved } from '../orders/move';
 import type { Work } from '../services';
-import { post } from './ledger';
+import { requireCredit } from './invoices';
+import { announceWallet } from './ledger';
+import { drawOnWallet, movePrice } from './order-money';
+import { startUncoveredTimer } from './uncovered-timer';
 
-const ORDER_AFTER = {
-  hold: { paymentStatus: 'authorized' },
-  capture: { paymentStatus: 'paid' },
-  release: { paymentStatus: 'unpaid', holdReleased: true },
-} satisfies Partial<Record<LedgerKind, OrderChanges>>;
-
-/** The order comes back unchanged if the wallet refuses. */
-async function movePrice(
-  work: Work,
-  order: LockedOrder,
-  kind: keyof typeof ORDER_AFTER,
-): Promise<LockedOrder> {
-  const posted = await post(work, {
-    userId: order.customerId,
-    orderId: order.id,
-    kind,
-    amount: order.priceQuote,
-  });
-  return posted ? updateOrder(work, order, ORDER_AFTER[kind]) : order;
+async function settleWallet(work: Work, { before, order }: Moved): Promise<LockedOrder> {
+  if (!before) {
+    const booked = await drawOnWallet(work, order);
+    if (!isCovered(booked)) await startUncoveredTimer(work, booked);
+    return booked;
+  }
+  // A cancelled order that staff turn into a delivery has lost its hold, and stays unpaid if a new one fails.
+  if (order.status === 'delivered') return drawOnWallet(work, order);
+  const isReleased = order.status === 'cancelled' && order.paymentStatus === 'authorized';
+  return isReleased ? movePrice(work, order, 'release') : order;
 }
 
-/** A wallet is held at booking, captured on delivery and released on cancellation. */
-export async function settleAfterMove(work: Work, { before, order }: Moved): Promise<LockedOrder> {
-  if (!before && order.paymentMethod === 'wallet') return movePrice(work, order, 'hold');
-  if (order.paymentStatus !== 'authorized') return order;
-  if (order.status === 'delivered') return movePrice(work, order, 'capture');
-  return order.status === 'cancelled' ? movePrice(work, order, 'release') : order;
+/** A wallet is held at booking, captured on delivery and released on cancellation. An invoice uses credit. */
+export async function settleAfterMove(work: Work, moved: Moved): Promise<LockedOrder> {
+  const { before, order } = moved;
+  if (order.paymentMethod === 'wallet') return settleWallet(work, moved);
+  if (order.paymentMethod === 'invoice') {
+    if (!before) await requireCredit(work, order);
+    if (!before || order.finishedAt) announceWallet(work, order.customerId);
+  }
+  return order;
 }

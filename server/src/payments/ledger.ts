@@ -1,17 +1,7 @@
-import type { Balance, LedgerKind, Money } from '@frostlane/core';
+import { type Balance, LEDGER_EFFECTS, type LedgerKind, type Money } from '@frostlane/core';
 import { sql } from 'kysely';
-import { announce } from '../realtime/announce';
+import { announce, STAFF } from '../realtime/announce';
 import type { Context, Work } from '../services';
-
-/** Which way each kind of entry moves each balance. */
-export const LEDGER_EFFECTS: Record<LedgerKind, Record<keyof Balance, -1 | 0 | 1>> = {
-  credit: { available: 1, held: 0 },
-  hold: { available: -1, held: 1 },
-  capture: { available: 0, held: -1 },
-  release: { available: 1, held: -1 },
-  refund: { available: 1, held: 0 },
-  debit: { available: -1, held: 0 },
-};
 
 interface Entry {
   userId: string;
@@ -21,17 +11,26 @@ interface Entry {
   note?: string;
 }
 
+/** Opens the wallet if it is new. Where an order is locked too, the order comes first. */
+export async function lockWallet({ db }: Work, userId: string): Promise<void> {
+  await db
+    .insertInto('wallets')
+    .values({ userId })
+    .onConflict((known) => known.column('userId').doUpdateSet(({ ref }) => ({ held: ref('wallets.held') })))
+    .execute();
+}
+
+export function announceWallet(work: Work, userId: string): void {
+  announce(work, [userId, STAFF], 'changed', { record: 'wallet', id: userId });
+}
+
 /** The one way in which money moves. False, with nothing moved, if too little is available. */
 export async function post(work: Work, entry: Entry): Promise<boolean> {
   const { userId, kind, amount } = entry;
   const after = (balance: keyof Balance) =>
     sql<Money>`${sql.ref(balance)} + ${LEDGER_EFFECTS[kind][balance]}::int * ${amount}::numeric`;
 
-  await work.db
-    .insertInto('wallets')
-    .values({ userId })
-    .onConflict((known) => known.doNothing())
-    .execute();
+  await lockWallet(work, userId);
   const wallet = await work.db
     .updateTable('wallets')
     .set({ available: after('available'), held: after('held') })
@@ -45,7 +44,7 @@ export async function post(work: Work, entry: Entry): Promise<boolean> {
     .insertInto('ledgerEntries')
     .values({ ...entry, at: work.now })
     .execute();
-  announce(work, [userId], 'changed', { record: 'wallet' });
+  announceWallet(work, userId);
   return true;
 }
 

@@ -1,4 +1,11 @@
 export const orders = `
+-- Text as a search sees it: with no case, accents, curly apostrophes or invisible marks.
+create function fold_text(typed text) returns text language sql immutable parallel safe
+  return translate(
+    regexp_replace(lower(normalize(typed, nfkd)), '[\\u0300-\\u036f\\u200b-\\u200f\\u202a-\\u202e\\u2066-\\u2069]', '', 'g'),
+    '’', ''''
+  );
+
 create table orders (
   id uuid primary key default gen_random_uuid(),
   serial bigint generated always as identity (start with 10001) unique,
@@ -16,6 +23,11 @@ create table orders (
   pallets integer not null check (pallets >= 0),
   description text not null,
   reference text,
+  search_text text not null generated always as (fold_text(
+    coalesce(reference, '') || ' ' || description
+    || ' ' || coalesce(pickup ->> 'label', '') || ' ' || coalesce(pickup ->> 'detail', '')
+    || ' ' || coalesce(dropoff ->> 'label', '') || ' ' || coalesce(dropoff ->> 'detail', '')
+  )) stored,
   scheduled_at timestamptz not null,
   offered_at timestamptz,
   started_at timestamptz,

@@ -5,6 +5,7 @@ import { dispatch } from './003-dispatch';
 import { tracking } from './004-tracking';
 import { payments } from './005-payments';
 import { messages } from './006-messages';
+import { places } from './007-places';
 
 const running = (script: string): Migration => ({
   up: async (db) => void (await sql.raw(script).execute(db)),
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   '004-tracking': running(tracking),
   '005-payments': running(payments),
   '006-messages': running(messages),
+  '007-places': running(places),
 };
