@@ -1,4 +1,5 @@
 export * from './api/auth';
+export * from './api/deletion';
 export * from './api/dispatch';
 export * from './api/geo';
 export * from './api/notifications';

@@ -1,4 +1,5 @@
 import { serveAuth } from './auth/routes';
+import { serveDeletion } from './deletion/routes';
 import { serveDispatch } from './dispatch/routes';
 import { serveGeo } from './geo/routes';
 import type { Api } from './http/api';
@@ -14,6 +15,7 @@ import { serveVehicles } from './vehicles/routes';
 
 export const subjects: ((api: Api) => void)[] = [
   serveAuth,
+  serveDeletion,
   serveDispatch,
   serveGeo,
   serveNotifications,

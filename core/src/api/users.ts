@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dayField, optionalText, phoneField, plateField, requiredText } from '../fields';
-import { BUSINESS_TYPES, PAYMENT_METHODS, ROLES, VEHICLE_TYPES } from '../kinds';
+import { APP_ROLES, BUSINESS_TYPES, PAYMENT_METHODS, ROLES, VEHICLE_TYPES } from '../kinds';
 import { defineRoutes } from './route';
 import { idSchema, instantSchema } from './shapes';
 import { vehicleLimitsSchema } from './vehicles';
@@ -26,6 +26,12 @@ export const profileInput = z.discriminatedUnion(
 );
 export type Profile = z.output<typeof profileInput>;
 export type DriverProfile = z.output<typeof driverProfileInput>;
+
+export const preferencesInput = z.object({
+  notificationsOn: z.boolean('Use true or false').optional(),
+  preferredPayment: z.enum(PAYMENT_METHODS, 'Choose wallet, cash or invoice').nullish(),
+});
+export type Preferences = z.output<typeof preferencesInput>;
 
 export const driverStateSchema = vehicleLimitsSchema.extend({
   plate: z.string(),
@@ -68,6 +74,14 @@ export const userRoutes = defineRoutes({
     summary: 'Save the profile. The role is chosen once',
     access: 'signed_in',
     body: profileInput,
+    response: userSchema,
+  },
+  savePreferences: {
+    method: 'PUT',
+    path: '/me/preferences',
+    summary: 'Change preferences. One that is left out stays as it is',
+    access: APP_ROLES,
+    body: preferencesInput,
     response: userSchema,
   },
 });

@@ -6,6 +6,9 @@ export async function sendMessage(
   to: string,
   { subject, text }: { subject: string; text: string },
 ): Promise<void> {
-  if (to.includes('@')) await mailer.send({ to, subject, text });
-  else await sms?.send({ to, text });
+  const sending = to.includes('@') ? mailer.send({ to, subject, text }) : sms?.send({ to, text });
+  // A refusal often quotes the address, which must stay out of the logs and the job queue.
+  await sending?.catch(({ message }: Error) => {
+    throw new Error(message.replaceAll(to, 'the recipient'));
+  });
 }

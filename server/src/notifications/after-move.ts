@@ -1,24 +1,25 @@
-import { formatOrderNumber, type OrderStatus } from '@frostlane/core';
+import { formatOrderNumber } from '@frostlane/core';
 import type { Moved } from '../orders/move';
 import type { Work } from '../services';
+import { customerNews } from './customer-news';
+import { driverNews } from './driver-news';
+import type { News } from './news';
 import { notify } from './notify';
 
-const TITLES: Record<OrderStatus, string> = {
-  requested: 'We’re finding you a driver',
-  unassigned: 'We couldn’t find a driver',
-  assigned: 'A driver took your order',
-  at_pickup: 'Your driver is at the pickup',
-  in_transit: 'Your load is on its way',
-  at_dropoff: 'Your load has arrived',
-  delivered: 'Your load was delivered',
-  cancelled: 'Your order was cancelled',
-};
+/** The customer hears of every move. The driver hears of those that someone else made. */
+export async function notifyOfMove(work: Work, moved: Moved): Promise<void> {
+  const { before, order, actor } = moved;
 
-export async function notifyOfMove(work: Work, { order }: Moved): Promise<void> {
-  await notify(work, [order.customerId], {
-    kind: 'status',
-    title: TITLES[order.status],
-    body: `${formatOrderNumber(order.serial)} to ${order.dropoff.label}`,
-    orderId: order.id,
-  });
+  function tell(userId: string, { sentences = [], ...news }: News): Promise<void> {
+    const body = [`${formatOrderNumber(order.serial)} to ${order.dropoff.label}`, ...sentences]
+      .flatMap((sentence) => (sentence ? sentence.replace(/(?<![.!?…])$/, '.') : []))
+      .join(' ');
+    return notify(work, [userId], { ...news, kind: 'status', body, orderId: order.id });
+  }
+
+  await tell(order.customerId, await customerNews(work, moved));
+
+  const driverId = order.driverId ?? before?.driverId;
+  const news = actor !== 'driver' && driverNews(moved);
+  if (driverId && news) await tell(driverId, news);
 }

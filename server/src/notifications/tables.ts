@@ -1,4 +1,4 @@
-import type { Notification } from '@frostlane/core';
+import type { DeviceToken, Notification } from '@frostlane/core';
 import type { Generated } from 'kysely';
 
 export interface NotificationTables {
@@ -11,8 +11,9 @@ export interface NotificationTables {
     body: string;
     orderId: string | null;
     ticketId: string | null;
+    namedDriverId: string | null;
     read: Generated<boolean>;
     at: Date;
   };
-  deviceTokens: { token: string; userId: string; sessionHash: string; platform: 'ios' | 'android' };
+  deviceTokens: DeviceToken & { userId: string; sessionHash: string };
 }

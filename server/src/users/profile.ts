@@ -1,19 +1,25 @@
-import type { DriverProfile, Profile } from '@frostlane/core';
+import { type DriverProfile, mayPayByInvoice, type Profile } from '@frostlane/core';
 import { violates } from '../db/connect';
 import { conflict, invalid } from '../http/problems';
 import type { Work } from '../services';
 import { limitsOfType } from '../vehicles/tariffs';
+import { lockAccount } from './users';
 
 export async function saveProfile(work: Work, userId: string, profile: Profile): Promise<void> {
   const { role, name, phone, businessName } = profile;
+  const user = await lockAccount(work, userId);
+  if (user.role && user.role !== role) {
+    throw conflict('role_chosen', 'An account keeps the role that it chose first');
+  }
+
   const businessType = profile.businessType ?? (businessName ? 'other' : 'individual');
+  const losesInvoice =
+    user.preferredPayment === 'invoice' && !mayPayByInvoice({ businessName, businessType });
   await work.db
     .updateTable('users')
-    .set({ role, name, phone, businessName, businessType })
+    .set({ role, name, phone, businessName, businessType, ...(losesInvoice && { preferredPayment: null }) })
     .where('id', '=', userId)
-    .where((user) => user('role', 'is', null).or('role', '=', role))
-    .returning('id')
-    .executeTakeFirstOrThrow(() => conflict('role_chosen', 'An account keeps the role that it chose first'));
+    .execute();
   if (profile.role === 'driver') await saveDriver(work, userId, profile);
 }
 

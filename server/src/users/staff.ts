@@ -13,6 +13,7 @@ export function addStaff(
     .onConflict((known) =>
       known
         .column('authSubject')
+        .where('deletionRequestedAt', 'is', null)
         .doUpdateSet({ role })
         .where((user) => user('users.role', 'is', null).or('users.role', 'in', STAFF_ROLES)),
     )

@@ -1,16 +1,31 @@
 import type { DriverState, User } from '@frostlane/core';
+import type { Selectable } from 'kysely';
 import type { Db } from '../db/tables';
-import { notFound } from '../http/problems';
+import { notFound, signedOut } from '../http/problems';
 import type { Context, Work } from '../services';
+import type { UserTables } from './tables';
 
 export async function findOrCreateUser({ db, now }: Work, authSubject: string): Promise<string> {
   const { id } = await db
     .insertInto('users')
     .values({ authSubject, createdAt: now })
-    .onConflict((known) => known.column('authSubject').doUpdateSet({ authSubject }))
+    .onConflict((known) =>
+      known.column('authSubject').where('deletionRequestedAt', 'is', null).doUpdateSet({ authSubject }),
+    )
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
+}
+
+/** Makes a write take turns with the account's deletion, and refuses it afterwards. Take it before any other lock. */
+export function lockAccount({ db }: Work, id: string): Promise<Selectable<UserTables['users']>> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .where('deletionRequestedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(signedOut);
 }
 
 const selectDriver = (db: Db, id: string) =>

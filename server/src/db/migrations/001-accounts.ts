@@ -2,7 +2,7 @@ export const accounts = `
 create table users (
   id uuid primary key default gen_random_uuid(),
   serial bigint generated always as identity unique,
-  auth_subject text unique,
+  auth_subject text,
   role text check (role in ('customer', 'driver', 'staff', 'admin')),
   name text not null default '',
   phone text not null default '',
@@ -15,6 +15,8 @@ create table users (
   deletion_requested_at timestamptz,
   erased_at timestamptz
 );
+-- A deleted account keeps its address until erasure, for staff to settle up, but no longer owns it.
+create unique index one_account_an_address on users (auth_subject) where deletion_requested_at is null;
 
 create table sign_in_codes (
   subject text primary key,

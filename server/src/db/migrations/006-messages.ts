@@ -11,6 +11,7 @@ create table tickets (
   updated_at timestamptz not null
 );
 create index on tickets (user_id, serial);
+create index on tickets (order_id);
 
 create table ticket_messages (
   id uuid primary key default gen_random_uuid(),
@@ -31,10 +32,14 @@ create table notifications (
   body text not null,
   order_id uuid references orders,
   ticket_id uuid references tickets on delete cascade,
+  named_driver_id uuid references users,
   read boolean not null default false,
   at timestamptz not null
 );
 create index on notifications (user_id, serial);
+create index on notifications (user_id) where not read;
+create index on notifications (order_id);
+create index on notifications (named_driver_id) where named_driver_id is not null;
 create index on notifications (ticket_id) where ticket_id is not null;
 
 create table device_tokens (

@@ -1,0 +1,34 @@
+import { DAY, ERASED_WITHIN_DAYS, isStaff } from '@frostlane/core';
+import { endAllSessions } from '../auth/sessions';
+import { conflict, forbidden } from '../http/problems';
+import { schedule } from '../jobs/job';
+import type { Work } from '../services';
+import { lockAccount, lockDriver } from '../users/users';
+import { ERASE_ACCOUNT } from './erase';
+import { findBlockingOrder } from './loose-ends';
+
+/** A day short of the promise, so that a job that fails has time to be tried again. */
+const ERASE_AFTER_MS = (ERASED_WITHIN_DAYS - 1) * DAY;
+
+/** A booking takes the account's lock and an Accept the driver's, so neither can slip past the check. */
+export async function requestDeletion(work: Work, id: string): Promise<void> {
+  const { db, now } = work;
+  const { role } = await lockAccount(work, id);
+  if (isStaff(role)) throw forbidden();
+  if (role === 'driver') await lockDriver(work, id);
+
+  const order = await findBlockingOrder(work, id);
+  if (order) {
+    const until = role === 'driver' ? 'finished or handed back' : 'delivered or cancelled';
+    throw conflict('order_active', `You can delete your account once ${order.number} is ${until}`, {
+      orderId: order.id,
+      orderNumber: order.number,
+    });
+  }
+
+  await db.updateTable('users').set({ deletionRequestedAt: now }).where('id', '=', id).execute();
+  // The vehicle goes with the driver, which frees its plate.
+  await db.deleteFrom('drivers').where('userId', '=', id).execute();
+  await endAllSessions(work, id);
+  await schedule(work, ERASE_ACCOUNT, { id }, new Date(now.getTime() + ERASE_AFTER_MS));
+}
