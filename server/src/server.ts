@@ -30,6 +30,7 @@ export async function buildServer(surroundings: Surroundings, options: HttpOptio
   for (const serve of subjects) serve(api);
   app.addHook('preClose', () => sockets.close());
   await app.ready();
+  await jobs.scheduleRecurring();
 
   return {
     services,

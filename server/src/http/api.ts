@@ -38,6 +38,7 @@ export interface Api {
   /** Serves a route in one transaction, which runs once for each Idempotency-Key. */
   write<Route extends ApiRoute>(route: Route, handler: Handler<Work, Route>): void;
   job: JobRunner['handle'];
+  repeat: JobRunner['repeat'];
 }
 
 export function createApi(app: FastifyInstance, services: Services, jobs: JobRunner): Api {
@@ -69,6 +70,7 @@ export function createApi(app: FastifyInstance, services: Services, jobs: JobRun
     app,
     services,
     job: jobs.handle,
+    repeat: jobs.repeat,
     answer: (route, handler) => serve(route, (request) => handler(contextOf(services), request)),
     write: (route, handler) =>
       serve(route, (request) =>

@@ -14,8 +14,12 @@ export async function schedule<Payload>(
   job: Job<Payload>,
   payload: Payload,
   runAt: Date = work.now,
+  /** Replaces a waiting job with the same key. */
+  key: string | null = null,
 ): Promise<void> {
   await sql`
-    select from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt})
+    select from graphile_worker.add_job(
+      ${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt}, job_key => ${key}
+    )
   `.execute(work.db);
 }

@@ -2,12 +2,16 @@ import { run, type Runner, runOnce, type TaskList } from 'graphile-worker';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import { type Services, transact, type Work } from '../services';
-import type { Job } from './job';
+import { type Job, schedule } from './job';
 import { workerLogger } from './logger';
+import { type RecurringHandler, type RecurringJob, scheduleNextTurn, turnOf } from './recurring';
 
 export interface JobRunner {
   /** The handler runs in one transaction. If it throws, it is tried again with growing pauses. */
   handle<Payload>(job: Job<Payload>, handler: (work: Work, payload: Payload) => Promise<void>): void;
+  repeat(job: RecurringJob, handler: RecurringHandler): void;
+  /** Makes sure that each recurring job has a next turn. */
+  scheduleRecurring(): Promise<void>;
   /** Runs jobs as they fall due, until stopped. */
   start(): Promise<void>;
   /** Runs what is due by the server's clock, once. */
@@ -19,6 +23,7 @@ export function createJobRunner(services: Services, pgPool: pg.Pool): JobRunner 
   const taskList: TaskList = {};
   const logger = workerLogger((message) => services.log.error(message));
   const options = { pgPool, taskList, logger, noHandleSignals: true };
+  const recurring: RecurringJob[] = [];
   let runner: Runner | undefined;
 
   return {
@@ -26,6 +31,22 @@ export function createJobRunner(services: Services, pgPool: pg.Pool): JobRunner 
       taskList[job.name] = (payload) =>
         transact(services, (work) => handler(work, job.payload.parse(payload)));
     },
+    repeat(job, handler) {
+      const turn = turnOf(job);
+      recurring.push(job);
+      taskList[job.name] = async (payload) => {
+        const { period } = turn.payload.parse(payload);
+        // On its own, so that a turn that fails does not end the series.
+        await transact(services, (work) => scheduleNextTurn(work, job, period));
+        await transact(services, async (work) => {
+          if ((await handler(work)) === 'more') await schedule(work, turn, { period });
+        });
+      };
+    },
+    scheduleRecurring: () =>
+      transact(services, async (work) => {
+        for (const job of recurring) await scheduleNextTurn(work, job);
+      }),
     async start() {
       runner = await run({ ...options, concurrency: 3, parsedCronItems: [] });
     },
