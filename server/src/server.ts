@@ -19,7 +19,7 @@ export async function buildServer(surroundings: Surroundings, options: HttpOptio
   const { settings, clock } = surroundings;
   setHomeRegion(settings.PHONE_REGION);
 
-  const app = await createHttpApp(clock, options);
+  const app = await createHttpApp(surroundings, options);
   const warn = (error: Error): void => app.log.warn({ err: error }, 'Database connection failed');
   const { db, pool } = await openDatabase(settings.DATABASE_URL, warn);
   const sockets = openSockets(app.server, { db, pool, clock, onError: warn });

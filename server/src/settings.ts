@@ -13,6 +13,9 @@ const encryptedAddress = address(/^https?$/, 'https://app.example.com').refine((
   return url.protocol === 'https:' || isLoopback(url.hostname);
 }, 'must use https, unless it is a loopback address');
 
+const isNetwork = (text: string): boolean =>
+  z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(text).success;
+
 function isTimeZone(timeZone: string): boolean {
   try {
     return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
@@ -37,6 +40,12 @@ export const settingsSchema = z.object({
   PHONE_REGION: phoneRegionField.default('UY'),
   SMS_URL: encryptedAddress.optional(),
   SMS_TOKEN: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .refine((list) => list.every(isNetwork), 'must be addresses or ranges like 127.0.0.1, 10.0.0.0/8')
+    .optional(),
+  CODES_PER_CLIENT_HOUR: z.coerce.number('must be a count like 300').int().min(1).default(300),
 });
 export type Settings = z.output<typeof settingsSchema>;
 

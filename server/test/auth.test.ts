@@ -1,4 +1,4 @@
-import { authRoutes, MINUTE, userRoutes } from '@frostlane/core';
+import { authRoutes, DAY, MINUTE, userRoutes } from '@frostlane/core';
 import { apiClient } from '@frostlane/dev-server';
 import { expect } from 'vitest';
 import { test } from './support/fixtures';
@@ -78,4 +78,15 @@ test('signing out ends the session and closes its socket', async ({ carrier }) =
   await expect.poll(() => socket.connected).toBe(false);
   await expect(customer.call(userRoutes.me)).rejects.toMatchObject({ status: 401 });
   await expect(carrier.listen(customer)).rejects.toThrow('signed_out');
+});
+
+test('a session lives while it is used, and ends after 90 days without use', async ({ carrier }) => {
+  const [regular, absent] = [await carrier.customer(), await carrier.customer()];
+  for (let visit = 0; visit < 3; visit++) {
+    carrier.clock.skip(89 * DAY);
+    expect(await regular.call(userRoutes.me)).toMatchObject({ id: regular.id });
+  }
+  await expect(absent.call(userRoutes.me)).rejects.toMatchObject({ status: 401 });
+  carrier.clock.skip(90 * DAY);
+  await expect(regular.call(userRoutes.me)).rejects.toMatchObject({ status: 401 });
 });

@@ -49,6 +49,8 @@ export async function startLocalServer({
     MAIL_FROM: 'Frostlane <hello@frostlane.test>',
     PUBLIC_URL: 'http://localhost',
     PORT: '0',
+    // Everyone here signs in from loopback.
+    CODES_PER_CLIENT_HOUR: '1000000',
     ...given.settings,
   });
   const server = await buildServer(

@@ -4,15 +4,18 @@ import { invalid } from '../http/problems';
 import { transact } from '../services';
 import { findOrCreateUser } from '../users/users';
 import { sendCode, spendCode } from './codes';
+import { limitCodes } from './limits';
 import { endSession, startSession } from './sessions';
 
 const subjectOf = ({ email, phone }: Identity): string => email ?? phone ?? '';
 
 export function serveAuth(api: Api): void {
-  api.answer(authRoutes.start, async (context, { body }) => {
+  api.answer(authRoutes.start, async (context, { body, ip }) => {
     if (body.phone && !context.sms)
       throw invalid('phone', 'We can’t send texts. Sign in with your e-mail address');
-    await sendCode(context, subjectOf(body));
+    const subject = subjectOf(body);
+    await limitCodes(context, subject, ip);
+    await sendCode(context, subject);
     return {};
   });
 

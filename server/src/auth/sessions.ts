@@ -3,6 +3,10 @@ import { DAY, type Role } from '@frostlane/core';
 import type { Context, Work } from '../services';
 
 const SESSION_LIFE_MS = 90 * DAY;
+/** A session in use is renewed at most this often, so that reads seldom cost a write. */
+const RENEW_AFTER_MS = DAY;
+
+const expiryFrom = (now: Date): Date => new Date(now.getTime() + SESSION_LIFE_MS);
 
 /** Who is behind a request or a socket. */
 export interface Caller {
@@ -15,10 +19,9 @@ export const bearerToken = (header?: string): string | undefined => /^Bearer (\S
 
 export async function startSession({ db, now }: Work, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  const expiresAt = new Date(now.getTime() + SESSION_LIFE_MS);
   await db
     .insertInto('sessions')
-    .values({ tokenHash: hash('sha256', token), userId, expiresAt })
+    .values({ tokenHash: hash('sha256', token), userId, expiresAt: expiryFrom(now) })
     .execute();
   return token;
 }
@@ -28,13 +31,25 @@ export async function findCaller(
   token: string | undefined,
 ): Promise<Caller | undefined> {
   if (!token) return undefined;
-  return db
+  const session = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'role', 'tokenHash as sessionHash'])
+    .select(['users.id', 'role', 'tokenHash as sessionHash', 'expiresAt'])
     .where('tokenHash', '=', hash('sha256', token))
     .where('expiresAt', '>', now)
     .executeTakeFirst();
+  if (!session) return undefined;
+
+  const { expiresAt, ...caller } = session;
+  const renewed = expiryFrom(now);
+  if (renewed.getTime() - expiresAt.getTime() >= RENEW_AFTER_MS) {
+    await db
+      .updateTable('sessions')
+      .set({ expiresAt: renewed })
+      .where('tokenHash', '=', caller.sessionHash)
+      .execute();
+  }
+  return caller;
 }
 
 export async function endSession(work: Work, sessionHash: string): Promise<void> {

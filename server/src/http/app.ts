@@ -1,7 +1,8 @@
 import cors from '@fastify/cors';
-import { type Clock, SERVER_TIME_HEADER } from '@frostlane/core';
+import { SERVER_TIME_HEADER } from '@frostlane/core';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Surroundings } from '../services';
 import { answerError } from './errors';
 import { notFound } from './problems';
 
@@ -12,10 +13,15 @@ export interface HttpOptions {
 }
 
 export async function createHttpApp(
-  clock: Clock,
+  { clock, settings }: Surroundings,
   { allowedOrigins, logger = true }: HttpOptions,
 ): Promise<FastifyInstance> {
-  const app = Fastify({ logger, bodyLimit: 128 * 1024, frameworkErrors: answerError });
+  const app = Fastify({
+    logger,
+    trustProxy: settings.TRUSTED_PROXIES,
+    bodyLimit: 128 * 1024,
+    frameworkErrors: answerError,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);

@@ -25,12 +25,19 @@ create table sign_in_codes (
   expires_at timestamptz not null
 );
 
+create table sign_in_limits (
+  key_hash text primary key,
+  used integer not null,
+  expires_at timestamptz not null
+);
+
 create table sessions (
   token_hash text primary key,
   user_id uuid not null references users,
   expires_at timestamptz not null
 );
 create index on sessions (user_id);
+create index on sessions (expires_at);
 
 create table request_keys (
   user_id uuid not null references users,
@@ -40,6 +47,7 @@ create table request_keys (
   created_at timestamptz not null,
   primary key (user_id, key)
 );
+create index on request_keys (created_at);
 
 create table vehicle_tariffs (
   vehicle_type text primary key,
