@@ -1,6 +1,7 @@
 export * from './api/auth';
 export * from './api/deletion';
 export * from './api/dispatch';
+export * from './api/earnings';
 export * from './api/geo';
 export * from './api/notifications';
 export * from './api/operator';
@@ -27,6 +28,7 @@ export * from './rules/price';
 export * from './rules/price-lines';
 export * from './rules/temperature';
 export * from './rules/vehicle-fit';
+export * from './signature';
 export * from './time';
 export * from './tracking';
 export * from './words';

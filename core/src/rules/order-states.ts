@@ -20,7 +20,10 @@ export const FINISHED_STATUSES = ['delivered', 'cancelled'] as const;
 
 export type Actor = 'customer' | 'driver' | 'staff' | 'timer';
 
-/** Who may move an order from each status to which other. */
+/**
+ * Who may move an order from each status to which other. Staff who finish a job for a driver go straight
+ * to `delivered`, so the timeline holds no stage with a made-up time.
+ */
 const MOVES: Record<OrderStatus, Partial<Record<OrderStatus, Actor[]>>> = {
   requested: {
     assigned: ['driver', 'staff'],
@@ -31,10 +34,16 @@ const MOVES: Record<OrderStatus, Partial<Record<OrderStatus, Actor[]>>> = {
   assigned: {
     at_pickup: ['driver', 'staff'],
     requested: ['driver', 'staff', 'timer'],
+    delivered: ['staff'],
     cancelled: ['customer', 'staff'],
   },
-  at_pickup: { in_transit: ['driver', 'staff'], requested: ['driver', 'staff'], cancelled: ['staff'] },
-  in_transit: { at_dropoff: ['driver', 'staff'], cancelled: ['staff'] },
+  at_pickup: {
+    in_transit: ['driver', 'staff'],
+    requested: ['driver', 'staff'],
+    delivered: ['staff'],
+    cancelled: ['staff'],
+  },
+  in_transit: { at_dropoff: ['driver', 'staff'], delivered: ['staff'], cancelled: ['staff'] },
   at_dropoff: { delivered: ['driver', 'staff'], cancelled: ['staff'] },
   delivered: {},
   // A driver with no signal can deliver a load that was cancelled meanwhile.

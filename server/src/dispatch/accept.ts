@@ -1,38 +1,44 @@
-import { startsOnAccept } from '@frostlane/core';
 import type { Caller } from '../auth/sessions';
 import { conflict, notFound } from '../http/problems';
 import { lockOrder } from '../orders/lock';
-import { moveOrder } from '../orders/move';
+import { announce } from '../realtime/announce';
 import type { Work } from '../services';
 import { lockDriver } from '../users/users';
-import { hasActiveJob } from './availability';
-import { matchingDrivers } from './offers';
+import { giveJob } from './assign';
+import { requireGoodStanding } from './availability';
+import { jobCancelled } from './held-job';
+import { hasPair, selectFits, selectOffered } from './matching';
 
-async function requireMatch(work: Work, orderId: string, driver: Caller): Promise<void> {
-  if (!(await matchingDrivers(work, orderId)).includes(driver.id)) throw notFound('offer');
+export async function acceptOffer(work: Work, orderId: string, caller: Caller): Promise<void> {
+  const driver = await lockDriver(work, caller.id);
+  const order = await lockOrder(work, orderId);
+  const alreadyTheirs = order.driverId === caller.id;
+  if (!alreadyTheirs) {
+    requireGoodStanding(work, driver);
+    if (!driver.online) throw conflict('not_online', 'Go online to accept jobs');
+    if (!(await hasPair(selectOffered(work), orderId, caller.id))) throw notFound('offer');
+  }
+
+  if (order.status === 'cancelled') throw jobCancelled();
+  if (alreadyTheirs) return;
+  if (order.driverId) throw conflict('taken', 'Another driver took this job');
+  if (order.status === 'unassigned') throw conflict('offer_ended', 'This offer has ended');
+  await giveJob(work, order, { ...driver, id: caller.id }, caller);
 }
 
-export async function acceptOffer(work: Work, orderId: string, driver: Caller): Promise<void> {
-  const { plate } = await lockDriver(work, driver.id);
-  const order = await lockOrder(work, orderId);
-  await requireMatch(work, orderId, driver);
-  if (order.status === 'cancelled') throw conflict('cancelled', 'This job was cancelled');
-  if (order.driverId === driver.id) return;
-  if (order.driverId) throw conflict('taken', 'Another driver took this job');
-
-  const startsNow = startsOnAccept(order.scheduledAt, work.now);
-  if (startsNow && (await hasActiveJob(work, driver.id))) {
-    throw conflict('job_active', 'Finish your current job first');
-  }
-  await moveOrder(work, order, {
-    to: 'assigned',
-    by: driver,
-    changes: { driverId: driver.id, vehiclePlate: plate, startedAt: startsNow ? work.now : null },
-  });
+export async function neverOfferAgain(work: Work, orderId: string, driverId: string): Promise<void> {
+  await work.db
+    .insertInto('declinedOffers')
+    .values({ orderId, driverId })
+    .onConflict((again) => again.doNothing())
+    .execute();
+  announce(work, [driverId], 'changed', { record: 'offers' });
 }
 
 export async function declineOffer(work: Work, orderId: string, driver: Caller): Promise<void> {
   await lockDriver(work, driver.id);
-  await requireMatch(work, orderId, driver);
-  await work.db.insertInto('declinedOffers').values({ orderId, driverId: driver.id }).execute();
+  if (!(await hasPair(selectFits(work), orderId, driver.id))) throw notFound('offer');
+  const { driverId } = await lockOrder(work, orderId);
+  if (driverId === driver.id) throw conflict('accepted', 'You have accepted this job. Hand it back instead');
+  await neverOfferAgain(work, orderId, driver.id);
 }

@@ -1,31 +1,34 @@
 import { type DriverState, isLicenceValid } from '@frostlane/core';
-import { conflict } from '../http/problems';
+import { conflict, type Refusal } from '../http/problems';
+import { announce } from '../realtime/announce';
 import type { Context, Work } from '../services';
 import { lockDriver } from '../users/users';
+import { hasActiveJob } from './workload';
 
-export async function hasActiveJob({ db }: Context, driverId: string): Promise<boolean> {
-  const job = await db
-    .selectFrom('orders')
-    .select('id')
-    .where('driverId', '=', driverId)
-    .where('startedAt', 'is not', null)
-    .where('finishedAt', 'is', null)
-    .executeTakeFirst();
-  return job !== undefined;
+/** Why this driver may take no new work, if so. */
+export function standingFault({ now, settings }: Context, driver: DriverState): Refusal | undefined {
+  if (driver.suspended) return conflict('suspended', 'This account is suspended. Contact Support');
+  if (!driver.approved) return conflict('not_approved', 'We’re still checking this vehicle');
+  if (isLicenceValid(driver.licenceExpiry, settings.TIME_ZONE, now)) return undefined;
+  return conflict('licence_expired', 'The driving licence on this account has expired');
 }
 
-export function requireGoodStanding({ now, settings }: Context, driver: DriverState): void {
-  if (driver.suspended) throw conflict('suspended', 'This account is suspended. Contact Support');
-  if (!driver.approved) throw conflict('not_approved', 'We’re still checking this vehicle');
-  if (!isLicenceValid(driver.licenceExpiry, settings.TIME_ZONE, now)) {
-    throw conflict('licence_expired', 'The driving licence on this account has expired');
-  }
+export function requireGoodStanding(context: Context, driver: DriverState): void {
+  const fault = standingFault(context, driver);
+  if (fault) throw fault;
+}
+
+/** The caller holds the driver's lock. */
+export async function storeOnline(work: Work, driverId: string, online: boolean): Promise<void> {
+  await work.db.updateTable('drivers').set({ online }).where('userId', '=', driverId).execute();
+  announce(work, [driverId], 'changed', { record: 'me' });
+  announce(work, [driverId], 'changed', { record: 'offers' });
 }
 
 export async function setOnline(work: Work, driverId: string, online: boolean): Promise<void> {
   const driver = await lockDriver(work, driverId);
-  if (online) requireGoodStanding(work, driver);
-  else if (await hasActiveJob(work, driverId))
-    throw conflict('job_active', 'You stay online until your job is done');
-  await work.db.updateTable('drivers').set({ online }).where('userId', '=', driverId).execute();
+  if (await hasActiveJob(work, driverId)) {
+    if (!online) throw conflict('job_active', 'You stay online until your job is done');
+  } else if (online) requireGoodStanding(work, driver);
+  await storeOnline(work, driverId, online);
 }

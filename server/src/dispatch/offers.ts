@@ -1,46 +1,57 @@
-import { dayIn, type OrderSummary, type Page, type PageQuery, TEMP_RANGES } from '@frostlane/core';
-import { sql } from 'kysely';
+import {
+  formatKm,
+  formatMoney,
+  type Offer,
+  offerEndsAt,
+  type Page,
+  type PageQuery,
+  words,
+} from '@frostlane/core';
 import type { Caller } from '../auth/sessions';
 import { newestFirst } from '../db/page';
+import { notify } from '../notifications/notify';
+import { lockOrder } from '../orders/lock';
+import { moveOrder } from '../orders/move';
 import { selectSummaries, toSummary } from '../orders/view';
-import type { Context } from '../services';
+import type { Context, Work } from '../services';
+import type { AboutOrder } from './jobs';
+import { offeredDrivers, selectOffered } from './matching';
+import { loadClashFinder } from './workload';
 
-/** Every pair of an order and a driver who could take it, whatever the order's status. */
-export const selectMatches = ({ db, now, settings }: Context) =>
-  db
-    .selectFrom('orders')
-    .innerJoin('vehicles', 'vehicles.type', 'orders.vehicleType')
-    .innerJoin('drivers', 'drivers.userId', 'vehicles.driverId')
-    .where('orders.offeredAt', 'is not', null)
-    .where((pair) => pair.and({ approved: true, online: true, suspended: false }))
-    .where('licenceExpiry', '>=', dayIn(settings.TIME_ZONE, now))
-    .whereRef('maxWeightKg', '>=', 'weightKg')
-    .whereRef('maxPallets', '>=', 'pallets')
-    .where(
-      'minTempC',
-      '<=',
-      sql<number>`case temp_class when 'frozen' then ${TEMP_RANGES.frozen.maxC}::int else ${TEMP_RANGES.chilled.maxC}::int end`,
-    )
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('declinedOffers as declined')
-            .whereRef('declined.orderId', '=', 'orders.id')
-            .whereRef('declined.driverId', '=', 'drivers.userId'),
-        ),
-      ),
-    );
-
-export async function matchingDrivers(context: Context, orderId: string): Promise<string[]> {
-  const matches = await selectMatches(context).select('userId').where('orders.id', '=', orderId).execute();
-  return matches.map(({ userId }) => userId);
-}
-
-export function listOffers(context: Context, driver: Caller, page: PageQuery): Promise<Page<OrderSummary>> {
-  const offered = selectMatches(context)
+export async function listOffers(context: Context, driver: Caller, page: PageQuery): Promise<Page<Offer>> {
+  const findClash = await loadClashFinder(context, [driver.id]);
+  const offered = selectOffered(context)
     .select('orders.id')
     .where('userId', '=', driver.id)
     .where('status', '=', 'requested');
-  const offers = selectSummaries(context.db).where('orders.id', 'in', offered);
-  return newestFirst(offers, 'orders.serial', page, (row) => toSummary(row, driver));
+  const offers = selectSummaries(context.db)
+    .where('orders.status', '=', 'requested')
+    .where('orders.id', 'in', offered);
+  return newestFirst(offers, 'orders.serial', page, (row) => ({
+    ...toSummary(row, driver),
+    clash: findClash(driver.id, row),
+  }));
+}
+
+/** Drivers who are too busy to take the job are not disturbed. */
+export async function notifyOfOffer(work: Work, { orderId }: AboutOrder): Promise<void> {
+  const order = await lockOrder(work, orderId);
+  if (order.status !== 'requested') return;
+  const drivers = await offeredDrivers(work, orderId);
+  const findClash = await loadClashFinder(work, drivers);
+  const free = drivers.filter((driverId) => !findClash(driverId, order));
+  const route = `${order.pickup.label} to ${order.dropoff.label}`;
+  await notify(work, free, {
+    kind: 'offer',
+    title: `New job for ${formatMoney(order.driverFee, order.currency)}`,
+    body: `${route} · ${formatKm(Number(order.distanceKm))} · ${words.tempClass[order.tempClass]}`,
+    orderId,
+  });
+}
+
+export async function endOffer(work: Work, { orderId }: AboutOrder): Promise<void> {
+  const order = await lockOrder(work, orderId);
+  if (order.status !== 'requested' || !order.offeredAt) return;
+  if (offerEndsAt(order.scheduledAt, order.offeredAt) > work.now) return;
+  await moveOrder(work, order, { to: 'unassigned', by: 'timer' });
 }

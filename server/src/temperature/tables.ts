@@ -7,6 +7,8 @@ export interface TemperatureTables {
     orderId: string;
     valueC: string;
     at: Date;
+    /** `at` as the phone sent it. It is the same on every try, so it tells a repeat. */
+    phoneTime: Date | null;
     receivedAt: Date;
   };
 }
