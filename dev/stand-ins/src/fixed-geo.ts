@@ -12,6 +12,8 @@ export const FIXED_PLACES: Place[] = [
 /** Fixed suggestions and straight lines, for tests that are not about the map. */
 export const fixedGeo: Geo = {
   area: { name: 'Montevideo', southWest: { lat: -35, lng: -56.4 }, northEast: { lat: -34.7, lng: -56 } },
+  version: 'fixed',
+  tile: () => undefined,
   search: () => FIXED_PLACES,
   reverse: (at) => ({ ...at, label: 'Dropped pin', detail: null, approximate: true }),
   route(from, to) {

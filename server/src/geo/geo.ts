@@ -6,11 +6,23 @@ export interface NoRoute {
   reason: 'outside_area' | 'no_road';
 }
 
+/** A vehicle gives its heading (null if unknown), so that the route starts on its road, the way it faces. */
+export type Origin = LatLng & { heading?: number | null };
+
+export interface TileAddress {
+  z: number;
+  x: number;
+  y: number;
+}
+
 export interface Geo {
   area: Area;
+  /** Changes with the map data, so that no browser keeps the tiles of an older file. */
+  version: string;
   search(text: string): Place[];
   /** Undefined outside the area. */
   reverse(at: LatLng): Place | undefined;
-  /** A vehicle that is under way gives its heading, so that the route starts the way it faces. */
-  route(from: LatLng & { heading?: number | null }, to: LatLng): RoadRoute | NoRoute;
+  route(from: Origin, to: LatLng): RoadRoute | NoRoute;
+  /** A gzipped vector tile, or undefined where there is nothing to draw. */
+  tile(address: TileAddress): Buffer | undefined;
 }

@@ -1,0 +1,98 @@
+import type { LatLng } from '@frostlane/core';
+import { leastBy } from '../lists';
+import { DOUBT } from './doubt';
+import { houseNumbersOf } from './house-numbers';
+import type { Door } from './listings';
+import { type Match, matchName, type Name } from './match';
+import type { Street } from './streets';
+import type { Token } from './vocabulary';
+import { marksCorner, wordsOf } from './words';
+
+/** A number this far from any on the street is as doubtful as a number gets. */
+const FAR_NUMBERS = 200;
+/** Next door on the same side beats the house across the road. */
+const OTHER_SIDE_NUMBERS = 1.5;
+
+/** One thing that the typed text may mean. */
+export interface Reading extends Match {
+  label: string;
+  /** Where it is. Of several points, the rest of the text chooses one. */
+  points: LatLng[];
+  address?: string;
+  approximate?: boolean;
+}
+
+/** The street itself, a door on it, or a corner with one of the other streets that the text may name. */
+export function streetReadings(street: Street, match: Match, named: Map<Street, Name[]>): Reading[] {
+  const readings = [onStreet(street, match)];
+  if (match.left.length === 0) return readings;
+  const marker = match.left.find(({ text }) => marksCorner(text));
+  const rest = match.left.filter((token) => token !== marker);
+
+  for (const [other, at] of street.corners) {
+    for (const name of named.get(other) ?? []) {
+      const { doubt, left } = matchName(rest, name);
+      if (rest.every((token) => left.includes(token) || token.kind === 'title')) continue;
+      const both = { doubt: match.doubt + doubt + (marker ? DOUBT.corner : DOUBT.unmarkedCorner), left };
+      // In "Colonia 1234 esq. Yi" the corner only helps to find the door.
+      if (left.some(isNumber)) readings.push(onStreet(street, both));
+      else readings.push({ ...both, label: `${street.name} & ${other.name}`, points: [at] });
+    }
+  }
+  return readings;
+}
+
+const isNumber = ({ kind }: Token): boolean => kind === 'number';
+
+function onStreet(street: Street, { doubt, left }: Match): Reading {
+  const index = left.findIndex(isNumber);
+  const [number, next] = index < 0 ? [] : left.slice(index);
+  if (!number) return { doubt, left, label: street.name, points: street.stops };
+
+  const suffix = next?.place === number.place + 1 && /^(bis|[a-w])$/.test(next.text) ? next : undefined;
+  const wanted = Number(number.text);
+  const rest = left.filter((token) => token !== number && token !== suffix);
+  const found = nearestDoor(street, wanted, suffix?.text);
+  if (!found) {
+    return {
+      doubt: doubt + DOUBT.noNumbers,
+      left: rest,
+      label: street.name,
+      points: street.stops,
+      approximate: true,
+    };
+  }
+
+  const gap = Math.min(1, Math.abs(found.value - wanted) / FAR_NUMBERS);
+  const ofSuffix = found.sameSuffix ? 0 : DOUBT.otherSuffix;
+  return {
+    doubt: doubt + (gap > 0 ? DOUBT.nearNumber + gap * (DOUBT.farNumber - DOUBT.nearNumber) : ofSuffix),
+    left: rest,
+    label: `${street.name} ${found.text}`,
+    points: [found.door],
+    approximate: gap > 0 || (suffix !== undefined && !found.sameSuffix),
+  };
+}
+
+function nearestDoor(
+  { numbers, doors }: Street,
+  wanted: number,
+  suffix?: string,
+): { door: Door; value: number; text: string; sameSuffix: boolean } | undefined {
+  const value = leastBy(numbers, (number) => {
+    const gap = Math.abs(number - wanted);
+    return gap & 1 ? gap + OTHER_SIDE_NUMBERS : gap;
+  });
+  const options = doors
+    .filter((_, index) => numbers[index] === value)
+    .flatMap((door) =>
+      houseNumbersOf(door.numbers)
+        .filter((number) => number.value === value)
+        .map((number) => ({
+          ...number,
+          door,
+          sameSuffix: wordsOf(number.text).find((word) => /\D/.test(word)) === suffix,
+        })),
+    );
+  return options.find(({ sameSuffix }) => sameSuffix) ?? options[0];
+}

@@ -1,0 +1,39 @@
+import { type LatLng, MINUTE, type RoadRoute, toDistanceKm, toLngLat } from '@frostlane/core';
+import { pairsOf } from '../lists';
+import { rounded } from '../spatial';
+import { moveMs } from './network';
+import { cut } from './polyline';
+import type { Step } from './quickest';
+import { SAME_METRES } from './snap';
+import { type Leg, turnsOf } from './turns';
+
+const metresOf = ({ edge, start, end }: Step): number => (end - start) * edge.segment.metres;
+
+function pointsOf({ edge: { segment, forward }, start, end }: Step): LatLng[] {
+  const points = forward ? segment.points : segment.points.toReversed();
+  return end - start === 1 ? points : cut(points, start * segment.metres, end * segment.metres).map(rounded);
+}
+
+export function describeRoute(steps: Step[]): RoadRoute {
+  // A stop at a junction touches an edge that is never driven, and needs no turn onto it.
+  const driven = steps.filter((step) => step.end - step.start === 1 || metresOf(step) > SAME_METRES);
+  const line: LatLng[] = [];
+  const legs: Leg[] = [];
+  let metres = 0;
+  let ms = 0;
+  for (const step of driven.length > 0 ? driven : steps.slice(0, 1)) {
+    line.pop();
+    legs.push({ edge: step.edge, point: line.length, along: metres });
+    line.push(...pointsOf(step));
+    metres += metresOf(step);
+    ms += (step.end - step.start) * step.edge.ms;
+  }
+  for (const [from, onto] of pairsOf(legs)) ms += moveMs(from.edge, onto.edge);
+
+  return {
+    distanceKm: toDistanceKm(metres),
+    durationMin: Math.ceil(ms / MINUTE),
+    line: line.map(toLngLat),
+    turns: turnsOf(legs, line.length - 1),
+  };
+}

@@ -1,0 +1,53 @@
+import { bearing, between, type LatLng, metresBetween } from '@frostlane/core';
+import { pairsOf } from '../lists';
+import { eastScale } from '../spatial';
+
+export interface Foot {
+  /** Metres from the start of the line. */
+  along: number;
+  /** Metres from the line. */
+  away: number;
+  bearing: number;
+}
+
+export const lengthOf = (points: LatLng[]): number =>
+  pairsOf(points).reduce((sum, [from, to]) => sum + metresBetween(from, to), 0);
+
+export function pointAlong(points: LatLng[], metres: number): LatLng {
+  let left = metres;
+  return points.reduce((from, to) => {
+    if (left <= 0) return from;
+    const step = metresBetween(from, to);
+    const reached = left < step ? between(from, to, left / step) : to;
+    left -= step;
+    return reached;
+  });
+}
+
+/** The part of a line between two distances from its start. */
+export function cut(points: LatLng[], start: number, end: number): LatLng[] {
+  let along = 0;
+  const inside = pairsOf(points).flatMap(([from, to]) => {
+    along += metresBetween(from, to);
+    return along > start && along < end ? to : [];
+  });
+  return [pointAlong(points, start), ...inside, pointAlong(points, end)];
+}
+
+/** Where a line comes nearest to a point. */
+export function footOn(points: LatLng[], at: LatLng): Foot {
+  const scale = eastScale(at) ** 2;
+  let foot = { along: 0, away: Infinity, bearing: 0 };
+  let along = 0;
+  for (const [from, to] of pairsOf(points)) {
+    const east = to.lng - from.lng;
+    const north = to.lat - from.lat;
+    const reach = (at.lng - from.lng) * east * scale + (at.lat - from.lat) * north;
+    const share = Math.min(1, Math.max(0, reach / (east ** 2 * scale + north ** 2) || 0));
+    const away = metresBetween(at, between(from, to, share));
+    const step = metresBetween(from, to);
+    if (away < foot.away) foot = { along: along + share * step, away, bearing: bearing(from, to) };
+    along += step;
+  }
+  return foot;
+}
