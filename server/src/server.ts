@@ -6,6 +6,7 @@ import { createJobRunner, type JobRunner } from './jobs/runner';
 import { openSockets } from './realtime/sockets';
 import type { Services, Surroundings } from './services';
 import { subjects } from './subjects';
+import { openFleet } from './tracking/fleet';
 
 export interface Server {
   services: Services;
@@ -22,13 +23,15 @@ export async function buildServer(surroundings: Surroundings, options: HttpOptio
   const app = await createHttpApp(surroundings, options);
   const warn = (error: Error): void => app.log.warn({ err: error }, 'Database connection failed');
   const { db, pool } = await openDatabase(settings.DATABASE_URL, warn);
-  const sockets = openSockets(app.server, { db, pool, clock, onError: warn });
-  const services: Services = { ...surroundings, db, sockets, log: app.log };
+  const databaseUrl = settings.DATABASE_URL;
+  const { sockets, closeSockets } = openSockets(app.server, { db, databaseUrl, clock, onError: warn });
+  const basics = { ...surroundings, db, sockets, log: app.log };
+  const services: Services = { ...basics, fleet: await openFleet(basics) };
   const jobs = createJobRunner(services, pool);
 
   const api = createApi(app, services, jobs);
   for (const serve of subjects) serve(api);
-  app.addHook('preClose', () => sockets.close());
+  app.addHook('preClose', closeSockets);
   await app.ready();
   await jobs.scheduleRecurring();
 
@@ -38,6 +41,7 @@ export async function buildServer(surroundings: Surroundings, options: HttpOptio
     listen: () => app.listen({ host: settings.HOST, port: settings.PORT }),
     async close() {
       await Promise.all([jobs.stop(), app.close()]);
+      await services.fleet.close();
       await db.destroy();
     },
   };

@@ -7,6 +7,7 @@ import type { Mailer } from './messaging/mail';
 import type { Sms } from './messaging/sms';
 import type { Sockets } from './realtime/sockets';
 import type { Settings } from './settings';
+import type { Fleet } from './tracking/fleet';
 
 /** What an entry point hands in. */
 export interface Surroundings {
@@ -20,6 +21,7 @@ export interface Surroundings {
 export interface Services extends Surroundings {
   db: Db;
   sockets: Sockets;
+  fleet: Fleet;
   log: FastifyBaseLogger;
 }
 

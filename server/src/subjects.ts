@@ -10,6 +10,7 @@ import { serveOrders } from './orders/routes';
 import { servePayments } from './payments/routes';
 import { servePlaces } from './places/routes';
 import { serveSupport } from './support/routes';
+import { serveTracking } from './tracking/routes';
 import { serveUsers } from './users/routes';
 import { serveVehicles } from './vehicles/routes';
 
@@ -25,6 +26,7 @@ export const subjects: ((api: Api) => void)[] = [
   servePayments,
   servePlaces,
   serveSupport,
+  serveTracking,
   serveUsers,
   serveVehicles,
 ];

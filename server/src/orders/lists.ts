@@ -3,20 +3,21 @@ import type { Caller } from '../auth/sessions';
 import { newestFirst } from '../db/page';
 import type { Context } from '../services';
 import { matchesSearch } from './search';
+import { withLatestPing } from '../tracking/view';
 import { selectSummaries, toSummary } from './view';
 
 const ownerColumn = ({ role }: Caller): 'driverId' | 'customerId' =>
   role === 'driver' ? 'driverId' : 'customerId';
 
 export function listOrders(
-  { db }: Context,
+  { db, fleet }: Context,
   caller: Caller,
   query: OrderListQuery,
 ): Promise<Page<OrderSummary>> {
   let own = selectSummaries(db).where(ownerColumn(caller), '=', caller.id);
   if (query.list) own = own.where('finishedAt', query.list === 'current' ? 'is' : 'is not', null);
   if (query.q) own = own.where(matchesSearch(query.q));
-  return newestFirst(own, 'orders.serial', query, (row) => toSummary(row, caller));
+  return newestFirst(own, 'orders.serial', query, (row) => toSummary(withLatestPing(fleet, row), caller));
 }
 
 export async function countOrders(

@@ -4,6 +4,7 @@ import type { Caller } from '../auth/sessions';
 import { notFound } from '../http/problems';
 import { announce, STAFF } from '../realtime/announce';
 import type { Work } from '../services';
+import { trackChange } from '../tracking/legs';
 import type { OrderRow, OrderTables } from './tables';
 
 declare const locked: unique symbol;
@@ -43,16 +44,17 @@ export async function insertOrder(
 
 /** For anything but the status, which only `moveOrder` changes. */
 export async function updateOrder(
-  { db, now }: Work,
+  work: Work,
   order: LockedOrder,
   changes: OrderChanges,
 ): Promise<LockedOrder> {
-  const updated = await db
+  const updated = await work.db
     .updateTable('orders')
-    .set({ ...changes, updatedAt: now })
+    .set({ ...changes, updatedAt: work.now })
     .where('id', '=', order.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  await trackChange(work, order, updated);
   return updated as LockedOrder;
 }
 

@@ -14,7 +14,7 @@ import type { Db } from '../db/tables';
 import { notFound } from '../http/problems';
 import type { Context } from '../services';
 import { lastReadingColumn, readingsColumn, toReading } from '../temperature/view';
-import { lastPingColumn, legColumn, toPosition } from '../tracking/view';
+import { lastPingColumn, legColumn, toLastPing, withLatestPing } from '../tracking/view';
 import { maySee } from './lock';
 
 export const selectSummaries = (db: Db) =>
@@ -52,7 +52,7 @@ export function toSummary(row: SummaryRow, viewer: Caller): OrderSummary {
     paymentStatus: row.paymentStatus,
     flagged: row.flagged,
     lastReading: row.lastReading && toReading(row.lastReading),
-    lastPing: row.lastPing && isActiveJob(row) ? toPosition(row.lastPing) : null,
+    lastPing: toLastPing(row),
     rating: row.rating,
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
@@ -60,7 +60,7 @@ export function toSummary(row: SummaryRow, viewer: Caller): OrderSummary {
   };
 }
 
-export async function viewOrder({ db }: Context, id: string, viewer: Caller): Promise<Order> {
+export async function viewOrder({ db, fleet }: Context, id: string, viewer: Caller): Promise<Order> {
   const row = await selectSummaries(db)
     .leftJoin('orderRoutes', 'orderRoutes.orderId', 'orders.id')
     .leftJoin('users as driver', 'driver.id', 'orders.driverId')
@@ -80,7 +80,7 @@ export async function viewOrder({ db }: Context, id: string, viewer: Caller): Pr
 
   const phone = isStaff(viewer.role) || !isFinished(row.status) ? row.driverPhone : null;
   return {
-    ...toSummary(row, viewer),
+    ...toSummary(withLatestPing(fleet, row), viewer),
     priceLines: row.priceLines,
     holdReleased: row.holdReleased,
     route: row.route,

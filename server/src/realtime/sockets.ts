@@ -1,22 +1,30 @@
 import type { Server as HttpServer } from 'node:http';
-import { type Clock, isStaff, SECOND, type ServerEvents } from '@frostlane/core';
+import type { Duplex } from 'node:stream';
+import { type ClientEvents, type Clock, isStaff, SECOND, type ServerEvents } from '@frostlane/core';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type pg from 'pg';
 import { type DefaultEventsMap, Server } from 'socket.io';
 import { bearerToken, type Caller, findCaller } from '../auth/sessions';
 import type { Db } from '../db/tables';
+import { openAdapterPool } from './adapter-pool';
 import { STAFF } from './announce';
 
-export type Sockets = Server<DefaultEventsMap, ServerEvents, DefaultEventsMap, Caller>;
+/** A client may send anything under a message's name. */
+type Unchecked = Record<keyof ClientEvents, (...sent: unknown[]) => void>;
+
+export type Sockets = Server<Unchecked, ServerEvents, DefaultEventsMap, Caller>;
 
 interface SocketParts {
   db: Db;
-  pool: pg.Pool;
+  databaseUrl: string;
   clock: Clock;
   onError: (error: Error) => void;
 }
 
-export function openSockets(httpServer: HttpServer, { db, pool, clock, onError }: SocketParts): Sockets {
+export function openSockets(
+  httpServer: HttpServer,
+  { db, databaseUrl, clock, onError }: SocketParts,
+): { sockets: Sockets; closeSockets(): Promise<void> } {
+  const adapterPool = openAdapterPool(databaseUrl, onError);
   const sockets: Sockets = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
@@ -24,7 +32,7 @@ export function openSockets(httpServer: HttpServer, { db, pool, clock, onError }
     pingInterval: 15 * SECOND,
     pingTimeout: 10 * SECOND,
     maxHttpBufferSize: 4096,
-    adapter: createAdapter(pool, { errorHandler: onError }),
+    adapter: createAdapter(adapterPool.pool, { errorHandler: onError }),
   });
 
   sockets.use((socket, next) => {
@@ -51,5 +59,16 @@ export function openSockets(httpServer: HttpServer, { db, pool, clock, onError }
     socket.emit('clock', { now: clock.now().toISOString() });
   });
 
-  return sockets;
+  const links = new Set<Duplex>();
+  httpServer.on('upgrade', (_request, link) => links.add(link.once('close', () => links.delete(link))));
+
+  async function closeSockets(): Promise<void> {
+    // A phone in a tunnel never answers the goodbye, and must not hold up the stop.
+    const patience = setTimeout(() => links.forEach((link) => link.destroy()), SECOND);
+    await sockets.close();
+    clearTimeout(patience);
+    await adapterPool.close();
+  }
+
+  return { sockets, closeSockets };
 }

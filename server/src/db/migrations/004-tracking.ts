@@ -7,8 +7,9 @@ create table location_pings (
   heading smallint,
   at timestamptz not null,
   arrives_at timestamptz,
-  primary key (order_id, at)
+  primary key (order_id, driver_id, at)
 );
+create index on location_pings (at);
 
 create table order_legs (
   order_id uuid primary key references orders,
