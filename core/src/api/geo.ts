@@ -84,7 +84,12 @@ export const geoRoutes = defineRoutes({
     path: '/geo/route',
     summary: 'The quickest way by road',
     access: 'signed_in',
-    query: z.object({ from: latLngText, to: latLngText }),
+    query: z.object({
+      from: latLngText,
+      to: latLngText,
+      /** Of a vehicle at `from`, in degrees clockwise from north, so that the route starts the way it faces. */
+      heading: z.coerce.number<number>('Give the heading in degrees').min(0).max(360).optional(),
+    }),
     response: roadRouteSchema,
   },
 });

@@ -1,6 +1,6 @@
 import type { LatLng, RoadRoute } from '@frostlane/core';
 import { invalid } from '../http/problems';
-import type { Geo } from './geo';
+import type { Geo, Origin } from './geo';
 
 export const outsideArea = (geo: Geo): string =>
   `That place is outside ${geo.area.name}, the area that we cover`;
@@ -8,7 +8,7 @@ export const outsideArea = (geo: Geo): string =>
 /** The route, or a refusal that names the field of the end at fault. */
 export function requireRoute(
   geo: Geo,
-  from: LatLng,
+  from: Origin,
   to: LatLng,
   fields: { from: string; to: string } = { from: 'pickup', to: 'dropoff' },
 ): RoadRoute {

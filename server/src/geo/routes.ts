@@ -16,6 +16,6 @@ export function serveGeo(api: Api): void {
   });
 
   api.answer(geoRoutes.route, ({ geo }, { query }) =>
-    requireRoute(geo, query.from, query.to, { from: 'from', to: 'to' }),
+    requireRoute(geo, { ...query.from, heading: query.heading }, query.to, { from: 'from', to: 'to' }),
   );
 }
