@@ -9,6 +9,7 @@ import { serveOperator } from './operator/routes';
 import { serveOrders } from './orders/routes';
 import { servePayments } from './payments/routes';
 import { servePlaces } from './places/routes';
+import { serveRecord } from './record/routes';
 import { serveSupport } from './support/routes';
 import { serveTracking } from './tracking/routes';
 import { serveUsers } from './users/routes';
@@ -25,6 +26,7 @@ export const subjects: ((api: Api) => void)[] = [
   serveOrders,
   servePayments,
   servePlaces,
+  serveRecord,
   serveSupport,
   serveTracking,
   serveUsers,

@@ -182,6 +182,14 @@ describe('an invoice', () => {
     expect((await wallet(customer)).credit).toEqual({ limit: '10.00', used: '41.60', left: '0.00' });
   });
 
+  test('stays within the credit limit when refused orders are changed to it at once', async ({ carrier }) => {
+    const customer = await carrier.customer();
+    await backOffice(carrier).setCreditLimit(customer, '30.00');
+    const refused = await Promise.all([1, 2, 3, 4].map(() => carrier.book(customer, WALLET)));
+    await Promise.allSettled(refused.map((order) => pay(customer, order, 'invoice')));
+    expect((await wallet(customer)).credit.used).toBe('20.80');
+  });
+
   test('opens on delivery, and frees its credit when it is paid or cancelled', async ({ carrier }) => {
     const [customer, staff] = [await carrier.customer(), backOffice(carrier)];
     const open = async () => (await customer.call(paymentRoutes.openInvoices)).items.map(({ id }) => id);

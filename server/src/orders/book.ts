@@ -17,6 +17,7 @@ import type { Caller } from '../auth/sessions';
 import { requireRoute } from '../geo/require-route';
 import { conflict, invalid } from '../http/problems';
 import type { Work } from '../services';
+import { lockAccount } from '../users/users';
 import { readTerms, tariffOf } from '../vehicles/tariffs';
 import { insertOrder, type LockedOrder } from './lock';
 import { recordStatus } from './move';
@@ -43,6 +44,8 @@ function requireFit(tariff: VehicleTariff, booking: Booking): void {
 }
 
 export async function bookOrder(work: Work, customer: Caller, booking: Booking): Promise<LockedOrder> {
+  // So that an account cannot be deleted while its order is being made.
+  await lockAccount(work, customer.id);
   const scheduledAt = pickupTime(booking, work.now);
   const tariff = await tariffOf(work, booking.vehicleType);
   requireFit(tariff, booking);

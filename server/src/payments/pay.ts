@@ -48,7 +48,7 @@ export async function payOrder(
   const order = await (fromWallet ? drawOnWallet(work, before) : changeMethod(work, before, method));
   if (fromWallet && order.paymentStatus === 'unpaid') return { refusal: await explainShortfall(work, order) };
 
-  if (order.status === 'requested' && !isCovered(before)) await putOnOffer(work, order);
+  if (!isCovered(before)) await putOnOffer(work, order);
   announceOrder(work, order);
   return { refusal: null };
 }

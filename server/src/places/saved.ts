@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { violates } from '../db/connect';
 import { conflict, invalid, notFound } from '../http/problems';
 import type { Context, Work } from '../services';
+import { lockAccount } from '../users/users';
 
 function explainTakenName(error: unknown): never {
   if (violates(error, 'one_place_a_name')) throw invalid('name', 'You already have a place with this name');
@@ -21,7 +22,7 @@ export async function listSavedPlaces({ db }: Context, userId: string): Promise<
 
 export async function savePlace(work: Work, userId: string, place: SavedPlaceInput): Promise<SavedPlace> {
   // Saves take turns, so that two at once cannot both take the last free slot.
-  await work.db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+  await lockAccount(work, userId);
   if ((await listSavedPlaces(work, userId)).length >= MAX_SAVED_PLACES) {
     throw conflict('too_many_places', `You can save up to ${MAX_SAVED_PLACES} places. Remove one first`);
   }

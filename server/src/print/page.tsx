@@ -2,7 +2,7 @@ import type { Printable } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 import { Logo } from './logo';
-import { PAGE_STYLE } from './style';
+import { pageStyle } from './style';
 
 interface Page {
   /** Also names the file, so it must hold no text of a user's. */
@@ -10,7 +10,7 @@ interface Page {
   subtitle: ReactNode;
   body: ReactNode;
   footer: ReactNode;
-  /** Rules beyond those of PAGE_STYLE. */
+  /** Rules beyond those of `pageStyle`. */
   style?: string;
 }
 
@@ -24,7 +24,7 @@ export function printablePage({ title, subtitle, body, footer, style = '' }: Pag
         <meta charSet="utf-8" />
         <meta httpEquiv="Content-Security-Policy" content={LOADS_NOTHING} />
         <title>{title}</title>
-        <style>{PAGE_STYLE + style}</style>
+        <style>{pageStyle(title) + style}</style>
       </head>
       <body>
         <header>

@@ -1,11 +1,11 @@
 import { colors } from '@frostlane/core/theme';
 import { FONT_FACES } from './fonts';
 
-export const PAGE_STYLE = `
+export const pageStyle = (title: string): string => `
 ${FONT_FACES}
 @page {
-  size: A4; margin: 12mm 14mm 14mm;
-  @bottom-right { content: counter(page) " / " counter(pages); font: 7.5pt Poppins, sans-serif; color: ${colors.muted}; }
+  size: A4; margin: 12mm 14mm 14mm; font: 7.5pt Poppins, sans-serif; color: ${colors.muted};
+  @bottom-right { content: ${JSON.stringify(title)} " · Page " counter(page) " of " counter(pages); }
 }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {

@@ -1,5 +1,6 @@
 import { type Printable, words } from '@frostlane/core';
 import type { Caller } from '../auth/sessions';
+import { findSignature } from '../dispatch/delivery';
 import { viewOrder } from '../orders/view';
 import { printablePage } from '../print/page';
 import type { Context } from '../services';
@@ -12,6 +13,7 @@ import { recordTimes } from './times';
 export async function deliveryRecord(context: Context, orderId: string, viewer: Caller): Promise<Printable> {
   const order = await viewOrder(context, orderId, viewer);
   const customer = await viewUser(context, order.customerId);
+  const signature = await findSignature(context, orderId);
   const zone = context.settings.TIME_ZONE;
   const instants = [...order.events, ...order.readings].map(({ at }) => at);
   const times = recordTimes(zone, instants);
@@ -33,12 +35,12 @@ export async function deliveryRecord(context: Context, orderId: string, viewer: 
         <Parties {...record} customer={customer} />
         <div className="columns">
           <Timeline {...record} />
-          <Recipient {...record} />
+          <Recipient {...record} signature={signature} />
           <Price {...record} />
         </div>
         <Readings {...record} />
       </>
     ),
-    footer: `${order.number} · Issued on ${times.long(context.now.toISOString())} · All times are in the ${zone.replaceAll('_', ' ')} time zone`,
+    footer: `Issued on ${times.long(context.now.toISOString())} · All times are in the ${zone.replaceAll('_', ' ')} time zone`,
   });
 }

@@ -6,6 +6,9 @@ import {
   formatPallets,
   formatPhone,
   formatWeight,
+  type Signature,
+  SIGNATURE_BOX,
+  signaturePath,
   type Stop,
   type User,
   words,
@@ -114,13 +117,23 @@ export function Price({ order }: RecordProps): ReactElement {
   );
 }
 
-export function Recipient({ order }: RecordProps): ReactElement {
-  const missing = order.status === 'delivered' ? 'No signature was taken' : 'Not delivered';
+export function Recipient({ order, signature }: RecordProps & { signature: Signature | null }): ReactElement {
   return (
     <section className="card">
       <h2>Received by</h2>
       <Line text={order.recipientName} className="lead" />
-      <p className="muted">{missing}</p>
+      {signature ? (
+        <svg
+          className="signature"
+          viewBox={`0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}`}
+          role="img"
+          aria-label="Signature"
+        >
+          <path d={signaturePath(signature)} />
+        </svg>
+      ) : (
+        <p className="muted">{order.status === 'delivered' ? 'No signature on file' : 'Not delivered'}</p>
+      )}
     </section>
   );
 }

@@ -12,6 +12,10 @@ export const RECORD_STYLE = `
 .none, li { background: ${colors.tile}; }
 .passed { color: ${colors.success}; background: ${colors['success-tint']}; }
 .flagged { color: ${colors.danger}; background: ${colors['danger-tint']}; }
+.signature {
+  display: block; width: 100%; overflow: visible; border-bottom: 1px solid ${colors['input-line']};
+  fill: none; stroke: ${colors.ink}; stroke-width: 4; stroke-linecap: round; stroke-linejoin: round;
+}
 figure { break-inside: avoid; }
 figure svg { display: block; }
 figcaption { margin: 1mm 0 2mm; font-size: 7.5pt; }

@@ -40,7 +40,7 @@ export function Readings({ order, times }: RecordProps): ReactElement | null {
         <TemperatureChart order={order} times={times} />
         <figcaption className="muted">
           The shaded band is the allowed range{order.flagged && ', and ▲ marks a reading outside it'}. The
-          driver typed each reading by hand, and nothing was recorded between them.
+          driver typed each reading by hand.
         </figcaption>
       </figure>
       <ol className="readings">
