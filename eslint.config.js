@@ -5,7 +5,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const workspaces = (...names) => names.flatMap((name) => [`@frostlane/${name}`, `**/../${name}/**`]);
-const tooling = [...workspaces('dev', 'test', 'bench', 'stand-ins', 'workbench'), '@frostlane/dev-*'];
+const tooling = [...workspaces('dev', 'test', 'bench', 'stand-ins'), '@frostlane/dev-*'];
 const oneWay = 'Imports run one way: dev, test, bench → app, server, office → core.';
 
 const forbid = (files, group, { message = oneWay, ignores = [] } = {}) => ({
@@ -28,8 +28,8 @@ export default defineConfig(
     },
   },
   {
-    // Metro, Babel and Jest load their settings as CommonJS.
-    files: ['**/{metro,babel,jest}.config.js'],
+    // Metro, Babel, Jest and Tailwind load their settings as CommonJS.
+    files: ['**/{metro,babel,jest,tailwind}.config.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  body: string;
+  confirm?: ButtonProps;
+  /** Also what Android's back button does. */
+  dismiss: Pick<ButtonProps, 'label' | 'onPress'>;
+  children?: ReactNode;
+}
+
+/** A centred question, open for as long as it is mounted. */
+export function Dialog({ icon, title, body, confirm, dismiss, children }: Props): ReactNode {
+  const grave = confirm?.kind === 'danger';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={dismiss.onPress}
+    >
+      <ScrollView className="bg-ink/50" contentContainerClassName="grow justify-center px-edge py-12">
+        <View className="w-full max-w-[400px] gap-3 self-center rounded-sheet bg-white p-5">
+          <View
+            className={`size-16 items-center justify-center self-center rounded-full ${grave ? 'bg-danger-tint' : 'bg-brand-soft'}`}
+          >
+            <Icon name={icon} size={32} color={grave ? 'danger' : 'ink'} />
+          </View>
+          <Text role="heading" variant="title" className="text-center">
+            {title}
+          </Text>
+          <Text color="muted" className="mb-1 text-center">
+            {body}
+          </Text>
+          {children}
+          {confirm && <Button {...confirm} />}
+          <Button kind={confirm ? 'outline' : 'primary'} {...dismiss} />
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Page } from '@frostlane/core';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+import { useOnline } from '../features/connection';
+import { t } from '../i18n';
+import { Loadable, type Query } from './Loadable';
+import { Notice } from './Notice';
+import { Spinner } from './Spinner';
+
+interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage(): unknown;
+}
+
+interface Props<Item> {
+  query: PagedQuery<Item>;
+  renderItem(item: Item): ReactElement;
+  empty: ReactElement;
+  header?: ReactNode;
+}
+
+/** A list from an infinite query, with pull to refresh. It goes in a `fill` screen. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+}: Props<Item>): ReactNode {
+  const [refreshing, setRefreshing] = useState(false);
+  const items = useMemo(() => query.currentData?.pages.flatMap((page) => page.items), [query.currentData]);
+  const failure = useOnline() && items && !query.isFetching && query.error?.message;
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    await query.refetch();
+    setRefreshing(false);
+  }
+
+  const top = (
+    <>
+      {header}
+      {failure && (
+        <Notice tone="danger" title={failure} action={{ label: t('common.retry'), onPress: refresh }} />
+      )}
+    </>
+  );
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={({ item }) => renderItem(item)}
+      initialNumToRender={6}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow gap-3 px-edge py-4"
+      refreshing={refreshing}
+      onRefresh={refresh}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      ListHeaderComponent={header || failure ? top : null}
+      ListHeaderComponentStyle={{ gap: 12 }}
+      ListEmptyComponent={<Loadable query={query}>{() => empty}</Loadable>}
+      ListFooterComponent={query.isFetchingNextPage ? <Spinner color="muted" /> : null}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from './OfflineBanner';
+
+interface Props {
+  header?: ReactNode;
+  /** Pinned at the bottom, above the keyboard: the screen's one yellow action. */
+  footer?: ReactNode;
+  /** The children fill the screen and do their own scrolling, as a list or a map does. */
+  fill?: boolean;
+  /** What the Offline banner says here. */
+  offlineDetail?: string;
+  children: ReactNode;
+}
+
+export function Screen({ header, footer, fill, offlineDetail, children }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-white">
+      <View
+        className="flex-1"
+        style={{ paddingTop: insets.top, paddingBottom: aboveTabBar ? 0 : insets.bottom }}
+      >
+        <OfflineBanner detail={offlineDetail} />
+        {header}
+        {fill ? (
+          <View className="flex-1">{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow gap-3 px-edge pb-4 pt-1"
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View className="gap-2 px-edge pb-3 pt-2">{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,8 @@
+import { type ColorName, colors } from '@frostlane/core/theme';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { t } from '../i18n';
+
+export function Spinner({ color = 'ink' }: { color?: ColorName }): ReactNode {
+  return <ActivityIndicator aria-label={t('common.loading')} color={colors[color]} />;
+}

@@ -1,0 +1,20 @@
+import type { ServerMessages } from '@frostlane/core';
+import { api } from '../../store/api';
+import type { Session } from '../session/session';
+
+type Tags = Parameters<typeof api.util.invalidateTags>[0];
+
+function tagsOf({ record, id }: ServerMessages['changed']): Tags {
+  if (record === 'order') return ['orders', { type: 'order', id }];
+  return [record === 'ticket' ? 'tickets' : record];
+}
+
+/** A message only says what is outdated. The cache then asks the server. */
+export function refreshOnMessages({ socket, store }: Session): void {
+  const refresh = (change: ServerMessages['changed']): void => {
+    store.dispatch(api.util.invalidateTags(tagsOf(change)));
+  };
+  socket.on('changed', refresh);
+  socket.on('status', ({ orderId }) => refresh({ record: 'order', id: orderId }));
+  socket.on('temp_alert', ({ orderId }) => refresh({ record: 'order', id: orderId }));
+}

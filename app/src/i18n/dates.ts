@@ -1,0 +1,26 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { t } from '.';
+
+/** "09:26", in the phone's zone like every time that the app shows. */
+export const formatTime = (instant: string | Date): string => format(instant, 'HH:mm');
+
+export function formatNearDay(instant: string | Date, now: Date): string {
+  const daysAhead = differenceInCalendarDays(instant, now);
+  if (daysAhead === 0) return t('common.today');
+  if (daysAhead === -1) return t('common.yesterday');
+  if (daysAhead === 1) return t('common.tomorrow');
+  if (daysAhead > 0 && daysAhead < 7) return format(instant, 'EEE');
+  return format(instant, Math.abs(daysAhead) < 180 ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** "Today 09:26", "Fri 06:30", "3 Jan 17:45". */
+export function formatWhen(instant: string | Date, now: Date): string {
+  return `${formatNearDay(instant, now)} ${formatTime(instant)}`;
+}
+
+/** A calendar day such as 2027-01-31, which is the same day in every zone. */
+export const formatDay = (day: string): string => format(parseISO(day), 'd MMM yyyy');
+
+export const toDay = (picked: Date): string => format(picked, 'yyyy-MM-dd');

@@ -1,0 +1,4 @@
+export const account = {
+  title: 'Account',
+  signOut: 'Sign out',
+} as const;

@@ -1,0 +1,5 @@
+export { words } from '@frostlane/core';
+export { account } from './account';
+export { common } from './common';
+export { orders } from './orders';
+export { signIn } from './sign-in';

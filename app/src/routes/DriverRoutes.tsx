@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { AccountScreen } from '../screens/common/account/AccountScreen';
+import { HEADERLESS, Stack, Tabs } from './navigators';
+import { TabBar } from './TabBar';
+
+function DriverTabs(): ReactNode {
+  return (
+    <Tabs.Navigator screenOptions={HEADERLESS} tabBar={TabBar}>
+      <Tabs.Screen name="Account" component={AccountScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+export function DriverRoutes(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={HEADERLESS}>
+      <Stack.Screen name="Tabs" component={DriverTabs} />
+    </Stack.Navigator>
+  );
+}

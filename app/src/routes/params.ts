@@ -1,0 +1,32 @@
+import type { APP_ROLES, Identity } from '@frostlane/core';
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+export type TabParams = {
+  NewOrder: undefined;
+  Orders: undefined;
+  Support: undefined;
+  Jobs: undefined;
+  ActiveJob: undefined;
+  Account: undefined;
+};
+
+/** Every screen that is pushed. Which of them exist depends on who is signed in. */
+export type StackParams = {
+  Welcome: undefined;
+  Code: { identity: Identity };
+  Role: undefined;
+  ProfileSetup: { role: (typeof APP_ROLES)[number] };
+
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  NewTicket: { orderId?: string; subject?: string } | undefined;
+
+  Order: { id: string };
+  Wallet: undefined;
+  SavedPlaces: undefined;
+
+  Earnings: undefined;
+};
+
+export interface ScreenProps<Name extends keyof StackParams> {
+  route: RouteProp<StackParams, Name>;
+}

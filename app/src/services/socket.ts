@@ -1,0 +1,19 @@
+import { SECOND, type ServerEvents } from '@frostlane/core';
+import { io, type Socket } from 'socket.io-client';
+
+export type AppSocket = Socket<ServerEvents>;
+
+/** The app's one socket. Once told to connect, it keeps trying for ever, with backoff and jitter. */
+export function createSocket(apiUrl: string, token: string | null): AppSocket {
+  return io(apiUrl, {
+    transports: ['websocket'],
+    autoConnect: false,
+    forceNew: true,
+    extraHeaders: { Authorization: `Bearer ${token}` },
+    auth: { token },
+    reconnectionDelay: SECOND / 2,
+    reconnectionDelayMax: 10 * SECOND,
+    randomizationFactor: 0.5,
+    timeout: 10 * SECOND,
+  });
+}
