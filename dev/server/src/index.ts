@@ -1,5 +1,6 @@
 export * from './client';
 export * from './databases';
+export * from './expo';
 export * from './link';
 export * from './local-server';
 export * from './mailbox';

@@ -1,0 +1,21 @@
+import type { Device } from '@frostlane/app/src/services/device';
+import { DateInput } from './DateInput';
+import { phoneStorage, phoneTokenStore } from './storage';
+import { showSystemNote } from './system-note';
+
+export function browserDevice(phone: string, apiUrl: string): Device {
+  return {
+    apiUrl,
+    tokenStore: phoneTokenStore(phone),
+    storage: phoneStorage(phone),
+    links: {
+      open: async (url) => showSystemNote(`The phone opens ${url}`),
+      openSettings: async () => showSystemNote('The phone opens its settings'),
+    },
+    onNetworkChange(listener) {
+      addEventListener('online', listener);
+      return () => removeEventListener('online', listener);
+    },
+    DatePicker: DateInput,
+  };
+}

@@ -1,0 +1,44 @@
+import { openLink } from '@frostlane/dev-server';
+import { BUNDLED_REGION, loadRegion } from '@frostlane/server';
+import { test as base, expect } from '@playwright/test';
+import { runningClock, startCarrier } from '../../server/test/support/carrier';
+import { collectErrors } from './errors';
+import { asPhone } from './phone';
+
+export { expect };
+
+export const test = base.extend({
+  region: [({ geoFile }, provide) => loadRegion(geoFile).then(provide), { scope: 'worker' }],
+  geoFile: [BUNDLED_REGION, { scope: 'worker', option: true }],
+
+  carrier: async ({ region }, provide) => {
+    const carrier = await startCarrier({ clock: runningClock(), geo: region });
+    await provide(carrier);
+    await carrier.close();
+  },
+
+  /** Opens the app in a browser context of its own, signed in if a user is given. */
+  openPhone: async ({ browser, carrier }, provide) => {
+    const opened = [];
+    const errors = [];
+    await provide(async (user, { prepare, ...contextOptions } = {}) => {
+      const link = await openLink(carrier.url);
+      const address = new URL(`?phone=test&api=${link.url}`, process.env.APP_URL);
+      const localStorage = user ? [{ name: 'test/token', value: user.token }] : [];
+      const context = await browser.newContext({
+        viewport: { width: 390, height: 844 },
+        timezoneId: 'America/Montevideo',
+        storageState: { cookies: [], origins: [{ origin: address.origin, localStorage }] },
+        ...contextOptions,
+      });
+      opened.push(context, link);
+      const page = await context.newPage();
+      collectErrors(page, errors);
+      await prepare?.(page);
+      await page.goto(address.href);
+      return asPhone(page, link);
+    });
+    for (const each of opened) await each.close();
+    expect(errors, 'errors in the console').toEqual([]);
+  },
+});
