@@ -90,3 +90,15 @@ test('a session lives while it is used, and ends after 90 days without use', asy
   carrier.clock.skip(90 * DAY);
   await expect(regular.call(userRoutes.me)).rejects.toMatchObject({ status: 401 });
 });
+
+test("what has expired is swept away, and an expired session's socket is closed", async ({ carrier }) => {
+  const customer = await carrier.customer();
+  await customer.call(userRoutes.savePreferences, {}, 'key');
+  await requestCode(carrier);
+  const socket = await carrier.listen(customer);
+  await carrier.advance(90 * DAY);
+  await expect.poll(() => socket.connected).toBe(false);
+  for (const table of ['sessions', 'signInCodes', 'signInLimits', 'requestKeys']) {
+    expect(await carrier.db.selectFrom(table).selectAll().execute()).toEqual([]);
+  }
+});

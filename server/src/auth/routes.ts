@@ -6,6 +6,7 @@ import { findOrCreateUser } from '../users/users';
 import { sendCode, spendCode } from './codes';
 import { limitCodes } from './limits';
 import { endSession, startSession } from './sessions';
+import { SWEEP_EXPIRED, sweepExpired } from './sweep';
 
 const subjectOf = ({ email, phone }: Identity): string => email ?? phone ?? '';
 
@@ -31,4 +32,6 @@ export function serveAuth(api: Api): void {
     await endSession(work, caller.sessionHash);
     return {};
   });
+
+  api.repeat(SWEEP_EXPIRED, sweepExpired);
 }

@@ -1,5 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY, type Role } from '@frostlane/core';
+import type { ExpressionOrFactory, SqlBool } from 'kysely';
+import type { Tables } from '../db/tables';
 import type { Context, Work } from '../services';
 
 const SESSION_LIFE_MS = 90 * DAY;
@@ -52,12 +54,21 @@ export async function findCaller(
   return caller;
 }
 
-export async function endSession(work: Work, sessionHash: string): Promise<void> {
-  await work.db.deleteFrom('sessions').where('tokenHash', '=', sessionHash).execute();
-  work.afterCommit(() => work.sockets.in(sessionHash).disconnectSockets(true));
+async function endSessions(
+  work: Work,
+  which: ExpressionOrFactory<Tables, 'sessions', SqlBool>,
+): Promise<void> {
+  const ended = await work.db.deleteFrom('sessions').where(which).returning('tokenHash').execute();
+  const rooms = ended.map(({ tokenHash }) => tokenHash);
+  // To Socket.IO, no rooms means everyone.
+  if (rooms.length > 0) work.afterCommit(() => work.sockets.in(rooms).disconnectSockets(true));
 }
 
-export async function endAllSessions(work: Work, userId: string): Promise<void> {
-  await work.db.deleteFrom('sessions').where('userId', '=', userId).execute();
-  work.afterCommit(() => work.sockets.in(userId).disconnectSockets(true));
-}
+export const endSession = (work: Work, sessionHash: string): Promise<void> =>
+  endSessions(work, (session) => session('tokenHash', '=', sessionHash));
+
+export const endAllSessions = (work: Work, userId: string): Promise<void> =>
+  endSessions(work, (session) => session('userId', '=', userId));
+
+export const endExpiredSessions = (work: Work): Promise<void> =>
+  endSessions(work, (session) => session('expiresAt', '<=', work.now));

@@ -17,6 +17,15 @@ export async function notifyOfMove(work: Work, moved: Moved): Promise<void> {
     return notify(work, [userId], { ...news, kind: 'status', body, orderId: order.id });
   }
 
+  // An offer that can no longer be taken would only clutter the drivers' inboxes.
+  if (before?.status === 'requested') {
+    await work.db
+      .deleteFrom('notifications')
+      .where('orderId', '=', order.id)
+      .where('kind', '=', 'offer')
+      .execute();
+  }
+
   await tell(order.customerId, await customerNews(work, moved));
 
   const driverId = order.driverId ?? before?.driverId;
