@@ -1,18 +1,59 @@
 import { idParams } from '@frostlane/core';
+import { sql } from 'kysely';
 import type { Job } from '../jobs/job';
 import type { Work } from '../services';
+import { eraseMentions } from './erase-mentions';
+import { eraseCustomerFromOrders, eraseDriverFromOrders } from './erase-orders';
 
 export const ERASE_ACCOUNT: Job<{ id: string }> = { name: 'erase_account', payload: idParams };
 
-/** The account's row stays, with nothing in it, so that orders and the ledger still add up. */
-export async function eraseAccount({ db, now }: Work, { id }: { id: string }): Promise<void> {
-  for (const table of ['notifications', 'tickets', 'requestKeys'] as const) {
-    await db.deleteFrom(table).where('userId', '=', id).execute();
+/** Other people's stored answers quote these records. Their keys stay taken, so no write can run twice. */
+async function voidStoredResults({ db }: Work, ids: string[]): Promise<void> {
+  await db
+    .updateTable('requestKeys')
+    .set({ result: null, requestHash: '' })
+    .where('result', 'like', sql<string>`any(${ids.map((id) => `%${id}%`)})`)
+    .execute();
+}
+
+async function eraseOwnRecords({ db }: Work, userId: string): Promise<void> {
+  for (const table of ['notifications', 'tickets', 'savedPlaces', 'requestKeys'] as const) {
+    await db.deleteFrom(table).where('userId', '=', userId).execute();
   }
   await db
+    .updateTable('ledgerEntries')
+    .set({ note: null })
+    .where('userId', '=', userId)
+    .where('note', 'is not', null)
+    .execute();
+  // A timer about one person, such as a licence's expiry, has their id in its key.
+  await sql`
+    select graphile_worker.remove_job(key) from graphile_worker.jobs where key like ${`%${userId}%`}
+  `.execute(db);
+}
+
+/** The account's row stays, with nothing in it, so that orders and the ledger still add up. */
+export async function eraseAccount(work: Work, { id }: { id: string }): Promise<void> {
+  const user = await work.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .where('deletionRequestedAt', 'is not', null)
+    .where('erasedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!user) return;
+
+  // First, while the details to look for are still there.
+  const ticketIds = await eraseMentions(work, user);
+  if (user.role === 'customer') await eraseCustomerFromOrders(work, id);
+  if (user.role === 'driver') await eraseDriverFromOrders(work, id);
+  await eraseOwnRecords(work, id);
+  await voidStoredResults(work, [id, ...ticketIds]);
+  await work.db
     .updateTable('users')
-    .set({ authSubject: null, name: '', phone: '', businessName: null, businessType: null })
-    .set({ preferredPayment: null, creditLimit: null, erasedAt: now })
+    .set({ name: 'Deleted account', authSubject: null, phone: '', businessName: null, businessType: null })
+    .set({ preferredPayment: null, creditLimit: null, erasedAt: work.now })
     .where('id', '=', id)
     .execute();
 }

@@ -23,7 +23,7 @@ function requested(moved: Moved): News {
 async function assigned({ db }: Work, { order }: Moved): Promise<News> {
   const driver = await db
     .selectFrom('users')
-    .select(['id', 'name'])
+    .select('name')
     .where('id', '=', order.driverId)
     .executeTakeFirstOrThrow();
   const upcoming = isUpcomingJob(order);
@@ -33,7 +33,6 @@ async function assigned({ db }: Work, { order }: Moved): Promise<News> {
       `${driver.name} (${order.vehiclePlate}) will collect your load`,
       upcoming && 'Tracking starts when the driver sets off',
     ],
-    namedDriverId: driver.id,
   };
 }
 

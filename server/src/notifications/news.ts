@@ -2,7 +2,7 @@ import type { Moved } from '../orders/move';
 import type { Notice } from './notify';
 
 /** What one person is told of a change of status. */
-export interface News extends Pick<Notice, 'title' | 'urgent' | 'namedDriverId'> {
+export interface News extends Pick<Notice, 'title' | 'urgent'> {
   /** They follow the order's number and destination. Those that do not apply are left out. */
   sentences?: (string | false | null | undefined)[];
 }

@@ -11,12 +11,10 @@ export interface Notice extends Pick<Notification, 'kind' | 'title' | 'body'> {
   ticketId?: string;
   /** It cannot wait, so a user who is not connected also gets it by e-mail or SMS. */
   urgent?: boolean;
-  /** The driver whom it names, so that the name can be erased with their account. */
-  namedDriverId?: string;
 }
 
 export function toNotification(row: Selectable<NotificationTables['notifications']>): Notification {
-  const { serial, userId, namedDriverId, at, ...shown } = row;
+  const { serial, userId, at, ...shown } = row;
   return { ...shown, at: at.toISOString() };
 }
 
@@ -26,12 +24,12 @@ export function toNotification(row: Selectable<NotificationTables['notifications
  */
 export async function notify(work: Work, userIds: string[], notice: Notice): Promise<void> {
   if (userIds.length === 0) return;
-  const { kind, title, body, orderId, ticketId, namedDriverId, urgent } = notice;
+  const { kind, title, body, orderId, ticketId, urgent } = notice;
   const rows = await work.db
     .insertInto('notifications')
-    .columns(['userId', 'kind', 'title', 'body', 'orderId', 'ticketId', 'namedDriverId', 'at'])
+    .columns(['userId', 'kind', 'title', 'body', 'orderId', 'ticketId', 'at'])
     .expression(
-      sql`select id, ${sql.join([kind, title, body, orderId, ticketId, namedDriverId, work.now])}
+      sql`select id, ${sql.join([kind, title, body, orderId, ticketId, work.now])}
         from users where id = any(${userIds}) and deletion_requested_at is null`,
     )
     .returningAll()

@@ -11,7 +11,6 @@ export interface NotificationTables {
     body: string;
     orderId: string | null;
     ticketId: string | null;
-    namedDriverId: string | null;
     read: Generated<boolean>;
     at: Date;
   };

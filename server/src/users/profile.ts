@@ -1,5 +1,6 @@
 import { type DriverProfile, mayPayByInvoice, type Profile } from '@frostlane/core';
 import { violates } from '../db/connect';
+import { watchLicence } from '../dispatch/standing';
 import { conflict, invalid } from '../http/problems';
 import type { Work } from '../services';
 import { limitsOfType } from '../vehicles/tariffs';
@@ -37,6 +38,7 @@ async function saveDriver(work: Work, userId: string, profile: DriverProfile): P
     .where('driverId', '=', userId)
     .executeTakeFirst();
   if (vehicle?.plate !== plate || vehicle.type !== vehicleType) await registerVehicle(work, userId, profile);
+  await watchLicence(work, userId);
 }
 
 /** A new or changed vehicle takes no jobs until staff have approved it. */

@@ -32,14 +32,12 @@ create table notifications (
   body text not null,
   order_id uuid references orders,
   ticket_id uuid references tickets on delete cascade,
-  named_driver_id uuid references users,
   read boolean not null default false,
   at timestamptz not null
 );
 create index on notifications (user_id, serial);
 create index on notifications (user_id) where not read;
 create index on notifications (order_id);
-create index on notifications (named_driver_id) where named_driver_id is not null;
 create index on notifications (ticket_id) where ticket_id is not null;
 
 create table device_tokens (
@@ -49,4 +47,7 @@ create table device_tokens (
   platform text not null check (platform in ('ios', 'android'))
 );
 create index on device_tokens (session_hash);
+
+-- Erasure looks for every order that a driver once held.
+create index on former_drivers (driver_id);
 `;
