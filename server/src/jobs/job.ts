@@ -6,6 +6,8 @@ import type { Work } from '../services';
 export interface Job<Payload> {
   name: string;
   payload: z.ZodType<Payload>;
+  /** It waits on an outside service, so other jobs that are due go first. */
+  slow?: boolean;
 }
 
 /** The job exists only if the transaction commits. Things change meanwhile, so its handler checks again. */
@@ -19,7 +21,8 @@ export async function schedule<Payload>(
 ): Promise<void> {
   await sql`
     select from graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt}, job_key => ${key}
+      ${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt}, job_key => ${key},
+      priority => ${job.slow ? 1 : 0}
     )
   `.execute(work.db);
 }

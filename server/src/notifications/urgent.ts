@@ -3,7 +3,7 @@ import { type Job, schedule } from '../jobs/job';
 import { sendMessage } from '../messaging/send';
 import type { Work } from '../services';
 
-export const FORWARD_URGENT: Job<{ id: string }> = { name: 'forward_urgent', payload: idParams };
+export const FORWARD_URGENT: Job<{ id: string }> = { name: 'forward_urgent', payload: idParams, slow: true };
 
 /** Longer than a dead socket can pass for a live one. */
 const SECOND_LOOK_MS = 30 * SECOND;

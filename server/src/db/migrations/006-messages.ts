@@ -48,6 +48,7 @@ create table device_tokens (
 );
 create index on device_tokens (session_hash);
 
--- Erasure looks for every order that a driver once held.
+-- Deletion looks for a customer's debts, and for every order that a driver once held.
+create index on orders (customer_id) where status = 'delivered' and payment_status = 'unpaid';
 create index on former_drivers (driver_id);
 `;
