@@ -3,6 +3,7 @@ import { openDatabase } from './db/connect';
 import { createApi } from './http/api';
 import { createHttpApp, type HttpOptions } from './http/app';
 import { createJobRunner, type JobRunner } from './jobs/runner';
+import { openPeers } from './realtime/peers';
 import { openSockets } from './realtime/sockets';
 import type { Services, Surroundings } from './services';
 import { subjects } from './subjects';
@@ -25,8 +26,9 @@ export async function buildServer(surroundings: Surroundings, options: HttpOptio
   const { db, pool } = await openDatabase(settings.DATABASE_URL, warn);
   const databaseUrl = settings.DATABASE_URL;
   const { sockets, closeSockets } = openSockets(app.server, { db, databaseUrl, clock, onError: warn });
-  const basics = { ...surroundings, db, sockets, log: app.log };
-  const services: Services = { ...basics, fleet: await openFleet(basics) };
+  const peers = await openPeers({ db, settings, log: app.log });
+  const basics = { ...surroundings, db, sockets, peers, log: app.log };
+  const services: Services = { ...basics, fleet: openFleet(basics) };
   const jobs = createJobRunner(services, pool);
 
   const api = createApi(app, services, jobs);
@@ -41,7 +43,7 @@ export async function buildServer(surroundings: Surroundings, options: HttpOptio
     listen: () => app.listen({ host: settings.HOST, port: settings.PORT }),
     async close() {
       await Promise.all([jobs.stop(), app.close()]);
-      await services.fleet.close();
+      await Promise.all([services.fleet.close(), peers.close()]);
       await db.destroy();
     },
   };

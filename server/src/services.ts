@@ -5,6 +5,7 @@ import type { Db, Tables } from './db/tables';
 import type { Geo } from './geo/geo';
 import type { Mailer } from './messaging/mail';
 import type { Sms } from './messaging/sms';
+import type { Peers } from './realtime/peers';
 import type { Sockets } from './realtime/sockets';
 import type { Settings } from './settings';
 import type { Fleet } from './tracking/fleet';
@@ -21,6 +22,7 @@ export interface Surroundings {
 export interface Services extends Surroundings {
   db: Db;
   sockets: Sockets;
+  peers: Peers;
   fleet: Fleet;
   log: FastifyBaseLogger;
 }

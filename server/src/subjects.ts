@@ -10,6 +10,7 @@ import { serveOrders } from './orders/routes';
 import { servePayments } from './payments/routes';
 import { servePlaces } from './places/routes';
 import { serveRecord } from './record/routes';
+import { serveRealtime } from './realtime/routes';
 import { serveSupport } from './support/routes';
 import { serveTracking } from './tracking/routes';
 import { serveUsers } from './users/routes';
@@ -27,6 +28,7 @@ export const subjects: ((api: Api) => void)[] = [
   servePayments,
   servePlaces,
   serveRecord,
+  serveRealtime,
   serveSupport,
   serveTracking,
   serveUsers,

@@ -1,6 +1,6 @@
 import type { RoadRoute, Turn } from '../api/geo';
 import { type LatLng, METRES_A_DEGREE, RADIANS } from './geometry';
-import { pointAlong, type PointOnLine, routeLengthM, stretchesOf } from './route-line';
+import { metresToPoints, pointAlong, type PointOnLine, routeLengthM } from './route-line';
 
 /** Wider than GPS error in a street, and narrower than a city block. */
 export const OFF_ROUTE_M = 50;
@@ -21,8 +21,8 @@ type Vehicle = LatLng & { heading?: number | null };
 // Where a route passes near itself, the nearest stretch may be the wrong one. These two doubts are
 // added to a stretch's distance, so they count in metres.
 
-function doubtOfFacing(heading: Vehicle['heading'], road: number): number {
-  return typeof heading === 'number' ? 20 * (1 - Math.cos((heading - road) * RADIANS)) : 0;
+function doubtOfFacing({ heading }: Vehicle, roadX: number, roadY: number): number {
+  return typeof heading === 'number' ? 20 * (1 - Math.cos(heading * RADIANS - Math.atan2(roadX, roadY))) : 0;
 }
 
 /** Skipping far ahead is unlikely. Going back by more than GPS scatter is less likely still. */
@@ -30,32 +30,40 @@ function doubtOfProgress(gainM: number): number {
   return gainM >= 0 ? Math.min(20, gainM / 50) : Math.min(25, Math.max(0, -gainM - 20));
 }
 
+/** Tries each stretch of the line, on a flat map in metres with the vehicle at its origin. */
 function match(route: RoadRoute, vehicle: Vehicle, previousM: number): { alongM: number; awayM: number } {
-  const squeeze = Math.cos(vehicle.lat * RADIANS);
+  const metres = metresToPoints(route);
+  const metresADegreeEast = METRES_A_DEGREE * Math.cos(vehicle.lat * RADIANS);
   const best = { alongM: 0, awayM: Infinity, cost: Infinity };
-  for (const { from, to, startM, lengthM, heading } of stretchesOf(route)) {
-    const roadX = (to.lng - from.lng) * squeeze;
-    const roadY = to.lat - from.lat;
-    const x = (vehicle.lng - from.lng) * squeeze;
-    const y = vehicle.lat - from.lat;
-    const share = lengthM && Math.max(0, Math.min(1, (x * roadX + y * roadY) / (roadX ** 2 + roadY ** 2)));
-    const awayM = Math.sqrt((x - share * roadX) ** 2 + (y - share * roadY) ** 2) * METRES_A_DEGREE;
-    if (awayM >= best.cost) continue;
 
-    const alongM = startM + share * lengthM;
-    const cost = awayM + doubtOfFacing(vehicle.heading, heading) + doubtOfProgress(alongM - previousM);
+  route.line.forEach((to, index, line) => {
+    const behind = Math.max(0, index - 1);
+    const from = line[behind] ?? to;
+    const x = (from[0] - vehicle.lng) * metresADegreeEast;
+    const y = (from[1] - vehicle.lat) * METRES_A_DEGREE;
+    const roadX = (to[0] - from[0]) * metresADegreeEast;
+    const roadY = (to[1] - from[1]) * METRES_A_DEGREE;
+    const share = Math.max(0, Math.min(1, -(x * roadX + y * roadY) / (roadX * roadX + roadY * roadY || 1)));
+    const nearX = x + share * roadX;
+    const nearY = y + share * roadY;
+    const awayM = Math.sqrt(nearX * nearX + nearY * nearY);
+    if (awayM >= best.cost) return;
+
+    const fromM = metres[behind] ?? 0;
+    const alongM = fromM + share * ((metres[index] ?? 0) - fromM);
+    const cost = awayM + doubtOfFacing(vehicle, roadX, roadY) + doubtOfProgress(alongM - previousM);
     best.awayM = Math.min(best.awayM, awayM);
     if (cost < best.cost) {
       best.cost = cost;
       best.alongM = alongM;
     }
-  }
+  });
   return best;
 }
 
 function turnAfter(route: RoadRoute, travelledM: number): RoutePlace['nextTurn'] {
-  const stretches = stretchesOf(route);
-  const metresTo = (turn: Turn): number => (stretches[turn.point]?.startM ?? 0) - travelledM;
+  const metres = metresToPoints(route);
+  const metresTo = (turn: Turn): number => (metres[turn.point] ?? 0) - travelledM;
   const next = route.turns.find((turn) => turn.kind === 'arrive' || metresTo(turn) > 0);
   return next ? { ...next, inM: Math.max(0, metresTo(next)) } : null;
 }

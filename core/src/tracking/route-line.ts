@@ -4,64 +4,51 @@ interface HasLine {
   line: LngLat[];
 }
 
-/** The straight piece from one point of a line to the next. */
-export interface Stretch {
-  from: LatLng;
-  to: LatLng;
-  /** How far along the line it starts. */
-  startM: number;
-  lengthM: number;
-  heading: number;
-}
-
 export interface PointOnLine extends LatLng {
   /** The way the road runs there. */
   heading: number;
 }
 
-const measured = new WeakMap<LngLat[], Stretch[]>();
+const measured = new WeakMap<LngLat[], number[]>();
 
-/** One for each point of the line, so the last has no length. A line is measured only once. */
-export function stretchesOf({ line }: HasLine): Stretch[] {
-  const known = measured.get(line);
-  if (known) return known;
-
-  let startM = 0;
-  let heading = 0;
-  const stretches = line.map(toLatLng).map((from, index, points) => {
-    const to = points[index + 1] ?? from;
-    const lengthM = metresBetween(from, to);
-    if (lengthM > 0) heading = bearing(from, to);
-    const stretch = { from, to, startM, lengthM, heading };
-    startM += lengthM;
-    return stretch;
-  });
-  measured.set(line, stretches);
-  return stretches;
+/** How far along a route each point of its line is. A line is measured only once. */
+export function metresToPoints({ line }: HasLine): number[] {
+  let metres = measured.get(line);
+  if (!metres) {
+    let sum = 0;
+    metres = line
+      .map(toLatLng)
+      .map((point, index, all) => (sum += metresBetween(all[index - 1] ?? point, point)));
+    measured.set(line, metres);
+  }
+  return metres;
 }
 
-export const routeLengthM = (route: HasLine): number => stretchesOf(route).at(-1)?.startM ?? 0;
+export const routeLengthM = (route: HasLine): number => metresToPoints(route).at(-1) ?? 0;
 
-/** How many of the line's points lie at or before that distance. */
-function pointsPassed(route: HasLine, metres: number): number {
-  const ahead = stretchesOf(route).findIndex(({ startM }) => startM > Math.max(0, metres));
-  return ahead === -1 ? route.line.length : ahead;
+/** The index of the first point beyond that distance, or else of the point that ends the line. */
+function pointAhead(route: HasLine, metres: number): number {
+  const [reachedM, endM] = [Math.max(0, metres), routeLengthM(route)];
+  return metresToPoints(route).findIndex((alongM) => alongM > reachedM || alongM === endM);
 }
 
 /** The point that many metres along a route, held between its two ends. */
 export function pointAlong(route: HasLine, metres: number): PointOnLine {
-  const stretch = stretchesOf(route)[pointsPassed(route, metres) - 1];
-  if (!stretch) throw new RangeError('A route needs at least one point');
-  const { from, to, startM, lengthM, heading } = stretch;
-  return { ...between(from, to, lengthM && Math.max(0, metres - startM) / lengthM), heading };
+  const ahead = pointAhead(route, metres);
+  const behind = Math.max(0, ahead - 1);
+  const [from, to = from] = route.line.slice(behind, ahead + 1).map(toLatLng);
+  if (!from || !to) throw new RangeError('A route needs at least one point');
+  const [fromM = 0, toM = 1] = metresToPoints(route).slice(behind, ahead + 1);
+  const { lat, lng } = between(from, to, Math.max(0, Math.min(1, (metres - fromM) / (toM - fromM))));
+  return { lat, lng, heading: bearing(from, to) };
 }
 
 /** Cuts a route's line in two. Each part has at least two points, as GeoJSON asks. */
 export function splitRoute(route: HasLine, metres: number): { travelled: LngLat[]; remaining: LngLat[] } {
-  const passed = pointsPassed(route, metres);
+  const ahead = pointAhead(route, metres);
   const cut = toLngLat(pointAlong(route, metres));
   return {
-    travelled: [...route.line.slice(0, passed), cut],
-    remaining: [cut, ...route.line.slice(Math.min(passed, route.line.length - 1))],
+    travelled: [...route.line.slice(0, Math.max(1, ahead)), cut],
+    remaining: [cut, ...route.line.slice(ahead)],
   };
 }

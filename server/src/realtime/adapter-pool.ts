@@ -8,7 +8,7 @@ export function openAdapterPool(
   connectionString: string,
   onError: (error: Error) => void,
 ): { pool: pg.Pool; close(): Promise<void> } {
-  // One connection listens. With one more to send on, messages leave in the order they were announced.
+  // One connection listens, and the other sends.
   const pool = new pg.Pool({ connectionString, max: 2, connectionTimeoutMillis: 10_000 });
   const lent = new Set<pg.PoolClient>();
   const takeBack = (client: pg.PoolClient): unknown => lent.has(client) && client.release(true);

@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND } from '@frostlane/core';
 import type { Services } from '../services';
 
-/** The adapter listens again one to three seconds after the database is back. */
+/** The adapter, which carries sign-outs, listens again one to three seconds after the database is back. */
 const ADAPTER_RETURN_MS = 4 * SECOND;
 const RECORDS = ['order', 'offers', 'me', 'wallet', 'ticket'] as const;
 

@@ -1,14 +1,11 @@
 import type { LatLng, Trail } from '@frostlane/core';
 import { LRUCache } from 'lru-cache';
 import { STAFF } from '../realtime/announce';
-import { catchUp } from '../realtime/catch-up';
-import { listen, tellProcesses } from '../realtime/listener';
+import { tellProcesses } from '../realtime/listener';
+import { CHANGED_JOBS } from '../realtime/peers';
 import type { Services, Work } from '../services';
 import { type ActiveJobs, cacheActiveJobs, MOST_VEHICLES } from './active-jobs';
-import { openPeers, SIGHTINGS } from './peers';
 import { type DriverPosition, openPingStore } from './store';
-
-const CHANGED_JOBS = 'changed_jobs';
 
 /** A ping that was taken, with what any process needs to relay it and to judge the next one. */
 export interface Sighting extends DriverPosition {
@@ -33,12 +30,11 @@ export async function forgetJob(work: Work, orderId: string): Promise<void> {
   work.afterCommit(() => work.fleet.jobs.forget(orderId));
 }
 
-export async function openFleet(services: Omit<Services, 'fleet'>): Promise<Fleet> {
-  const { db, sockets, settings, log } = services;
+export function openFleet(services: Omit<Services, 'fleet'>): Fleet {
+  const { db, sockets, peers } = services;
   const jobs = cacheActiveJobs(db);
   const sightings = new LRUCache<string, Sighting>({ max: MOST_VEHICLES });
   const store = openPingStore(services);
-  const closing = new AbortController();
 
   function lastSighting(orderId: string, driverId: string | null): Sighting | undefined {
     const sighting = sightings.peek(orderId);
@@ -53,21 +49,11 @@ export async function openFleet(services: Omit<Services, 'fleet'>): Promise<Flee
     sockets.local.to([customerId, STAFF]).emit('ping', position);
   }
 
-  const peers = openPeers(services, relay);
-  const listener = await listen({
-    connectionString: settings.DATABASE_URL,
-    channels: { [CHANGED_JOBS]: jobs.forget, [SIGHTINGS]: peers.hear },
-    onLost(error) {
-      log.warn({ err: error }, 'Lost touch with the other processes');
-      jobs.setHearing(false);
-    },
-    onBack() {
-      jobs.setHearing(true);
-      catchUp(services, closing.signal).catch((error) =>
-        log.warn({ err: error }, 'Catching up was cut short'),
-      );
-    },
-  });
+  peers.heard
+    .on('sighting', relay)
+    .on('changedJob', jobs.forget)
+    .on('lost', () => jobs.setHearing(false))
+    .on('back', () => jobs.setHearing(true));
 
   return {
     jobs,
@@ -75,11 +61,8 @@ export async function openFleet(services: Omit<Services, 'fleet'>): Promise<Flee
     report(sighting) {
       relay(sighting);
       store.add(sighting);
-      peers.add(sighting);
+      peers.tell('sighting', sighting);
     },
-    async close() {
-      closing.abort();
-      await Promise.all([store.close(), peers.close(), listener.close()]);
-    },
+    close: store.close,
   };
 }
