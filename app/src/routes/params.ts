@@ -1,8 +1,10 @@
 import type { APP_ROLES, Identity } from '@frostlane/core';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
+export type BookingParams = Record<'Route' | 'Cargo' | 'Vehicle' | 'Confirm', undefined>;
+
 export type TabParams = {
-  NewOrder: undefined;
+  NewOrder: NavigatorScreenParams<BookingParams> | undefined;
   Orders: undefined;
   Support: undefined;
   Jobs: undefined;

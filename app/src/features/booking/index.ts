@@ -1,0 +1,2 @@
+export { forgetDraft, keepDraft } from './keep-draft';
+export { useBookAgain } from './steps';

@@ -1,0 +1,31 @@
+import type { Storage } from '../../services/device';
+import { watch } from '../../store/store';
+import type { Feature, Session } from '../session';
+import { EMPTY_DRAFT } from './draft';
+import { draftRestored, keptSchema, selectBooking } from './slice';
+
+const storageKey = (userId: string): string => `booking/${userId}`;
+
+export const forgetDraft = (storage: Storage, userId: string): Promise<void> =>
+  storage.removeItem(storageKey(userId));
+
+/** Never rejects: a phone whose storage is full can still book. */
+export function storeDraft({ store, device: { storage } }: Session, userId: string): Promise<void> {
+  const { draft, attempt } = selectBooking(store.getState() as object);
+  const writing =
+    draft === EMPTY_DRAFT && !attempt
+      ? forgetDraft(storage, userId)
+      : storage.setItem(storageKey(userId), JSON.stringify({ draft, attempt }));
+  return writing.catch(console.warn);
+}
+
+/** Brings back the user's draft, and stores each change to it. */
+export const keepDraft: Feature = (session, userId) => {
+  const { store, device } = session;
+  void device.storage
+    .getItem(storageKey(userId))
+    .then((text) => keptSchema.parse(JSON.parse(text ?? '')))
+    .catch(() => undefined)
+    .then((kept) => store.dispatch(draftRestored(kept)));
+  return watch(store, selectBooking, ({ restored }) => restored && storeDraft(session, userId));
+};
