@@ -116,6 +116,8 @@ async function overlap({ db }, calls) {
 }
 
 test.for([
+  ['book', 'leave', [200, 409]],
+  ['leave', 'book', [200, 401]],
   ['leave', 'leave', [200, 401]],
   ['accept', 'quit', [200, 409]],
   ['quit', 'accept', [200, 404]],

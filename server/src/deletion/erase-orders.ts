@@ -52,8 +52,8 @@ export async function eraseCustomerFromOrders(work: Work, customerId: string): P
     .set({ description: 'Description removed', reference: null, recipientName: null })
     .where('customerId', '=', customerId)
     .execute();
-  // A route, a leg and a track all end at the customer's door.
-  for (const table of ['orderRoutes', 'orderLegs', 'locationPings', 'signatures'] as const) {
+  // A route and a track both end at the customer's door. Legs went when each job ended.
+  for (const table of ['orderRoutes', 'locationPings', 'signatures'] as const) {
     await db.deleteFrom(table).where('orderId', 'in', orders).execute();
   }
   await db
@@ -81,13 +81,6 @@ export async function eraseDriverFromOrders(work: Work, driverId: string): Promi
     .where('orderId', 'in', orders)
     .where('driverId', '=', driverId)
     .execute();
-  // A leg starts where the driver was, perhaps at home.
-  const lastDriven = db
-    .selectFrom('orders')
-    .select('id')
-    .where('id', 'in', orders)
-    .where((order) => order('driverId', '=', driverId).or('startedAt', 'is', null));
-  await db.deleteFrom('orderLegs').where('orderId', 'in', lastDriven).execute();
   await db
     .updateTable('notifications')
     .set({ body: ERASED_BODY })
