@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import { colors } from '@frostlane/core/theme';
 import type { ReactElement } from 'react';
 

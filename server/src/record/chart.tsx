@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import { formatTemperatureLimit, judgeTemperature, TEMP_RANGES, words } from '@frostlane/core';
 import { colors } from '@frostlane/core/theme';
 import type { ReactElement } from 'react';

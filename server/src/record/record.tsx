@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import { type Printable, words } from '@frostlane/core';
 import type { Caller } from '../auth/sessions';
 import { findSignature } from '../dispatch/delivery';

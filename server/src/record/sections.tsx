@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import {
   describePayment,
   describePriceLines,
