@@ -57,6 +57,14 @@ export async function createThrowawayDatabase(): Promise<{ url: string; drop(): 
   await onServer((client) => client.query(`create database ${name}`));
   return {
     url: addressOf(name),
-    drop: () => onServer((client) => client.query(`drop database ${name} with (force)`)),
+    drop: () =>
+      onServer(async (client) => {
+        // "with (force)" would also try to end an autovacuum worker, which this role may not.
+        await client.query(
+          'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+          [name],
+        );
+        await client.query(`drop database ${name}`);
+      }),
   };
 }

@@ -25,7 +25,7 @@ export interface LocalServer extends Server {
   signInStaff(email: string, role?: 'staff' | 'admin'): Promise<SignedIn>;
 }
 
-interface LocalParts {
+export interface LocalParts {
   databaseUrl: string;
   mailbox: Mailbox;
   clock: Clock;
@@ -33,7 +33,7 @@ interface LocalParts {
   settings?: NodeJS.ProcessEnv;
 }
 
-const LOOPBACK_PAGES = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+export const LOOPBACK_PAGES = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 /** The real server on real PostgreSQL, with its e-mail and texts going to a mailbox. */
 export async function startLocalServer({
