@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { boundsOfDay, fitSignature, HOUR, jobsOverlap, MINUTE, readingDue, signaturePath, signatureSchema } from '../src';
+import {
+  boundsOfDay,
+  fitSignature,
+  HOUR,
+  jobsOverlap,
+  MINUTE,
+  readingDue,
+  signaturePath,
+  signatureSchema,
+} from '../src';
 
 const minute = (count) => new Date(count * MINUTE);
 
@@ -42,16 +51,28 @@ test.each([
 });
 
 test('a signature keeps its shape and its dots', () => {
-  const drawn = [[[0, 0], [150.2, 75], [400, -9]], [], [[30, 30]]];
+  const drawn = [
+    [
+      [0, 0],
+      [150.2, 75],
+      [400, -9],
+    ],
+    [],
+    [[30, 30]],
+  ];
   expect(signaturePath(fitSignature(drawn, { width: 300, height: 100 }))).toBe('M0 0L300 150L600 0M60 60h0');
 });
 
 test('whatever is drawn on the pad makes a signature that the server takes', () => {
   const coordinate = fc.double({ min: -100, max: 900, noNaN: true });
-  const stroke = fc.tuple(fc.nat(400), coordinate, coordinate).map(([length, x, y]) => Array(length).fill([x, y]));
+  const stroke = fc
+    .tuple(fc.nat(400), coordinate, coordinate)
+    .map(([length, x, y]) => Array(length).fill([x, y]));
   fc.assert(
     fc.property(fc.array(stroke, { maxLength: 150, size: 'max' }), (drawn) => {
-      expect(signatureSchema.safeParse(fitSignature(drawn, { width: 288, height: 160 })).error).toBeUndefined();
+      expect(
+        signatureSchema.safeParse(fitSignature(drawn, { width: 288, height: 160 })).error,
+      ).toBeUndefined();
     }),
     { numRuns: 40 },
   );

@@ -19,7 +19,10 @@ test('of fifty drivers who accept at once, one wins', async ({ carrier }) => {
 
 test('a driver who accepts two jobs for the same time at once gets one', async ({ carrier }) => {
   const customer = await carrier.customer();
-  for (const [ahead, refusal] of [[0, 'job_active'], [5 * HOUR, 'overlap']]) {
+  for (const [ahead, refusal] of [
+    [0, 'job_active'],
+    [5 * HOUR, 'overlap'],
+  ]) {
     const driver = await carrier.driver();
     const when = { scheduledAt: timeIn(carrier, ahead) };
     const orders = [await carrier.book(customer, when), await carrier.book(customer, when)];
@@ -30,7 +33,9 @@ test('a driver who accepts two jobs for the same time at once gets one', async (
   }
 });
 
-test('Accept against Cancel ends cancelled, with the hold released and the driver free', async ({ carrier }) => {
+test('Accept against Cancel ends cancelled, with the hold released and the driver free', async ({
+  carrier,
+}) => {
   const [customer, driver] = [await carrier.customer({ wallet: '25.00' }), await carrier.driver()];
   const timelines = { ok: ['requested', 'assigned', 'cancelled'], job_cancelled: ['requested', 'cancelled'] };
 

@@ -7,7 +7,8 @@ test('earnings count delivered jobs by the operator’s days', async ({ carrier 
   // It is Tuesday 5 March, 09:00 in Montevideo. Each job costs 20.80 and pays 16.64.
   const [customer, driver] = [await carrier.customer({ wallet: '100.00' }), await carrier.driver()];
   const totals = (query) => driver.call(earningsRoutes.totals, query);
-  const drive = async (booking, until) => (await carrier.drive(driver, await carrier.book(customer, booking), until)).id;
+  const drive = async (booking, until) =>
+    (await carrier.drive(driver, await carrier.book(customer, booking), until)).id;
   expect(await totals()).toMatchObject({ jobs: 0, fees: '0.00', cashCollected: '0.00', rating: null });
 
   const bookedFirst = await carrier.book(customer, { scheduledAt: timeIn(carrier, 15 * HOUR) });
@@ -27,7 +28,10 @@ test('earnings count delivered jobs by the operator’s days', async ({ carrier 
   await customer.call(orderRoutes.rate, { id: bookedFirst.id, rating: 5 });
 
   expect(await totals()).toMatchObject({ from: '2047-03-06', jobs: 1, cashCollected: '20.80', rating: 5 });
-  expect(await totals({ from: '2047-03-05', to: '2047-03-05' })).toMatchObject({ jobs: 2, cashCollected: '0.00' });
+  expect(await totals({ from: '2047-03-05', to: '2047-03-05' })).toMatchObject({
+    jobs: 2,
+    cashCollected: '0.00',
+  });
   expect(await totals({ period: 'week' })).toEqual({
     from: '2047-03-04',
     to: '2047-03-06',
@@ -42,7 +46,10 @@ test('earnings count delivered jobs by the operator’s days', async ({ carrier 
   const pageAfter = (cursor) => driver.call(earningsRoutes.jobs, { period: 'week', limit: 3, cursor });
   const page = await pageAfter();
   expect(page.items.map(({ id }) => id)).toEqual([bookedFirst.id, unpaid, cancelled]);
-  expect(await pageAfter(page.next)).toMatchObject({ items: [{ id: byWallet, dropoff: { contactPhone: null } }], next: null });
+  expect(await pageAfter(page.next)).toMatchObject({
+    items: [{ id: byWallet, dropoff: { contactPhone: null } }],
+    next: null,
+  });
 
   await carrier.advance(5 * DAY);
   expect(await totals({ period: 'week' })).toMatchObject({ from: '2047-03-11', jobs: 0 });
@@ -51,6 +58,12 @@ test('earnings count delivered jobs by the operator’s days', async ({ carrier 
 test('a range that makes no sense is refused', async ({ carrier }) => {
   const driver = await carrier.driver();
   const day = '2047-03-05';
-  const faults = [{ from: day }, { to: day }, { from: day, to: '2047-03-04' }, { from: '2047-02-30', to: day }, { cursor: '7' }];
+  const faults = [
+    { from: day },
+    { to: day },
+    { from: day, to: '2047-03-04' },
+    { from: '2047-02-30', to: day },
+    { cursor: '7' },
+  ];
   for (const query of faults) expect(await outcome(driver.call(earningsRoutes.jobs, query))).toBe('invalid');
 });

@@ -44,8 +44,14 @@ test('an order whose wallet refused is offered only once it is paid', async ({ c
   expect(await offeredIds(driver)).toEqual([id]);
 });
 
-test('Accept opens the contacts, tells the customer, and takes the offer from the others', async ({ carrier }) => {
-  const [customer, winner, loser] = [await carrier.customer(), await carrier.driver(), await carrier.driver()];
+test('Accept opens the contacts, tells the customer, and takes the offer from the others', async ({
+  carrier,
+}) => {
+  const [customer, winner, loser] = [
+    await carrier.customer(),
+    await carrier.driver(),
+    await carrier.driver(),
+  ];
   const socket = await carrier.listen(loser);
   const refreshes = () => socket.heard('changed').filter(({ record }) => record === 'offers').length;
   const { id } = await carrier.book(customer);
@@ -64,7 +70,9 @@ test('Accept opens the contacts, tells the customer, and takes the offer from th
   await expect(loser.call(dispatchRoutes.accept, { id })).rejects.toThrow('Another driver took this job');
 });
 
-test('an order waits 15 minutes for a driver, and again after Retry; a Decline sticks', async ({ carrier }) => {
+test('an order waits 15 minutes for a driver, and again after Retry; a Decline sticks', async ({
+  carrier,
+}) => {
   const [customer, picky, slow] = [await carrier.customer(), await carrier.driver(), await carrier.driver()];
   const { id } = await carrier.book(customer, { scheduledAt: timeIn(carrier, 2 * HOUR) });
   const statusAfter = async (ms) => {
@@ -97,7 +105,11 @@ test('a job handed back gets a fresh 15 minutes, with every driver but that one'
   await carrier.advance(10 * MINUTE);
 
   expect(await outcome(driver.call(dispatchRoutes.decline, { id }))).toBe('accepted');
-  expect([await handBack('  '), await handBack('Flat tyre'), await handBack('Flat tyre')]).toEqual(['invalid', 'ok', 'ok']);
+  expect([await handBack('  '), await handBack('Flat tyre'), await handBack('Flat tyre')]).toEqual([
+    'invalid',
+    'ok',
+    'ok',
+  ]);
   const order = await view();
   expect(order).toMatchObject({ driver: null, startedAt: null, paymentStatus: 'authorized' });
   expect(order.events.slice(3)).toMatchObject([{ status: 'requested', note: 'Flat tyre' }]);
@@ -113,7 +125,9 @@ test('after loading, a driver reports a problem instead of handing back', async 
   const { id, driver, view } = await jobAt(carrier, 'in_transit');
   const problem = { id, message: 'The cooler has stopped' };
   expect(await outcome(driver.call(dispatchRoutes.handBack, { id, reason: 'Tired' }))).toBe('loaded');
-  expect(await outcome((await carrier.driver()).call(dispatchRoutes.reportProblem, problem))).toBe('not_found');
+  expect(await outcome((await carrier.driver()).call(dispatchRoutes.reportProblem, problem))).toBe(
+    'not_found',
+  );
 
   await driver.call(dispatchRoutes.reportProblem, problem, 'key');
   await driver.call(dispatchRoutes.reportProblem, problem, 'key');

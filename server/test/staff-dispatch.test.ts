@@ -1,4 +1,13 @@
-import { dispatchRoutes, earningsRoutes, HOUR, MINUTE, orderRoutes, paymentRoutes, STAGES, userRoutes } from '@frostlane/core';
+import {
+  dispatchRoutes,
+  earningsRoutes,
+  HOUR,
+  MINUTE,
+  orderRoutes,
+  paymentRoutes,
+  STAGES,
+  userRoutes,
+} from '@frostlane/core';
 import { expect } from 'vitest';
 import { assignDriver, listFittingDrivers } from '../src/dispatch/assign';
 import { findSignature, finishDelivery } from '../src/dispatch/delivery';
@@ -15,8 +24,12 @@ const test = base.extend({
   office: ({ carrier }, use) =>
     use({
       assign: ({ id }, driver) => asStaff(carrier, (work, staff) => assignDriver(work, id, driver.id, staff)),
-      finish: ({ id }, proof = PROOF) => asStaff(carrier, (work, staff) => finishDelivery(work, id, staff, proof)),
-      cancel: ({ id }) => asStaff(carrier, async (work, by) => moveOrder(work, await lockOrder(work, id), { to: 'cancelled', by })),
+      finish: ({ id }, proof = PROOF) =>
+        asStaff(carrier, (work, staff) => finishDelivery(work, id, staff, proof)),
+      cancel: ({ id }) =>
+        asStaff(carrier, async (work, by) =>
+          moveOrder(work, await lockOrder(work, id), { to: 'cancelled', by }),
+        ),
       read: (query, { id }) => asStaff(carrier, (work) => query(work, id)),
     }),
 });
@@ -27,10 +40,16 @@ async function sendWholeJob(job) {
   return [...answers];
 }
 
-test('staff see who fits, and assign an offline driver to an order that found none', async ({ carrier, office }) => {
+test('staff see who fits, and assign an offline driver to an order that found none', async ({
+  carrier,
+  office,
+}) => {
   const { customer, driver: busy } = await jobAt(carrier, 'in_transit');
   const [resting, free] = [await carrier.driver({ online: false }), await carrier.driver()];
-  const [truck, unchecked] = [await carrier.driver({ vehicleType: 'large_truck' }), await carrier.driver({ approved: false })];
+  const [truck, unchecked] = [
+    await carrier.driver({ vehicleType: 'large_truck' }),
+    await carrier.driver({ approved: false }),
+  ];
   const order = await carrier.book(customer);
   const uncovered = await carrier.book(await carrier.customer(), { paymentMethod: 'wallet' });
   await carrier.advance(15 * MINUTE);
@@ -48,10 +67,18 @@ test('staff see who fits, and assign an offline driver to an order that found no
   await office.assign(order, resting);
   await office.assign(order, resting);
   expect(await resting.call(userRoutes.me)).toMatchObject({ driver: { online: true } });
-  expect(timeline(await carrier.drive(resting, order))).toEqual(['requested', 'unassigned', 'assigned', ...STAGES]);
+  expect(timeline(await carrier.drive(resting, order))).toEqual([
+    'requested',
+    'unassigned',
+    'assigned',
+    ...STAGES,
+  ]);
 });
 
-test('a driver whose job was reassigned is told so, and what they report is kept', async ({ carrier, office }) => {
+test('a driver whose job was reassigned is told so, and what they report is kept', async ({
+  carrier,
+  office,
+}) => {
   const job = await jobAt(carrier, 'at_pickup');
   const [next, bystander] = [await carrier.driver(), await carrier.driver()];
   await office.assign(job, next);
@@ -69,7 +96,10 @@ test('a driver whose job was reassigned is told so, and what they report is kept
   expect(await job.driver.call(earningsRoutes.totals)).toMatchObject({ jobs: 1, cashCollected: '20.80' });
 });
 
-test('a job cancelled while its driver was offline keeps their reports, and can be charged', async ({ carrier, office }) => {
+test('a job cancelled while its driver was offline keeps their reports, and can be charged', async ({
+  carrier,
+  office,
+}) => {
   const job = await jobAt(carrier, 'assigned', { paymentMethod: 'wallet' });
   const arrivedAt = timeIn(carrier, MINUTE);
   await carrier.advance(10 * MINUTE);
@@ -92,14 +122,21 @@ test('a job cancelled while its driver was offline keeps their reports, and can 
 
   await carrier.advance(HOUR);
   await office.finish(job);
-  expect(await job.view()).toMatchObject({ status: 'delivered', paymentStatus: 'paid', finishedAt: deliveredAt });
+  expect(await job.view()).toMatchObject({
+    status: 'delivered',
+    paymentStatus: 'paid',
+    finishedAt: deliveredAt,
+  });
   expect(await office.read(findSignature, job)).toEqual(signature);
   expect(await outcome(office.finish(job))).toBe('wrong_status');
   expect(await sendWholeJob(job)).toEqual(['ok']);
   expect(await job.customer.call(paymentRoutes.wallet)).toMatchObject({ available: '479.20', held: '0.00' });
 });
 
-test('staff finish a job for a dead phone, and hear if its queue later disputes the cash', async ({ carrier, office }) => {
+test('staff finish a job for a dead phone, and hear if its queue later disputes the cash', async ({
+  carrier,
+  office,
+}) => {
   const job = await jobAt(carrier, 'in_transit');
   expect(await outcome(office.assign(job, await carrier.driver()))).toBe('loaded');
   expect(await outcome(office.finish(job, { recipientName: 'Dock office' }))).toBe('invalid');
@@ -115,7 +152,10 @@ test('staff finish a job for a dead phone, and hear if its queue later disputes 
   ]);
 });
 
-test('an order that nobody drove cannot be delivered, nor written to by a driver who gave it up', async ({ carrier, office }) => {
+test('an order that nobody drove cannot be delivered, nor written to by a driver who gave it up', async ({
+  carrier,
+  office,
+}) => {
   const job = await jobAt(carrier, 'assigned');
   await job.driver.call(dispatchRoutes.handBack, { id: job.id, reason: 'Flat tyre' });
   expect(await sendWholeJob(job)).toEqual(['job_reassigned']);

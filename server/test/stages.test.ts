@@ -19,16 +19,25 @@ test('a stage keeps its original time, held between the event before and now', a
   expect(events.slice(3)).toMatchObject([{ at: loadedAt, receivedAt: now }, { at: loadedAt }, { at: now }]);
 });
 
-test('a repeated stage makes one event and no error, with or without a key, however late', async ({ carrier }) => {
+test('a repeated stage makes one event and no error, with or without a key, however late', async ({
+  carrier,
+}) => {
   const job = await jobAt(carrier, 'assigned');
   const arrival = { status: 'at_pickup' };
-  const taps = await Promise.all([job.stage(arrival), job.stage(arrival), job.stage(arrival, 'a'), job.stage(arrival, 'a')]);
+  const taps = await Promise.all([
+    job.stage(arrival),
+    job.stage(arrival),
+    job.stage(arrival, 'a'),
+    job.stage(arrival, 'a'),
+  ]);
   expect(taps.map(({ status }) => status)).toEqual(Array(4).fill('at_pickup'));
 
   const delivered = await carrier.drive(job.driver, job);
   await carrier.advance(3 * DAY);
   for (const status of STAGES) {
-    expect(await job.stage({ status, recipientName: 'Someone else', cashCollected: false })).toEqual(delivered);
+    expect(await job.stage({ status, recipientName: 'Someone else', cashCollected: false })).toEqual(
+      delivered,
+    );
   }
   expect(timeline(delivered)).toEqual(['requested', 'assigned', ...STAGES]);
   expect(await noticesOf(job.customer, 'status')).toHaveLength(6);
@@ -45,7 +54,9 @@ test('a refused stage changes nothing, and holds up nothing after it', async ({ 
   expect(timeline(await job.stage(report))).toEqual(['requested', 'assigned', 'at_pickup']);
 });
 
-test('a delivery takes a recipient, a word on the cash, and a signature made of points', async ({ carrier }) => {
+test('a delivery takes a recipient, a word on the cash, and a signature made of points', async ({
+  carrier,
+}) => {
   const job = await jobAt(carrier, 'at_dropoff');
   const faults = [
     ['recipientName', { recipientName: undefined }],
@@ -62,7 +73,13 @@ test('a delivery takes a recipient, a word on the cash, and a signature made of 
   }
   expect(await job.view()).toMatchObject({ status: 'at_dropoff', paymentStatus: 'unpaid' });
 
-  const signature = [[[0, 0], [600, 300]], [[20, 30]]];
+  const signature = [
+    [
+      [0, 0],
+      [600, 300],
+    ],
+    [[20, 30]],
+  ];
   const recipientName = "O'Brien & Sons <b>";
   await job.stage({ ...DELIVERY, recipientName, signature });
   expect(await job.view()).toMatchObject({ status: 'delivered', paymentStatus: 'paid', recipientName });
@@ -74,7 +91,9 @@ test('"Cash not received" leaves a cash order unpaid and tells staff once', asyn
   const cash = await jobAt(carrier, 'at_dropoff');
   await cash.stage(unpaid);
   expect(await cash.stage(unpaid)).toMatchObject({ status: 'delivered', paymentStatus: 'unpaid' });
-  expect(await ticketsOf(cash.driver)).toMatchObject([{ orderId: cash.id, subject: 'Cash not received for FL-10001' }]);
+  expect(await ticketsOf(cash.driver)).toMatchObject([
+    { orderId: cash.id, subject: 'Cash not received for FL-10001' },
+  ]);
 
   const invoice = await jobAt(carrier, 'at_dropoff', { paymentMethod: 'invoice' });
   expect(await invoice.stage(DELIVERY)).toMatchObject({ status: 'delivered', paymentStatus: 'unpaid' });
@@ -91,13 +110,18 @@ const QUEUE = [
 ];
 
 /** What becomes of the tries of each queued action, before the one that is answered. */
-const mishaps = fc.array(fc.array(fc.constantFrom('dropped', 'answer_lost', 'doubled', 'delayed'), { maxLength: 2 }), {
-  minLength: QUEUE.length,
-  maxLength: QUEUE.length,
-});
+const mishaps = fc.array(
+  fc.array(fc.constantFrom('dropped', 'answer_lost', 'doubled', 'delayed'), { maxLength: 2 }),
+  {
+    minLength: QUEUE.length,
+    maxLength: QUEUE.length,
+  },
+);
 const clockErrors = [0, 10 * MINUTE, -10 * MINUTE, DAY, -DAY];
 
-test('a job done offline arrives whole and once, whatever the network and the phone’s clock do', async ({ carrier }) => {
+test('a job done offline arrives whole and once, whatever the network and the phone’s clock do', async ({
+  carrier,
+}) => {
   const [customer, driver] = [await carrier.customer(), await carrier.driver()];
 
   async function driveOffline(fates, clockError) {

@@ -5,7 +5,9 @@ import { test } from './support/fixtures';
 
 const valuesOf = (readings) => readings.map(({ valueC }) => valueC);
 
-test('each reading reaches the customer; one out of range alerts once and flags for good', async ({ carrier }) => {
+test('each reading reaches the customer; one out of range alerts once and flags for good', async ({
+  carrier,
+}) => {
   const job = await jobAt(carrier, 'in_transit');
   const socket = await carrier.listen(job.customer);
 
@@ -13,7 +15,11 @@ test('each reading reaches the customer; one out of range alerts once and flags 
   expect(await job.read({ valueC: 5 })).toMatchObject({ flagged: false });
   await expect.poll(() => socket.heard('changed')).toEqual(Array(2).fill({ record: 'order', id: job.id }));
 
-  await Promise.all([job.read({ valueC: 9 }), job.read({ valueC: '9,0' }, 'key'), job.read({ valueC: 9 }, 'key')]);
+  await Promise.all([
+    job.read({ valueC: 9 }),
+    job.read({ valueC: '9,0' }, 'key'),
+    job.read({ valueC: 9 }, 'key'),
+  ]);
   for (const valueC of [9, -0.1, 3]) {
     await carrier.advance(MINUTE);
     await job.read({ valueC });

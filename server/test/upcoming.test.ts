@@ -73,43 +73,61 @@ test('upcoming jobs start one at a time, in their order', async ({ carrier }) =>
   await carrier.drive(driver, second, 'assigned');
   const start = ({ id }) => outcome(driver.call(dispatchRoutes.start, { id }));
 
-  expect([await start(second), await start(first), await start(second)]).toEqual(['job_active', 'ok', 'job_active']);
+  expect([await start(second), await start(first), await start(second)]).toEqual([
+    'job_active',
+    'ok',
+    'job_active',
+  ]);
   await carrier.drive(driver, first);
   expect(await start(second)).toBe('ok');
 });
 
 test.for([
-  ['is suspended', 'suspended', (carrier, { id }) =>
-    asStaff(carrier, async (work, staff) => {
-      await work.db.updateTable('drivers').set({ suspended: true }).where('userId', '=', id).execute();
-      await enforceStanding(work, id, staff);
-    })],
-  ['has a licence that runs out', 'licence_expired', async (carrier, driver) => {
-    await setLicence(driver, '2047-03-05');
-    await carrier.advance(15 * HOUR - 1);
-    expect(await driver.call(orderRoutes.counts)).toMatchObject({ current: 2 });
-    await carrier.advance(1);
-  }],
+  [
+    'is suspended',
+    'suspended',
+    (carrier, { id }) =>
+      asStaff(carrier, async (work, staff) => {
+        await work.db.updateTable('drivers').set({ suspended: true }).where('userId', '=', id).execute();
+        await enforceStanding(work, id, staff);
+      }),
+  ],
+  [
+    'has a licence that runs out',
+    'licence_expired',
+    async (carrier, driver) => {
+      await setLicence(driver, '2047-03-05');
+      await carrier.advance(15 * HOUR - 1);
+      expect(await driver.call(orderRoutes.counts)).toMatchObject({ current: 2 });
+      await carrier.advance(1);
+    },
+  ],
   ['enters an expired licence', 'licence_expired', (_, driver) => setLicence(driver, '2047-03-04')],
-])('a driver who %s loses upcoming jobs, but finishes the one under way', async ([, code, befall], { carrier }) => {
-  const active = await jobAt(carrier, 'in_transit');
-  const { customer, driver } = active;
-  const { id } = await carrier.book(customer, { scheduledAt: timeIn(carrier, 2 * DAY) });
-  await carrier.drive(driver, { id }, 'assigned');
+])(
+  'a driver who %s loses upcoming jobs, but finishes the one under way',
+  async ([, code, befall], { carrier }) => {
+    const active = await jobAt(carrier, 'in_transit');
+    const { customer, driver } = active;
+    const { id } = await carrier.book(customer, { scheduledAt: timeIn(carrier, 2 * DAY) });
+    await carrier.drive(driver, { id }, 'assigned');
 
-  await befall(carrier, driver);
-  expect(await customer.call(orderRoutes.get, { id })).toMatchObject({ status: 'requested', driver: null });
-  expect([await isOnline(driver), await offeredIds(driver)]).toEqual([true, []]);
+    await befall(carrier, driver);
+    expect(await customer.call(orderRoutes.get, { id })).toMatchObject({ status: 'requested', driver: null });
+    expect([await isOnline(driver), await offeredIds(driver)]).toEqual([true, []]);
 
-  expect(await carrier.drive(driver, active)).toMatchObject({ status: 'delivered' });
-  await carrier.advance(0);
-  expect([await isOnline(driver), await switchTo(driver, true)]).toEqual([false, code]);
-});
+    expect(await carrier.drive(driver, active)).toMatchObject({ status: 'delivered' });
+    await carrier.advance(0);
+    expect([await isOnline(driver), await switchTo(driver, true)]).toEqual([false, code]);
+  },
+);
 
-test('a driver is warned 30 days before their licence expires, unless they have renewed it', async ({ carrier }) => {
+test('a driver is warned 30 days before their licence expires, unless they have renewed it', async ({
+  carrier,
+}) => {
   const licence = { licenceExpiry: '2047-04-06' };
   const [lapsing, renewed] = [await carrier.driver(licence), await carrier.driver(licence)];
-  const warnings = async (driver) => (await noticesOf(driver, 'account')).filter(({ title }) => /licence/.test(title));
+  const warnings = async (driver) =>
+    (await noticesOf(driver, 'account')).filter(({ title }) => /licence/.test(title));
   await setLicence(renewed, '2052-04-06');
   await setLicence(lapsing, '2047-04-06');
 

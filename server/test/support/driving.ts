@@ -40,6 +40,7 @@ export async function jobAt(carrier, status, booking = {}) {
     driver,
     view: () => customer.call(orderRoutes.get, { id }),
     stage: (report, key) => driver.call(dispatchRoutes.stage, { id, at: timeIn(carrier), ...report }, key),
-    read: (report, key) => driver.call(dispatchRoutes.addReading, { id, at: timeIn(carrier), ...report }, key),
+    read: (report, key) =>
+      driver.call(dispatchRoutes.addReading, { id, at: timeIn(carrier), ...report }, key),
   };
 }
