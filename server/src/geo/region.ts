@@ -9,8 +9,8 @@ import { Gazetteer, mainTown } from './places/gazetteer';
 import { PlaceSearch } from './places/search';
 import { findStreets } from './places/streets';
 import { describeRoute } from './roads/describe';
-import type { Edge } from './roads/graph';
-import { buildNetwork } from './roads/network';
+
+import { buildNetwork, type Network } from './roads/network';
 import { Pathfinder } from './roads/quickest';
 import { Kerbs, MAX_SNAP_METRES } from './roads/snap';
 import { boundsOf, isWithin } from './spatial';
@@ -25,9 +25,9 @@ export async function loadRegion(file: string): Promise<Geo> {
   const extract = await readExtract(file).catch(({ code, message }: NodeJS.ErrnoException) => {
     throw unusable(code === 'ENOENT' ? 'there is no such file' : `it cannot be read (${message})`);
   });
-  const edges = buildNetwork(extract);
-  if (edges.length === 0) throw unusable('it has no roads that a truck can drive');
-  return new Region(mainTown(extract.listings) ?? basename(file, '.osm.pbf'), extract, edges);
+  const network = buildNetwork(extract);
+  if (network.edges.length === 0) throw unusable('it has no roads that a truck can drive');
+  return new Region(mainTown(extract.listings) ?? basename(file, '.osm.pbf'), extract, network);
 }
 
 class Region implements Geo {
@@ -39,14 +39,14 @@ class Region implements Geo {
   private readonly pathfinder: Pathfinder;
   private readonly tiles: Tiles;
 
-  constructor(name: string, extract: MapExtract, edges: Edge[]) {
+  constructor(name: string, extract: MapExtract, network: Network) {
     const { listings, highways, version } = extract;
     this.area = { name, ...boundsOf(highways.flatMap(({ points }) => points)) };
     this.version = version;
     this.gazetteer = new Gazetteer(listings, name);
     this.places = new PlaceSearch(listings, findStreets(highways, listings.doors), this.gazetteer);
-    this.kerbs = new Kerbs(edges);
-    this.pathfinder = new Pathfinder(edges);
+    this.kerbs = new Kerbs(network.edges);
+    this.pathfinder = new Pathfinder(network);
     this.tiles = new Tiles(extract);
   }
 

@@ -1,12 +1,10 @@
-import { type Area, between, type LatLng, metresBetween } from '@frostlane/core';
+import { type Area, between, type LatLng, METRES_A_DEGREE, RADIANS } from '@frostlane/core';
 import Flatbush from 'flatbush';
 
 export type Bounds = Omit<Area, 'name'>;
 
-export const METRES_PER_DEGREE = metresBetween({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
-
 /** How much shorter a degree of longitude is here than at the equator. */
-export const eastScale = ({ lat }: LatLng): number => Math.cos((lat * Math.PI) / 180);
+export const eastScale = ({ lat }: LatLng): number => Math.cos(lat * RADIANS);
 
 export function boundsOf(points: Iterable<LatLng>): Bounds {
   const southWest = { lat: Infinity, lng: Infinity };
@@ -23,7 +21,7 @@ export function boundsOf(points: Iterable<LatLng>): Bounds {
 export function isWithin({ southWest, northEast }: Bounds, at: LatLng, marginMetres = 0): boolean {
   const north = Math.max(southWest.lat - at.lat, at.lat - northEast.lat);
   const east = Math.max(southWest.lng - at.lng, at.lng - northEast.lng) * eastScale(at);
-  return Math.max(north, east) * METRES_PER_DEGREE <= marginMetres;
+  return Math.max(north, east) * METRES_A_DEGREE <= marginMetres;
 }
 
 /** To the centimetre, as OpenStreetMap keeps it. */
@@ -44,15 +42,16 @@ export class NearbyIndex<Item> {
   private readonly metresEast: number;
 
   constructor(
-    private readonly items: Item[],
+    private readonly items: Pick<Item[], 'length' | 'at'>,
     pointsOf: (item: Item) => LatLng[],
   ) {
-    this.origin = items.slice(0, 1).flatMap(pointsOf)[0] ?? { lat: 0, lng: 0 };
-    this.metresEast = METRES_PER_DEGREE * eastScale(this.origin);
+    const first = items.at(0);
+    this.origin = first ? centreOf(pointsOf(first)) : { lat: 0, lng: 0 };
+    this.metresEast = METRES_A_DEGREE * eastScale(this.origin);
     if (items.length === 0) return;
     this.tree = new Flatbush(items.length, undefined, Float32Array);
-    for (const item of items) {
-      const { southWest, northEast } = boundsOf(pointsOf(item));
+    for (let index = 0; index < items.length; index++) {
+      const { southWest, northEast } = boundsOf(pointsOf(items.at(index) as Item));
       this.tree.add(this.x(southWest), this.y(southWest), this.x(northEast), this.y(northEast));
     }
     this.tree.finish();
@@ -61,7 +60,7 @@ export class NearbyIndex<Item> {
   /** Nearest first. */
   near(at: LatLng, metres: number, most = Infinity): Item[] {
     const found = this.tree?.neighbors(this.x(at), this.y(at), most, metres) ?? [];
-    return found.map((index) => this.items[index] as Item);
+    return found.map((index) => this.items.at(index) as Item);
   }
 
   private x({ lng }: LatLng): number {
@@ -69,6 +68,6 @@ export class NearbyIndex<Item> {
   }
 
   private y({ lat }: LatLng): number {
-    return (lat - this.origin.lat) * METRES_PER_DEGREE;
+    return (lat - this.origin.lat) * METRES_A_DEGREE;
   }
 }

@@ -9,7 +9,7 @@ import type {
 import type { LayerName } from './layers';
 import { LAST_ZOOM } from './tiles';
 
-const PAINT = { land: '#EDF0F5', green: '#D7EBDA', water: '#CFE2F5', sand: '#F4F0E1', kerb: '#D9DEE8' };
+const PAINT = { land: '#EDF0F5', green: '#D7EBDA', water: '#CFE2F5', sand: '#F4F0E1', kerb: '#D3D9E5' };
 const CREDIT =
   '<a href="https://www.openstreetmap.org/copyright" target="_blank">© OpenStreetMap contributors</a>';
 
@@ -89,7 +89,7 @@ const LAYERS: LayerSpecification[] = [
     colors.white,
     widening(byClass(1.2, 0.8, 0.4), byClass(4, 3, 2), byClass(10, 8, 6), byClass(34, 30, 24)),
   ),
-  line('avenue-kerbs', 'avenues', PAINT.kerb, widening(3.2, 8.5, 15, 45)),
+  line('avenue-kerbs', 'avenues', PAINT.kerb, widening(3.4, 9, 15, 45)),
   line('avenues', 'avenues', colors.white, widening(2.2, 7, 13, 42)),
   names('lanes', { minzoom: 16.5 }),
   names('streets', { minzoom: 15 }),

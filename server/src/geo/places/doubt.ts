@@ -25,9 +25,12 @@ export const DOUBT = {
   corner: 0.1,
   /** Two streets with no "y" or "and" between them. */
   unmarkedCorner: 0.7,
-  /** Among equals a neighbourhood comes first, then long streets, short streets and businesses. */
-  shortStreet: 0.04,
+  /** Among namesakes the order is main street, suburb, business, side street, small neighbourhood. */
   venue: 0.05,
+  bareStreet: 0.12,
+  mainStreet: -0.28,
+  smallDistrict: 0.13,
   /** Suggestions this much more doubtful than the best are left out. */
   spread: 1.6,
+  most: 6,
 };

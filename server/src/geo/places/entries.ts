@@ -29,8 +29,9 @@ export function indexEntries(
     }
   }
 
-  for (const district of districts) add(district, 0, { district });
-  for (const street of streets) add(street, DOUBT.shortStreet / street.stops.length, { street });
+  for (const district of districts)
+    add(district, district.spread < 1 ? DOUBT.smallDistrict : 0, { district });
+  for (const street of streets) add(street, 0, { street });
   for (const venue of venues) {
     const address = gazetteer.addressOfVenue(venue);
     const context = wordsOf([venue.kind, venue.street ?? address, venue.numbers].join(' '));

@@ -1,8 +1,9 @@
 import { type LatLng, metresBetween, type Place } from '@frostlane/core';
 import { leastBy } from '../lists';
 import { NearbyIndex } from '../spatial';
+import type { Door } from './doors';
 import { addressOf } from './house-numbers';
-import type { District, Door, Listings, Venue } from './listings';
+import type { District, Listings, Venue } from './listings';
 
 /** How near a point must be to something to take its name. */
 const METRES = { onDoor: 3, venue: 12, door: 40, nearDoor: 100, district: 4000 };
@@ -47,12 +48,12 @@ export class Gazetteer {
   /** A business with no address of its own is given the street, but not the number, of the nearest door. */
   addressOfVenue(venue: Venue): string | undefined {
     if (venue.street) return addressOf(venue.street, venue.numbers);
-    return this.doors.near(venue, METRES.door, 1)[0]?.street;
+    return this.doors.near(venue, METRES.nearDoor, 1)[0]?.street;
   }
 
   place(at: LatLng, label: string, { address = '', approximate = false } = {}): Place {
     const [district] = this.districtsAround(at);
-    const around = district && district !== label ? district : this.areaName;
+    const around = district && (address || district !== label) ? district : this.areaName;
     return {
       label,
       detail: address ? `${address}, ${around}` : around,

@@ -1,12 +1,7 @@
 import type { LatLng } from '@frostlane/core';
 import { setOf } from '../lists';
 import type { Tags } from '../osm/elements';
-
-/** An address point. It may stand for several numbers, as in "262,264 BIS". */
-export interface Door extends LatLng {
-  street: string;
-  numbers: string;
-}
+import { Doors } from './doors';
 
 export interface Named {
   name: string;
@@ -50,7 +45,7 @@ export const isPlace = (tags: Tags): boolean =>
 
 /** Gathers the places of a file as it is read. */
 export class Listings {
-  readonly doors: Door[] = [];
+  readonly doors = new Doors();
   readonly venues: Venue[] = [];
   readonly districts: District[] = [];
   /** How often each town is named by an address. Its own marker counts by its population. */
@@ -59,7 +54,7 @@ export class Listings {
   add({ lat, lng }: LatLng, tags: Tags): void {
     const street = tags['addr:street'] ?? tags['addr:place'];
     const numbers = tags['addr:housenumber'];
-    if (street && numbers) this.doors.push({ lat, lng, street, numbers });
+    if (street && numbers) this.doors.add({ lat, lng }, street, numbers);
     if (tags['addr:city']) this.mention(tags['addr:city'], 1);
 
     const name = tags.name ?? tags.brand;

@@ -1,5 +1,6 @@
 import { type LatLng, metresBetween, type Place } from '@frostlane/core';
 import { addTo, leastBy } from '../lists';
+import type { Doors } from './doors';
 import { DOUBT } from './doubt';
 import { type Entry, indexEntries } from './entries';
 import type { Gazetteer } from './gazetteer';
@@ -26,7 +27,7 @@ export class PlaceSearch {
   private readonly vocabulary: Vocabulary<Entry>;
 
   constructor(
-    listings: Listings,
+    private readonly listings: Listings,
     streets: Street[],
     private readonly gazetteer: Gazetteer,
   ) {
@@ -37,7 +38,7 @@ export class PlaceSearch {
     const suggestions = phrasingsOf(text, (word) => this.vocabulary.has(word))
       .flatMap((words) => this.suggest(this.vocabulary.tokensOf(words)))
       .sort((a, b) => a.doubt - b.doubt);
-    const limit = (suggestions[0]?.doubt ?? 0) + DOUBT.spread;
+    const limit = Math.min((suggestions[0]?.doubt ?? 0) + DOUBT.spread, DOUBT.most);
 
     const shown: Suggestion[] = [];
     for (const suggestion of suggestions) {
@@ -62,7 +63,7 @@ export class PlaceSearch {
       .map(({ entry, match }) => ({ entry, match, doubt: totalDoubt(match) }))
       .sort((a, b) => a.doubt - b.doubt)
       .slice(0, MOST.namesRead)
-      .flatMap(({ entry, match }) => readingsOf(entry, match, streets))
+      .flatMap(({ entry, match }) => readingsOf(entry, match, streets, this.listings.doors))
       .sort((a, b) => totalDoubt(a) - totalDoubt(b))
       .slice(0, MOST.readingsPlaced);
 
@@ -91,8 +92,8 @@ export class PlaceSearch {
 
 const countNames = (tokens: Token[]): number => tokens.filter(({ kind }) => kind === 'name').length;
 
-function readingsOf(entry: Entry, match: Match, streets: Map<Street, Name[]>): Reading[] {
-  if (entry.street) return streetReadings(entry.street, match, streets);
+function readingsOf(entry: Entry, match: Match, streets: Map<Street, Name[]>, doors: Doors): Reading[] {
+  if (entry.street) return streetReadings(entry.street, match, streets, doors);
   if (entry.district) return [{ ...match, label: entry.district.name, points: [entry.district] }];
   const { venue, context, address } = entry;
   return [{ ...matchContext(match, context), label: venue.name, points: [venue], address }];

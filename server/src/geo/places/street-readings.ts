@@ -1,8 +1,8 @@
 import type { LatLng } from '@frostlane/core';
-import { leastBy } from '../lists';
+import type { Door, Doors } from './doors';
 import { DOUBT } from './doubt';
 import { houseNumbersOf } from './house-numbers';
-import type { Door } from './listings';
+
 import { type Match, matchName, type Name } from './match';
 import type { Street } from './streets';
 import type { Token } from './vocabulary';
@@ -12,6 +12,8 @@ import { marksCorner, wordsOf } from './words';
 const FAR_NUMBERS = 200;
 /** Next door on the same side beats the house across the road. */
 const OTHER_SIDE_NUMBERS = 1.5;
+/** A street with this many house numbers is one that everybody knows. */
+const MAIN_STREET_NUMBERS = 1500;
 
 /** One thing that the typed text may mean. */
 export interface Reading extends Match {
@@ -23,8 +25,13 @@ export interface Reading extends Match {
 }
 
 /** The street itself, a door on it, or a corner with one of the other streets that the text may name. */
-export function streetReadings(street: Street, match: Match, named: Map<Street, Name[]>): Reading[] {
-  const readings = [onStreet(street, match)];
+export function streetReadings(
+  street: Street,
+  match: Match,
+  named: Map<Street, Name[]>,
+  doors: Doors,
+): Reading[] {
+  const readings = [onStreet(street, match, doors)];
   if (match.left.length === 0) return readings;
   const marker = match.left.find(({ text }) => marksCorner(text));
   const rest = match.left.filter((token) => token !== marker);
@@ -35,7 +42,7 @@ export function streetReadings(street: Street, match: Match, named: Map<Street, 
       if (rest.every((token) => left.includes(token) || token.kind === 'title')) continue;
       const both = { doubt: match.doubt + doubt + (marker ? DOUBT.corner : DOUBT.unmarkedCorner), left };
       // In "Colonia 1234 esq. Yi" the corner only helps to find the door.
-      if (left.some(isNumber)) readings.push(onStreet(street, both));
+      if (left.some(isNumber)) readings.push(onStreet(street, both, doors));
       else readings.push({ ...both, label: `${street.name} & ${other.name}`, points: [at] });
     }
   }
@@ -44,15 +51,23 @@ export function streetReadings(street: Street, match: Match, named: Map<Street, 
 
 const isNumber = ({ kind }: Token): boolean => kind === 'number';
 
-function onStreet(street: Street, { doubt, left }: Match): Reading {
+function onStreet(street: Street, { doubt, left }: Match, doors: Doors): Reading {
   const index = left.findIndex(isNumber);
   const [number, next] = index < 0 ? [] : left.slice(index);
-  if (!number) return { doubt, left, label: street.name, points: street.stops };
+  if (!number) {
+    const fame = Math.min(1, street.numbers.length / MAIN_STREET_NUMBERS);
+    return {
+      doubt: doubt + DOUBT.bareStreet + fame * DOUBT.mainStreet,
+      left,
+      label: street.name,
+      points: street.stops,
+    };
+  }
 
   const suffix = next?.place === number.place + 1 && /^(bis|[a-w])$/.test(next.text) ? next : undefined;
   const wanted = Number(number.text);
   const rest = left.filter((token) => token !== number && token !== suffix);
-  const found = nearestDoor(street, wanted, suffix?.text);
+  const found = doorOf(street, doors, nearestNumber(street, wanted), suffix?.text);
   if (!found) {
     return {
       doubt: doubt + DOUBT.noNumbers,
@@ -68,31 +83,42 @@ function onStreet(street: Street, { doubt, left }: Match): Reading {
   return {
     doubt: doubt + (gap > 0 ? DOUBT.nearNumber + gap * (DOUBT.farNumber - DOUBT.nearNumber) : ofSuffix),
     left: rest,
-    label: `${street.name} ${found.text}`,
+    label: `${found.door.street} ${found.text}`,
     points: [found.door],
     approximate: gap > 0 || (suffix !== undefined && !found.sameSuffix),
   };
 }
 
-function nearestDoor(
-  { numbers, doors }: Street,
-  wanted: number,
+function nearestNumber({ numbers }: Street, wanted: number): number {
+  let nearest = wanted;
+  let least = Infinity;
+  for (const number of numbers) {
+    const gap = Math.abs(number - wanted) + ((number ^ wanted) & 1) * OTHER_SIDE_NUMBERS;
+    if (gap >= least) continue;
+    nearest = number;
+    least = gap;
+  }
+  return nearest;
+}
+
+function doorOf(
+  street: Street,
+  doors: Doors,
+  value: number,
   suffix?: string,
 ): { door: Door; value: number; text: string; sameSuffix: boolean } | undefined {
-  const value = leastBy(numbers, (number) => {
-    const gap = Math.abs(number - wanted);
-    return gap & 1 ? gap + OTHER_SIDE_NUMBERS : gap;
-  });
-  const options = doors
-    .filter((_, index) => numbers[index] === value)
-    .flatMap((door) =>
-      houseNumbersOf(door.numbers)
-        .filter((number) => number.value === value)
-        .map((number) => ({
-          ...number,
-          door,
-          sameSuffix: wordsOf(number.text).find((word) => /\D/.test(word)) === suffix,
-        })),
-    );
+  const numbered: Door[] = [];
+  for (let at = street.numbers.indexOf(value); at >= 0; at = street.numbers.indexOf(value, at + 1)) {
+    numbered.push(doors.at(street.doors[at] ?? 0));
+  }
+  const options = numbered.flatMap((door) =>
+    houseNumbersOf(door.numbers)
+      .filter((number) => number.value === value)
+      .map((number) => ({
+        ...number,
+        door,
+        sameSuffix: wordsOf(number.text).find((word) => /\D/.test(word)) === suffix,
+      })),
+  );
   return options.find(({ sameSuffix }) => sameSuffix) ?? options[0];
 }

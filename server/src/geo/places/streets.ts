@@ -1,45 +1,52 @@
-import { type LatLng, metresBetween } from '@frostlane/core';
+import { type LatLng, METRES_A_DEGREE, metresBetween } from '@frostlane/core';
 import { addTo, groupBy, leastBy, pairsOf } from '../lists';
 import type { Line } from '../osm/extract';
-import { centreOf, METRES_PER_DEGREE } from '../spatial';
+import { centreOf } from '../spatial';
+import type { Door, Doors } from './doors';
 import { houseNumbersOf } from './house-numbers';
-import { aliasesOf, type Door, type Named } from './listings';
+import { aliasesOf, type Named } from './listings';
 import { wordsOf } from './words';
 
 /** Parts of one name belong to one street if they lie in touching squares of this size. */
-const SQUARE_DEGREES = 500 / METRES_PER_DEGREE;
+const SQUARE_DEGREES = 500 / METRES_A_DEGREE;
 const SQUARES_PER_ROW = Math.ceil(360 / SQUARE_DEGREES);
 const TOUCHING = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => row * SQUARES_PER_ROW + column));
 
 export interface Street extends Named {
   /** A point on it every few blocks, from its middle outwards. */
   stops: LatLng[];
-  /** Its house numbers, and at the same index the door of each. */
+  /** Its house numbers and, beside each, the index of its door. */
   numbers: Int32Array;
-  doors: Door[];
+  doors: Int32Array;
   corners: Map<Street, LatLng>;
 }
 
 /** Makes streets of ways and doors. Namesakes in different parts of town are different streets. */
-export function findStreets(highways: Line[], doors: Door[]): Street[] {
-  const named = highways.filter(({ tags }) => tags.name);
-  const bySpelling = groupBy([...named, ...doors], nameOf);
-  const byName = groupBy(bySpelling, ([name]) => wordsOf(name).join(' '));
+export function findStreets(highways: Line[], doors: Doors): Street[] {
+  const linesOf = groupBy(highways, nameOf);
+  const doorsOf = groupBy(doors.streets.keys(), (index) => doors.streets[index] ?? '');
+  const partsOf = (name: string): Part[] => [
+    ...(linesOf.get(name) ?? []),
+    ...(doorsOf.get(name) ?? []).map((index) => doors.at(index)),
+  ];
+  const byName = groupBy(new Set([...linesOf.keys(), ...doorsOf.keys()]), (name) => wordsOf(name).join(' '));
+  byName.delete('');
   const streetsAt = new Map<LatLng, Street[]>();
 
-  return [...byName.values()]
-    .flatMap((spellings) => clusters(spellings.flatMap(([, parts]) => parts)))
-    .map((parts) => {
-      const street = streetOf(parts);
-      for (const point of new Set(parts.filter(isLine).flatMap(pointsOf))) {
-        for (const other of streetsAt.get(point) ?? []) {
-          street.corners.set(other, point);
-          other.corners.set(street, point);
-        }
-        addTo(streetsAt, point, street);
+  function addStreet(parts: Part[]): Street {
+    const street = streetOf(parts);
+    for (const point of new Set(parts.filter(isLine).flatMap(pointsOf))) {
+      const others = streetsAt.get(point) ?? [];
+      for (const other of others) {
+        street.corners.set(other, point);
+        other.corners.set(street, point);
       }
-      return street;
-    });
+      streetsAt.set(point, others.concat([street]));
+    }
+    return street;
+  }
+
+  return [...byName.values()].flatMap((spellings) => clusters(spellings.flatMap(partsOf)).map(addStreet));
 }
 
 type Part = Line | Door;
@@ -82,12 +89,12 @@ function streetOf(parts: Part[]): Street {
   const offCentre = (point: LatLng): number => metresBetween(point, centre);
 
   const numbers: number[] = [];
-  const doors: Door[] = [];
+  const doors: number[] = [];
   for (const part of parts) {
     if (isLine(part)) continue;
     for (const { value } of houseNumbersOf(part.numbers)) {
       numbers.push(value);
-      doors.push(part);
+      doors.push(part.index);
     }
   }
   return {
@@ -96,8 +103,8 @@ function streetOf(parts: Part[]): Street {
     stops: [...groupBy(points, squareOf).values()]
       .flatMap((inSquare) => leastBy(inSquare, offCentre) ?? [])
       .toSorted((a, b) => offCentre(a) - offCentre(b)),
-    numbers: Int32Array.from(numbers),
-    doors: doors.slice(),
+    numbers: new Int32Array(numbers),
+    doors: new Int32Array(doors),
     corners: new Map(),
   };
 }

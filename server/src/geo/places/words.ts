@@ -21,7 +21,10 @@ const TITLES = `
 `;
 const SHORT_FORMS = `
   santa/sta santo/sto saint/st francisco/fco hermanos/hnos compania/cia nuestra/ntra senora/sra republica/rep/rpca
-  primero/1 north/n south/s east/e west/w mount/mt
+  north/n south/s east/e west/w mount/mt septiembre/setiembre
+  primero/1 dos/2 tres/3 cuatro/4 cinco/5 seis/6 siete/7 ocho/8 nueve/9 diez/10 once/11 doce/12 trece/13 catorce/14
+  quince/15 dieciseis/16 diecisiete/17 dieciocho/18 diecinueve/19 veinte/20 veintiuno/21 veintidos/22 veintitres/23
+  veinticuatro/24 veinticinco/25 veintiseis/26 veintisiete/27 veintiocho/28 veintinueve/29 treinta/30
 `;
 
 const FILLERS = setOf('de del la las el los y e a al en da do di the of and at on no n nro num numero');

@@ -1,29 +1,34 @@
-import { type Edge, type Move, movesBack, movesOn } from './graph';
+import { edgeCount, forEachMove, type MoveTable, reversed } from './move-table';
 
-/** Keeps and numbers the largest strongly connected part: a truck can get to all of it, and away again. */
-export function keepLargestPart(edges: Edge[]): Edge[] {
-  const back = movesBack(numbered(edges));
-  const unplaced = new Set(edges);
-  let largest = new Set<Edge>();
-  for (const seed of unplaced) {
-    if (unplaced.size <= largest.size) break;
-    const part = reach(seed, back, reach(seed, movesOn, unplaced));
-    for (const edge of part) unplaced.delete(edge);
-    if (part.size > Math.max(1, largest.size)) largest = part;
+const UNPLACED = -1;
+const REACHED = -2;
+
+/** Tells the edges of the largest strongly connected part: a truck can get to all of it, and away again. */
+export function largestPart(table: MoveTable): (edge: number) => boolean {
+  const back = reversed(table);
+  /** Each part goes by the first of its edges. */
+  const partOf = new Int32Array(edgeCount(table)).fill(UNPLACED);
+
+  function flood(moves: MoveTable, seed: number, over: number, mark: number): number[] {
+    const flooded = [seed];
+    partOf[seed] = mark;
+    for (const edge of flooded) {
+      forEachMove(moves, edge, (onto) => {
+        if (partOf[onto] !== over) return;
+        partOf[onto] = mark;
+        flooded.push(onto);
+      });
+    }
+    return flooded;
   }
 
-  const isKept = ({ onto }: Move): boolean => largest.has(onto);
-  for (const edge of largest) if (!edge.moves.every(isKept)) edge.moves = edge.moves.filter(isKept);
-  return numbered([...largest]);
-}
-
-function numbered(edges: Edge[]): Edge[] {
-  edges.forEach((edge, id) => (edge.id = id));
-  return edges;
-}
-
-function reach(seed: Edge, movesOf: (edge: Edge) => Move[], among: Set<Edge>): Set<Edge> {
-  const reached = new Set([seed]);
-  for (const edge of reached) for (const { onto } of movesOf(edge)) if (among.has(onto)) reached.add(onto);
-  return reached;
+  let largest = { seed: UNPLACED, size: 1 };
+  for (let seed = 0; seed < partOf.length; seed++) {
+    if (partOf[seed] !== UNPLACED) continue;
+    const reached = flood(table, seed, UNPLACED, REACHED);
+    const size = flood(back, seed, REACHED, seed).length;
+    for (const edge of reached) if (partOf[edge] === REACHED) partOf[edge] = UNPLACED;
+    if (size > largest.size) largest = { seed, size };
+  }
+  return (edge) => partOf[edge] === largest.seed;
 }

@@ -1,23 +1,37 @@
-import { type LatLng, MINUTE, type RoadRoute, toDistanceKm, toLngLat } from '@frostlane/core';
+import {
+  type LngLat,
+  MINUTE,
+  type RoadRoute,
+  splitRoute,
+  toDistanceKm,
+  toLatLng,
+  toLngLat,
+} from '@frostlane/core';
 import { pairsOf } from '../lists';
 import { rounded } from '../spatial';
 import { moveMs } from './network';
-import { cut } from './polyline';
+
 import type { Step } from './quickest';
 import { SAME_METRES } from './snap';
 import { type Leg, turnsOf } from './turns';
 
 const metresOf = ({ edge, start, end }: Step): number => (end - start) * edge.segment.metres;
 
-function pointsOf({ edge: { segment, forward }, start, end }: Step): LatLng[] {
-  const points = forward ? segment.points : segment.points.toReversed();
-  return end - start === 1 ? points : cut(points, start * segment.metres, end * segment.metres).map(rounded);
+function pointsOf({ edge: { segment, forward }, start, end }: Step): LngLat[] {
+  const line = segment.points.map(toLngLat);
+  if (!forward) line.reverse();
+  if (end - start === 1) return line;
+  const { travelled } = splitRoute({ line }, end * segment.metres);
+  const part = splitRoute({ line: travelled }, start * segment.metres).remaining;
+  return part
+    .map((point) => toLngLat(rounded(toLatLng(point))))
+    .filter((point, index, points) => index < 2 || String(point) !== String(points[index - 1]));
 }
 
 export function describeRoute(steps: Step[]): RoadRoute {
   // A stop at a junction touches an edge that is never driven, and needs no turn onto it.
   const driven = steps.filter((step) => step.end - step.start === 1 || metresOf(step) > SAME_METRES);
-  const line: LatLng[] = [];
+  const line: LngLat[] = [];
   const legs: Leg[] = [];
   let metres = 0;
   let ms = 0;
@@ -33,7 +47,7 @@ export function describeRoute(steps: Step[]): RoadRoute {
   return {
     distanceKm: toDistanceKm(metres),
     durationMin: Math.ceil(ms / MINUTE),
-    line: line.map(toLngLat),
+    line,
     turns: turnsOf(legs, line.length - 1),
   };
 }

@@ -35,14 +35,10 @@ export interface Edge {
   ms: number;
   startBearing: number;
   endBearing: number;
-  moves: Move[];
 }
 
-export interface Move {
-  onto: Edge;
-  /** Milliseconds to drive the edge and turn onto the next, and any penalty. */
-  cost: number;
-}
+/** For each edge, the edges that a truck may take next. */
+export type Moves = Map<Edge, Edge[]>;
 
 /** From −180 (back, by the left) to 180 (back, by the right). */
 export const angleBetween = (from: number, to: number): number => ((to - from + 540) % 360) - 180;
@@ -51,13 +47,3 @@ export const turnAngle = (from: Edge, onto: Edge): number => angleBetween(from.e
 
 export const turnsBack = (from: Edge, onto: Edge): boolean =>
   from.segment === onto.segment && from.forward !== onto.forward;
-
-/** For each edge, the moves that lead to it, each pointing back at where it came from. */
-export function movesBack(edges: Edge[]): (edge: Edge) => Move[] {
-  const back = edges.map((): Move[] => []);
-  for (const edge of edges)
-    for (const { onto, cost } of edge.moves) back[onto.id]?.push({ onto: edge, cost });
-  return (edge) => back[edge.id] ?? [];
-}
-
-export const movesOn = (edge: Edge): Move[] => edge.moves;

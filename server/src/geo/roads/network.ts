@@ -1,28 +1,43 @@
-import { bearing, HOUR, type LatLng, MINUTE } from '@frostlane/core';
+import { bearing, HOUR, type LatLng, metresBetween, MINUTE } from '@frostlane/core';
 import { pairsOf } from '../lists';
 import type { Line, MapExtract, Vertex } from '../osm/extract';
 import { blocksTrucks, isRoundabout, roadAccess } from './access';
-import { keepLargestPart } from './connected';
-import { type Edge, type Junction, type Move, type Road, type Segment, turnAngle, turnsBack } from './graph';
+import { largestPart } from './connected';
+import { type Edge, type Junction, type Moves, type Road, type Segment, turnAngle, turnsBack } from './graph';
+import { type MoveTable, packMoves } from './move-table';
 import { isRoad, SIGNAL_MS, speedKmh, TURN_AROUND_MS, turnMs } from './pace';
-import { lengthOf, pointAlong } from './polyline';
+import { lengthOf } from './polyline';
 import { applyRestrictions } from './restrictions';
 
 /** Makes a road for local traffic the last resort, unless the stop is on it. */
 const LOCAL_ROAD_PENALTY = 20 * MINUTE;
 /** A road's direction is judged over this length, so that a kink at the junction does not count. */
-const SIGHT_METRES = 20;
+const SIGHT_METRES = 15;
 
 /** The edges that a truck may drive, each of which can be reached from every other. */
-export function buildNetwork({ highways, vertexTags, restrictions }: MapExtract): Edge[] {
+export interface Network {
+  edges: Edge[];
+  moves: MoveTable;
+}
+
+export function buildNetwork({ highways, vertexTags, restrictions }: MapExtract): Network {
   const lines = highways.filter(({ tags }) => isRoad(tags));
   const junctions = findJunctions(lines, vertexTags);
-  const edges = lines.flatMap((line) => edgesOf(line, junctions, vertexTags));
-  for (const edge of edges) edge.moves = movesFrom(edge);
-  const drivable = keepLargestPart(applyRestrictions(edges, restrictions));
-  for (const edge of drivable) edge.segment.edges = edge.segment.edges.concat(edge);
-  return drivable;
+  const moves: Moves = new Map();
+  for (const edge of lines.flatMap((line) => edgesOf(line, junctions, vertexTags)))
+    moves.set(edge, movesFrom(edge));
+  applyRestrictions(moves, restrictions);
+
+  const all = [...moves.keys()];
+  const isConnected = largestPart(packMoves(all, moves, () => 0));
+  const edges = all.filter(({ id }) => isConnected(id));
+  for (const edge of edges) edge.segment.edges = edge.segment.edges.concat([edge]);
+  return { edges, moves: packMoves(edges, moves, moveCost) };
 }
+
+/** Milliseconds to drive an edge and turn onto the next, and any penalty. */
+const moveCost = (from: Edge, onto: Edge): number =>
+  from.ms + moveMs(from, onto) + (onto.local && !from.local ? LOCAL_ROAD_PENALTY : 0);
 
 export const moveMs = (from: Edge, onto: Edge): number =>
   turnsBack(from, onto) ? TURN_AROUND_MS : turnMs(turnAngle(from, onto));
@@ -53,8 +68,10 @@ function roadOf({ id, tags }: Line): Road {
   };
 }
 
-const bearingOut = (end: LatLng, points: LatLng[]): number =>
-  Math.round(bearing(end, pointAlong(points, Math.min(SIGHT_METRES, lengthOf(points) / 2))));
+function bearingOut(end: LatLng, points: LatLng[]): number {
+  const inSight = points.find((point) => metresBetween(end, point) >= SIGHT_METRES);
+  return Math.round(bearing(end, inSight ?? points.findLast((point) => point !== end) ?? end));
+}
 
 function edgesOf(line: Line, junctions: Map<Vertex, Junction>, vertexTags: MapExtract['vertexTags']): Edge[] {
   const road = roadOf(line);
@@ -87,22 +104,18 @@ function edgesOf(line: Line, junctions: Map<Vertex, Junction>, vertexTags: MapEx
         ms: Math.round(segment.metres * msPerMetre) + waits * SIGNAL_MS,
         startBearing: forward ? outOfFirst : outOfLast,
         endBearing: ((forward ? outOfLast : outOfFirst) + 180) % 360,
-        moves: [],
       };
       // Unlike push, concat leaves no spare room, which adds up over a city's junctions.
-      from.junction.leaving = from.junction.leaving.concat(edge);
+      from.junction.leaving = from.junction.leaving.concat([edge]);
       return edge;
     });
   });
 }
 
 /** A truck turns round only where it has no other way on. */
-function movesFrom(edge: Edge): Move[] {
+function movesFrom(edge: Edge): Edge[] {
   const { leaving, blocked } = edge.to;
   const onward = blocked ? [] : leaving.filter((onto) => !turnsBack(edge, onto));
   const back = onward.some((onto) => !onto.local) ? [] : leaving.filter((onto) => turnsBack(edge, onto));
-  return [...onward, ...back].map((onto) => ({
-    onto,
-    cost: edge.ms + moveMs(edge, onto) + (onto.local && !edge.local ? LOCAL_ROAD_PENALTY : 0),
-  }));
+  return onward.concat(back);
 }

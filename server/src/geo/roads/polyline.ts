@@ -13,27 +13,6 @@ export interface Foot {
 export const lengthOf = (points: LatLng[]): number =>
   pairsOf(points).reduce((sum, [from, to]) => sum + metresBetween(from, to), 0);
 
-export function pointAlong(points: LatLng[], metres: number): LatLng {
-  let left = metres;
-  return points.reduce((from, to) => {
-    if (left <= 0) return from;
-    const step = metresBetween(from, to);
-    const reached = left < step ? between(from, to, left / step) : to;
-    left -= step;
-    return reached;
-  });
-}
-
-/** The part of a line between two distances from its start. */
-export function cut(points: LatLng[], start: number, end: number): LatLng[] {
-  let along = 0;
-  const inside = pairsOf(points).flatMap(([from, to]) => {
-    along += metresBetween(from, to);
-    return along > start && along < end ? to : [];
-  });
-  return [pointAlong(points, start), ...inside, pointAlong(points, end)];
-}
-
 /** Where a line comes nearest to a point. */
 export function footOn(points: LatLng[], at: LatLng): Foot {
   const scale = eastScale(at) ** 2;

@@ -1,6 +1,8 @@
 import FlatQueue from 'flatqueue';
 import type { Edge } from './graph';
-import { Landmarks } from './landmarks';
+import { Landmarks, UNREACHED } from './landmarks';
+import { forEachMove } from './move-table';
+import type { Network } from './network';
 import type { Kerb } from './snap';
 
 /** Goods are wheeled between kerb and door at walking pace. */
@@ -16,50 +18,53 @@ export interface Step {
 }
 
 const carryCost = ({ away }: Kerb): number => away * CARRY_MS_PER_METRE;
-const leavingCost = (kerb: Kerb): number => carryCost(kerb) - kerb.share * kerb.edge.ms;
-const arrivingCost = (kerb: Kerb): number => carryCost(kerb) + kerb.share * kerb.edge.ms;
+const leavingCost = (kerb: Kerb): number => Math.round(carryCost(kerb) - kerb.share * kerb.edge.ms);
+const arrivingCost = (kerb: Kerb): number => Math.round(carryCost(kerb) + kerb.share * kerb.edge.ms);
 
 /** A* from edge to edge. The cost of an edge is that of getting to its start. */
 export class Pathfinder {
   private readonly landmarks: Landmarks;
-  private readonly costs: Float64Array;
-  /** The id of the edge before or, where the route began, −1 − the index of its kerb. */
+  private readonly queue = new FlatQueue();
+  private readonly costs: Int32Array;
+  /** The edge before or, where the route began, −1 − the index of its kerb. */
   private readonly before: Int32Array;
 
-  constructor(private readonly edges: Edge[]) {
-    this.landmarks = new Landmarks(edges);
-    this.costs = new Float64Array(edges.length);
-    this.before = new Int32Array(edges.length);
+  constructor(private readonly network: Network) {
+    this.landmarks = new Landmarks(network);
+    this.costs = new Int32Array(network.edges.length);
+    this.before = new Int32Array(network.edges.length);
   }
 
   quickest(starts: Kerb[], ends: Kerb[]): Step[] {
-    const { costs, before } = this;
-    const bound = this.landmarks.boundTo(
-      ends.map((end) => ({ onto: end.edge, cost: Math.floor(arrivingCost(end)) })),
-    );
-    const queue = new FlatQueue<Edge>();
+    const { network, queue, costs, before } = this;
+    const goals = ends.map((end) => ({ end, edge: end.edge.id, cost: arrivingCost(end) }));
+    const bound = this.landmarks.boundTo(goals, starts[0]?.edge.id ?? 0);
     let best = alongOneEdge(starts, ends);
+    let origin = 0;
+    let costSoFar = 0;
 
-    function goOn(edge: Edge, costSoFar: number, origin: number): void {
-      for (const { onto, cost } of edge.moves) {
-        const total = costSoFar + cost;
-        if (total >= (costs[onto.id] ?? 0)) continue;
-        costs[onto.id] = total;
-        before[onto.id] = origin;
-        queue.push(onto, total + bound(onto));
-      }
+    function tryMove(onto: number, cost: number): void {
+      if (costSoFar + cost >= (costs[onto] ?? 0)) return;
+      costs[onto] = costSoFar + cost;
+      before[onto] = origin;
+      queue.push(onto, costSoFar + cost + bound(onto));
     }
 
-    costs.fill(Infinity);
-    starts.forEach((start, index) => goOn(start.edge, leavingCost(start), -1 - index));
-    for (let edge = queue.pop(); edge; edge = queue.pop()) {
-      const cost = costs[edge.id] ?? 0;
-      for (const end of ends) {
-        if (end.edge !== edge || cost + arrivingCost(end) >= best.cost) continue;
-        best = { cost: cost + arrivingCost(end), steps: this.stepsTo(end, starts) };
+    costs.fill(UNREACHED);
+    queue.clear();
+    for (const [index, start] of starts.entries()) {
+      origin = -1 - index;
+      costSoFar = leavingCost(start);
+      forEachMove(network.moves, start.edge.id, tryMove);
+    }
+    while ((queue.peekValue() ?? Infinity) < best.cost) {
+      origin = queue.pop() ?? 0;
+      costSoFar = costs[origin] ?? 0;
+      for (const { end, edge, cost } of goals) {
+        if (edge !== origin || costSoFar + cost >= best.cost) continue;
+        best = { cost: costSoFar + cost, steps: this.stepsTo(end, starts) };
       }
-      goOn(edge, cost, edge.id);
-      if ((queue.peekValue() ?? 0) >= best.cost) break;
+      forEachMove(network.moves, origin, tryMove);
     }
     return best.steps;
   }
@@ -67,8 +72,9 @@ export class Pathfinder {
   private stepsTo(end: Kerb, starts: Kerb[]): Step[] {
     const steps = [{ edge: end.edge, start: 0, end: end.share }];
     let id = this.before[end.edge.id] ?? -1;
-    for (; id >= 0; id = this.before[id] ?? -1)
-      steps.push({ edge: this.edges[id] as Edge, start: 0, end: 1 });
+    for (; id >= 0; id = this.before[id] ?? -1) {
+      steps.push({ edge: this.network.edges[id] as Edge, start: 0, end: 1 });
+    }
     const { edge, share } = starts[-1 - id] as Kerb;
     return [{ edge, start: share, end: 1 }, ...steps.reverse()];
   }

@@ -2,9 +2,11 @@ import type { Turn } from '@frostlane/core';
 import { pairsOf } from '../lists';
 import { type Edge, turnAngle, turnsBack } from './graph';
 
-const DEGREES = { slight: 30, plain: 55, sharp: 130, back: 155 };
+const DEGREES = { slight: 30, plain: 45, sharp: 130, back: 155 };
 /** Two roads that leave within this angle of each other make a fork. */
 const FORK_DEGREES = 35;
+/** A road that is this much straighter than the rest is the obvious way on. */
+const CLEAR_DEGREES = 5;
 /** Turns this close together are one manoeuvre, such as crossing a dual carriageway. */
 const ONE_MANOEUVRE_METRES = 25;
 /** A slip road or connector up to this long takes the name of the street that it leads to. */
@@ -72,14 +74,13 @@ function announce(from: Edge, onto: Edge): Turn['kind'] | undefined {
   const angle = turnAngle(from, onto);
   const others = otherRoads(from, onto);
   const continues = (edge: Edge): boolean => nameOf(edge) === nameOf(from);
-  const staysOnStreet = continues(onto) && !others.some(continues);
-  if (Math.abs(angle) >= DEGREES.plain)
-    return staysOnStreet && others.length === 0 ? undefined : kindOf(angle);
-  if (others.length === 0) return undefined;
+  const isCorner = Math.abs(angle) >= DEGREES.plain;
+  if (others.length === 0 && (continues(onto) || !isCorner)) return undefined;
+  if (isCorner) return kindOf(angle);
 
   const angles = others.map((other) => turnAngle(from, other));
-  const isStraightest = angles.every((other) => Math.abs(other) > Math.abs(angle));
-  if (staysOnStreet && isStraightest) return undefined;
+  const isStraightest = angles.every((other) => Math.abs(other) >= Math.abs(angle) + CLEAR_DEGREES);
+  if (continues(onto) && isStraightest) return undefined;
   const rival = angles.find((other) => Math.abs(other - angle) < FORK_DEGREES);
   if (rival !== undefined) return angle < rival ? 'slight_left' : 'slight_right';
   const streetTurnsAway = nameOf(from) !== null && !continues(onto) && others.some(continues);
