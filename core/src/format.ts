@@ -26,6 +26,12 @@ export const formatPallets = (count: number): string => `${count} ${count === 1 
 
 export const formatKm = (km: number): string => `${km.toFixed(1)} km`;
 
+/** What is left to drive: "900 m", "2.6 km". */
+export function formatDistance(metres: number): string {
+  const rounded = Math.round(metres / 10) * 10;
+  return rounded < 1000 ? `${rounded} m` : formatKm(metres / 1000);
+}
+
 /** A reading: "−18.0 °C". */
 export const formatTemperature = (valueC: number): string => `${withMinusSign(valueC.toFixed(1))} °C`;
 

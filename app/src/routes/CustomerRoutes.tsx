@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { followOrders } from '../features/live-orders';
+import { useFeature } from '../features/session';
 import { AccountScreen } from '../screens/common/account/AccountScreen';
 import { OrdersScreen } from '../screens/customer/orders/OrdersScreen';
 import { HEADERLESS, Stack, Tabs } from './navigators';
@@ -14,6 +16,7 @@ function CustomerTabs(): ReactNode {
 }
 
 export function CustomerRoutes(): ReactNode {
+  useFeature(followOrders);
   return (
     <Stack.Navigator screenOptions={HEADERLESS}>
       <Stack.Screen name="Tabs" component={CustomerTabs} />

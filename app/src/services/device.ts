@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { MapParts } from './map';
 
 export interface TokenStore {
   /** Rejects while the token can't be read, as on a phone not yet unlocked. */
@@ -34,6 +35,7 @@ export interface Device {
   tokenStore: TokenStore;
   storage: Storage;
   links: Links;
+  map: MapParts;
   /** Only a hint to look again: whether the server answers is what counts. */
   onNetworkChange(listener: () => void): () => void;
   /** Open for as long as it is mounted. */

@@ -1,5 +1,6 @@
 import type { Device } from '@frostlane/app/src/services/device';
 import { DateInput } from './DateInput';
+import { browserMap } from './map';
 import { phoneStorage, phoneTokenStore } from './storage';
 import { showSystemNote } from './system-note';
 
@@ -12,6 +13,7 @@ export function browserDevice(phone: string, apiUrl: string): Device {
       open: async (url) => showSystemNote(`The phone opens ${url}`),
       openSettings: async () => showSystemNote('The phone opens its settings'),
     },
+    map: browserMap(apiUrl),
     onNetworkChange(listener) {
       addEventListener('online', listener);
       return () => removeEventListener('online', listener);

@@ -1,0 +1,43 @@
+import { type LatLng, type Leg, pointAlong, type RoadRoute, SECOND, toLngLat } from '@frostlane/core';
+import { type ReactNode, useMemo } from 'react';
+import { Easing } from 'react-native';
+import { usePlaceOnRoute, type Whereabouts } from '../../features/live-orders';
+import type { Insets } from './camera';
+import { FramedMap } from './FramedMap';
+import { StopPin } from './StopPin';
+import type { Pace } from './use-glide';
+import { useSteady } from './use-steady';
+import { VehicleOnRoute } from './VehicleOnRoute';
+
+/** The phone's own fixes come about every second, so one glide runs into the next. */
+const PACE: Pace = { ms: SECOND, easing: Easing.linear };
+const LOOK_AHEAD_M = 100;
+const CAMERA_STEP_M = 60;
+
+interface Props {
+  pickup: LatLng;
+  dropoff: LatLng;
+  to: Leg['to'];
+  route: RoadRoute | null;
+  position: Whereabouts | null;
+  insets?: Insets;
+}
+
+/** The driver's map, which follows their own position and the road just ahead. It fills its parent. */
+export function NavigationMap({ pickup, dropoff, to, route, position, insets }: Props): ReactNode {
+  const place = usePlaceOnRoute(route, position);
+  const ahead = route && place && !place.offRoute && pointAlong(route, place.travelledM + LOOK_AHEAD_M);
+  const watched = useSteady<LatLng>(ahead || position, CAMERA_STEP_M);
+  const stop = to === 'pickup' ? pickup : dropoff;
+  const focus = useMemo(
+    () => (watched ? [toLngLat(watched)] : [toLngLat(stop), ...(route?.line ?? [])]),
+    [watched, stop, route],
+  );
+  return (
+    <FramedMap focus={focus} insets={insets}>
+      <StopPin end="pickup" at={pickup} done={to === 'dropoff'} />
+      <StopPin end="dropoff" at={dropoff} />
+      <VehicleOnRoute route={route} position={position} look="live" pace={PACE} />
+    </FramedMap>
+  );
+}

@@ -1,0 +1,54 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { t } from '../../i18n';
+import { Icon } from '../Icon';
+
+const LOOKS = {
+  live: { halo: 'bg-brand/30', body: 'border-ink bg-brand', ink: 'ink' },
+  stale: {
+    halo: 'border-2 border-dashed border-muted bg-muted/10',
+    body: 'border-muted bg-line',
+    ink: 'muted',
+  },
+  offline: { halo: '', body: 'border-muted bg-white', ink: 'muted' },
+} as const;
+
+export type VehicleLook = keyof typeof LOOKS;
+
+const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+
+interface Props {
+  look: VehicleLook;
+  heading: number | null;
+}
+
+function describe({ look, heading }: Props): string {
+  if (look !== 'live') return t('map.vehicleLastSeen');
+  if (heading === null) return t('map.vehicle');
+  return t('map.vehicleHeading', { way: t(`map.compass.${COMPASS[Math.round(heading / 45)] ?? 'n'}`) });
+}
+
+export const VehicleSign = memo(function VehicleSign({ look, heading }: Props): ReactNode {
+  const { halo, body, ink } = LOOKS[look];
+  const facesWest = heading !== null && heading > 180;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describe({ look, heading })}
+      className={`size-[72px] items-center justify-center rounded-full ${halo}`}
+    >
+      {look === 'live' && heading !== null && (
+        <View className="absolute inset-0 items-center" style={{ transform: [{ rotate: `${heading}deg` }] }}>
+          <Icon name="triangle" size={20} />
+        </View>
+      )}
+      <View
+        className={`size-touch items-center justify-center rounded-full border-[3px] ${body}`}
+        style={{ transform: [{ scaleX: facesWest ? -1 : 1 }] }}
+      >
+        <Icon name="truck" size={22} color={ink} />
+      </View>
+    </View>
+  );
+});

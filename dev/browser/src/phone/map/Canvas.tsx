@@ -1,0 +1,57 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import type { MapCanvasProps } from '@frostlane/app/src/services/map';
+import { Map as MapLibre } from 'maplibre-gl';
+import { createContext, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { addStreets } from './streets';
+
+export const MapContext = createContext<MapLibre | null>(null);
+
+export function Canvas(props: MapCanvasProps & { styleUrl: string }): ReactNode {
+  const { styleUrl, camera, moveMs, interactive, online, onMove, children } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibre | null>(null);
+  const firstCamera = useEffectEvent(() => camera);
+  const report = useEffectEvent((moved: MapLibre, byUser: boolean) => {
+    const { lat, lng } = moved.getCenter().wrap();
+    onMove?.({ lat, lng }, byUser);
+  });
+
+  useEffect(() => {
+    if (!container.current) return undefined;
+    const opened = new MapLibre({
+      ...firstCamera(),
+      container: container.current,
+      style: { version: 8, sources: {}, layers: [] },
+      interactive,
+      attributionControl: false,
+      dragRotate: false,
+      maxPitch: 0,
+      fadeDuration: 0,
+    });
+    opened.touchZoomRotate.disableRotation();
+    opened.keyboard.disableRotation();
+    opened.on('move', ({ originalEvent }) => report(opened, Boolean(originalEvent)));
+    opened.on('wheel', () => interactive && report(opened, true));
+    opened.on('error', ({ error }) => console.warn(error.message));
+    opened.on('style.load', () => setMap(opened));
+    // After the lines and markers, whose clean-up runs later and still needs the map.
+    return () => queueMicrotask(() => opened.remove());
+  }, [interactive]);
+
+  useEffect(() => {
+    if (!map || !online) return undefined;
+    const leaving = new AbortController();
+    addStreets(map, styleUrl, leaving.signal).catch((error) => leaving.signal.aborted || console.warn(error));
+    return () => leaving.abort();
+  }, [map, online, styleUrl]);
+
+  useEffect(() => {
+    if (camera) map?.easeTo({ ...camera, duration: moveMs });
+  }, [map, camera, moveMs]);
+
+  return (
+    <div ref={container} style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}>
+      {map && <MapContext value={map}>{children}</MapContext>}
+    </div>
+  );
+}
