@@ -1,5 +1,6 @@
 import { openLink } from '@frostlane/dev-server';
 import { BUNDLED_REGION, loadRegion } from '@frostlane/server';
+import { gpsEntries } from '@frostlane/stand-ins/gps-controls';
 import { test as base, expect } from '@playwright/test';
 import { runningClock, startCarrier } from '../../server/test/support/carrier';
 import { collectErrors } from './errors';
@@ -21,10 +22,11 @@ export const test = base.extend({
   openPhone: async ({ browser, carrier }, provide) => {
     const opened = [];
     const errors = [];
-    await provide(async (user, { prepare, ...contextOptions } = {}) => {
+    await provide(async (user, { prepare, gps = {}, ...contextOptions } = {}) => {
       const link = await openLink(carrier.url);
       const address = new URL(`?phone=test&api=${link.url}`, process.env.APP_URL);
-      const localStorage = user ? [{ name: 'test/token', value: user.token }] : [];
+      const localStorage = gpsEntries('test', gps);
+      if (user) localStorage.push({ name: 'test/token', value: user.token });
       const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
         timezoneId: 'America/Montevideo',

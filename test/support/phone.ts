@@ -1,3 +1,4 @@
+import { gpsEntries } from '@frostlane/stand-ins/gps-controls';
 import { expect } from '@playwright/test';
 import { look } from './look';
 
@@ -23,6 +24,12 @@ export function asPhone(page, link) {
     enter: (label, text) => phone.field(label).fill(text),
     sees: (text) => expect(phone.text(text).first()).toBeVisible(),
     seesNo: (text) => expect(phone.text(text)).toHaveCount(0),
+    /** Sets any of the simulated GPS's controls. */
+    gps: (controls) =>
+      page.evaluate(
+        (entries) => entries.forEach(({ name, value }) => localStorage.setItem(name, value)),
+        gpsEntries('test', controls),
+      ),
     look: (name) => look(page, name),
   });
   return phone;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccountScreen } from '../screens/common/account/AccountScreen';
+import { LocationPermissionScreen } from '../screens/driver/location/LocationPermissionScreen';
 import { HEADERLESS, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
 
@@ -15,6 +16,7 @@ export function DriverRoutes(): ReactNode {
   return (
     <Stack.Navigator screenOptions={HEADERLESS}>
       <Stack.Screen name="Tabs" component={DriverTabs} />
+      <Stack.Screen name="LocationPermission" component={LocationPermissionScreen} />
     </Stack.Navigator>
   );
 }

@@ -27,6 +27,7 @@ export type StackParams = {
   SavedPlaces: undefined;
 
   Earnings: undefined;
+  LocationPermission: undefined;
 };
 
 export interface ScreenProps<Name extends keyof StackParams> {

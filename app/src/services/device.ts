@@ -1,5 +1,9 @@
 import type { ComponentType } from 'react';
+<<<<<<< Updated upstream
 import type { MapParts } from './map';
+=======
+import type { Locator } from './locator';
+>>>>>>> Stashed changes
 
 export interface TokenStore {
   /** Rejects while the token can't be read, as on a phone not yet unlocked. */
@@ -35,7 +39,11 @@ export interface Device {
   tokenStore: TokenStore;
   storage: Storage;
   links: Links;
+<<<<<<< Updated upstream
   map: MapParts;
+=======
+  location: Locator;
+>>>>>>> Stashed changes
   /** Only a hint to look again: whether the server answers is what counts. */
   onNetworkChange(listener: () => void): () => void;
   /** Open for as long as it is mounted. */

@@ -1,7 +1,7 @@
-import { SECOND, type ServerEvents } from '@frostlane/core';
+import { type ClientEvents, SECOND, type ServerEvents } from '@frostlane/core';
 import { io, type Socket } from 'socket.io-client';
 
-export type AppSocket = Socket<ServerEvents>;
+export type AppSocket = Socket<ServerEvents, ClientEvents>;
 
 /** The app's one socket. Once told to connect, it keeps trying for ever, with backoff and jitter. */
 export function createSocket(apiUrl: string, token: string | null): AppSocket {

@@ -1,0 +1,24 @@
+const SHIPPED_AS_SOURCE = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  '@reduxjs',
+  '@rnmapbox',
+  'gifted-charts-core',
+  'immer',
+  'lottie-react-native',
+  'nativewind',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['@rnmapbox/maps/setup-jest', '<rootDir>/test/support/setup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],
+  })),
+};

@@ -1,0 +1,54 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  /** What stands in the way, shown above the action. */
+  note?: string;
+  action: ButtonProps;
+  dismiss: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** A `NightCard` for each point. */
+  children: ReactNode;
+}
+
+/** The dark page that explains a permission before the system asks for it. */
+export function PermissionPage({ icon, title, note, action, dismiss, children }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const roomy = useWindowDimensions().height > 760;
+  return (
+    <View className="flex-1 bg-night" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <StatusBar style="light" />
+      <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-3 px-6 py-4">
+        <View
+          className={`items-center justify-center self-center rounded-full bg-brand/10 ${roomy ? 'size-[150px]' : 'size-20'}`}
+        >
+          <Icon name={icon} size={roomy ? 88 : 48} color="brand" />
+        </View>
+        <Text
+          role="heading"
+          variant={roomy ? 'display' : 'title'}
+          color="white"
+          className={`self-center text-center ${roomy ? 'mb-4 mt-2 max-w-[260px]' : 'max-w-[220px]'}`}
+        >
+          {title}
+        </Text>
+        {children}
+      </ScrollView>
+      <View className="gap-2 px-6 pb-3 pt-2">
+        {note && (
+          <Text role="status" variant="detail" color="night-muted" className="text-center">
+            {note}
+          </Text>
+        )}
+        <Button {...action} />
+        <Button kind="quiet-on-dark" size="small" {...dismiss} />
+      </View>
+    </View>
+  );
+}

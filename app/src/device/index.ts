@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Linking from 'expo-linking';
+import { reportFixes } from '../features/location-sharing';
+import type { Device } from '../services/device';
+import { DatePicker } from './DatePicker';
+import { locator } from './locator';
+import { networkChanges } from './network';
+import { tokenStore } from './token-store';
+
+export interface PhoneSettings {
+  apiUrl: string;
+  mapboxToken: string | undefined;
+}
+
+/** Call it at the top level of an entry point, because it also defines the background task. */
+export function phoneDevice({ apiUrl }: PhoneSettings): Device {
+  const device: Device = {
+    apiUrl,
+    tokenStore,
+    storage: AsyncStorage,
+    links: { open: Linking.openURL, openSettings: Linking.openSettings },
+    onNetworkChange: networkChanges(apiUrl),
+    location: locator,
+    DatePicker,
+  };
+  reportFixes(device);
+  return device;
+}

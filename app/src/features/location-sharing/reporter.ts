@@ -1,0 +1,75 @@
+import { PING_INTERVAL_MS, type PingOutcome } from '@frostlane/core';
+import type { Device } from '../../services/device';
+import type { Locator, OwnPosition } from '../../services/locator';
+import type { AppSocket } from '../../services/socket';
+import { freshFixes } from './fresh-fixes';
+import { rhythm } from './rhythm';
+import { sendPing } from './send-ping';
+
+/** All that the task knows when it runs with no screen: the id of the job that is shared. */
+const SHARED_JOB = 'shared-job';
+
+interface OpenApp {
+  socket: AppSocket;
+  onOutcome(outcome: PingOutcome): void;
+}
+
+/** Turns the phone's fixes into pings. It lives as long as the process, with or without a React tree. */
+export interface Reporter {
+  openApp?: OpenApp;
+  start(orderId: string): Promise<void>;
+  stop(): Promise<void>;
+}
+
+function createReporter(device: Device): Reporter {
+  const { location, storage } = device;
+  const sift = freshFixes();
+  let isDue = rhythm(PING_INTERVAL_MS);
+  let changes: Promise<unknown> = Promise.resolve();
+
+  /** One job's stop must not overtake the next one's start. */
+  function inTurn(change: () => Promise<void>): Promise<void> {
+    const done = changes.then(change);
+    changes = Promise.allSettled([done]);
+    return done;
+  }
+
+  async function start(orderId: string): Promise<void> {
+    await storage.setItem(SHARED_JOB, orderId);
+    await location.startBackground();
+  }
+
+  async function stop(): Promise<void> {
+    await Promise.all([storage.removeItem(SHARED_JOB), location.stopBackground()]);
+    isDue = rhythm(PING_INTERVAL_MS);
+  }
+
+  function report(orderId: string, { at, ...place }: OwnPosition): Promise<PingOutcome> {
+    const times = { at: new Date(at).toISOString(), sentAt: new Date().toISOString() };
+    return sendPing(device, reporter.openApp?.socket, { orderId, ...place, ...times });
+  }
+
+  location.onBackgroundFix(async (fix) => {
+    const fresh = sift(fix);
+    if (!fresh || !isDue()) return;
+    const orderId = await storage.getItem(SHARED_JOB);
+    const outcome = orderId ? await report(orderId, fresh) : 'job_over';
+    await inTurn(async () => {
+      if ((await storage.getItem(SHARED_JOB)) !== orderId) return;
+      if (outcome === 'job_over') await stop();
+      if (orderId) reporter.openApp?.onOutcome(outcome);
+    });
+  });
+
+  const reporter: Reporter = { start: (orderId) => inTurn(() => start(orderId)), stop: () => inTurn(stop) };
+  return reporter;
+}
+
+const reporters = new WeakMap<Locator, Reporter>();
+
+/** The phone's one reporter. Whoever builds a `Device` calls this, so that the task exists before any screen. */
+export function reportFixes(device: Device): Reporter {
+  const reporter = reporters.get(device.location) ?? createReporter(device);
+  reporters.set(device.location, reporter);
+  return reporter;
+}

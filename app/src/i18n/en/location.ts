@@ -1,0 +1,35 @@
+export const location = {
+  service: {
+    title: 'Sharing your location',
+    body: 'The customer can follow this job until you deliver it.',
+  },
+  line: {
+    shared: 'Sharing your location',
+    starting: 'Finding your location',
+    offline: 'Location isn’t shared while offline',
+  },
+  notShared: 'Location not shared',
+  allow: 'Allow',
+  settings: 'Settings',
+  cause: {
+    unasked: 'Frostlane needs your permission.',
+    denied: 'Location isn’t allowed for Frostlane.',
+    approximate: 'Precise location is off for Frostlane.',
+    gps_off: 'Location is switched off on this phone.',
+    blocked: 'This phone won’t let Frostlane run in the background.',
+    no_signal: 'No GPS signal. It should return outdoors.',
+    not_sent: 'It isn’t reaching Frostlane. We keep trying.',
+  },
+  page: {
+    title: 'Share your location to go online',
+    when: 'Only during a job',
+    whenDetail: 'From the start of the job until delivery.',
+    who: 'Only to those who need it',
+    whoDetail: 'That job’s customer and our support team.',
+    how: 'With the screen off too',
+    howDetail: 'So you can use any navigation app.',
+    ask: 'Continue',
+    openSettings: 'Open settings',
+    notNow: 'Not now',
+  },
+} as const;
