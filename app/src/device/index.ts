@@ -4,6 +4,7 @@ import { reportFixes } from '../features/location-sharing';
 import type { Device } from '../services/device';
 import { DatePicker } from './DatePicker';
 import { locator } from './locator';
+import { mapboxMap } from './mapbox';
 import { networkChanges } from './network';
 import { tokenStore } from './token-store';
 
@@ -13,7 +14,7 @@ export interface PhoneSettings {
 }
 
 /** Call it at the top level of an entry point, because it also defines the background task. */
-export function phoneDevice({ apiUrl }: PhoneSettings): Device {
+export function phoneDevice({ apiUrl, mapboxToken }: PhoneSettings): Device {
   const device: Device = {
     apiUrl,
     tokenStore,
@@ -21,6 +22,7 @@ export function phoneDevice({ apiUrl }: PhoneSettings): Device {
     links: { open: Linking.openURL, openSettings: Linking.openSettings },
     onNetworkChange: networkChanges(apiUrl),
     location: locator,
+    map: mapboxMap(mapboxToken),
     DatePicker,
   };
   reportFixes(device);

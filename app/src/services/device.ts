@@ -1,9 +1,6 @@
 import type { ComponentType } from 'react';
-<<<<<<< Updated upstream
-import type { MapParts } from './map';
-=======
 import type { Locator } from './locator';
->>>>>>> Stashed changes
+import type { MapParts } from './map';
 
 export interface TokenStore {
   /** Rejects while the token can't be read, as on a phone not yet unlocked. */
@@ -39,11 +36,8 @@ export interface Device {
   tokenStore: TokenStore;
   storage: Storage;
   links: Links;
-<<<<<<< Updated upstream
-  map: MapParts;
-=======
   location: Locator;
->>>>>>> Stashed changes
+  map: MapParts;
   /** Only a hint to look again: whether the server answers is what counts. */
   onNetworkChange(listener: () => void): () => void;
   /** Open for as long as it is mounted. */

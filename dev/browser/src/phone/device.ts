@@ -1,11 +1,8 @@
 import { reportFixes } from '@frostlane/app/src/features/location-sharing';
 import type { Device } from '@frostlane/app/src/services/device';
 import { DateInput } from './DateInput';
-<<<<<<< Updated upstream
-import { browserMap } from './map';
-=======
 import { simulatedLocator } from './gps/locator';
->>>>>>> Stashed changes
+import { browserMap } from './map';
 import { phoneStorage, phoneTokenStore } from './storage';
 import { showSystemNote } from './system-note';
 
@@ -18,11 +15,8 @@ export function browserDevice(phone: string, apiUrl: string): Device {
       open: async (url) => showSystemNote(`The phone opens ${url}`),
       openSettings: async () => showSystemNote('The phone opens its settings'),
     },
-<<<<<<< Updated upstream
-    map: browserMap(apiUrl),
-=======
     location: simulatedLocator(phone, apiUrl),
->>>>>>> Stashed changes
+    map: browserMap(apiUrl),
     onNetworkChange(listener) {
       addEventListener('online', listener);
       return () => removeEventListener('online', listener);
