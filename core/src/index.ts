@@ -24,6 +24,7 @@ export * from './kinds';
 export * from './rules/dispatch';
 export * from './rules/order-states';
 export * from './rules/payment';
+export * from './rules/pickup-time';
 export * from './rules/price';
 export * from './rules/price-lines';
 export * from './rules/temperature';

@@ -1,4 +1,6 @@
-import type { TempClass } from '../kinds';
+import { formatPallets, formatTemperatureLimit, formatWeight } from '../format';
+import type { TempClass, VehicleType } from '../kinds';
+import { words } from '../words';
 import { TEMP_RANGES } from './temperature';
 
 export interface VehicleLimits {
@@ -22,3 +24,15 @@ export function misfit(vehicle: VehicleLimits, load: Load): keyof Load | undefin
 }
 
 export const fits = (vehicle: VehicleLimits, load: Load): boolean => !misfit(vehicle, load);
+
+export function describeMisfit(
+  vehicle: VehicleLimits & { vehicleType: VehicleType },
+  part: keyof Load,
+): string {
+  const limit = {
+    weightKg: `carries up to ${formatWeight(vehicle.maxWeightKg)}`,
+    pallets: `takes up to ${formatPallets(vehicle.maxPallets)}`,
+    tempClass: `cools only to ${formatTemperatureLimit(vehicle.minTempC)}`,
+  }[part];
+  return `A ${words.vehicleType[vehicle.vehicleType].toLowerCase()} ${limit}`;
+}

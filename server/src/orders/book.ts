@@ -1,17 +1,12 @@
 import {
   type Booking,
-  DAY,
+  describeMisfit,
   formatMoney,
-  formatPallets,
-  formatTemperatureLimit,
-  formatWeight,
-  MAX_DAYS_AHEAD,
-  MINUTE,
   misfit,
   percentOf,
+  pickupTimeProblem,
   priceTrip,
   type VehicleTariff,
-  words,
 } from '@frostlane/core';
 import type { Caller } from '../auth/sessions';
 import { requireRoute } from '../geo/require-route';
@@ -22,25 +17,16 @@ import { readTerms, tariffOf } from '../vehicles/tariffs';
 import { insertOrder, type LockedOrder } from './lock';
 import { recordStatus } from './move';
 
-/** A time picked a moment ago may have passed by the time it is confirmed. It then means "now". */
-const JUST_PASSED_MS = 5 * MINUTE;
-
 function pickupTime({ scheduledAt }: Booking, now: Date): Date {
-  const ahead = scheduledAt ? Date.parse(scheduledAt) - now.getTime() : 0;
-  if (ahead < -JUST_PASSED_MS) throw invalid('scheduledAt', 'That pickup time has passed. Pick a later one');
-  if (ahead > MAX_DAYS_AHEAD * DAY) throw invalid('scheduledAt', `Pick a time within ${MAX_DAYS_AHEAD} days`);
-  return new Date(now.getTime() + Math.max(0, ahead));
+  const picked = scheduledAt ? new Date(scheduledAt) : now;
+  const problem = pickupTimeProblem(picked, now);
+  if (problem) throw invalid('scheduledAt', problem);
+  return picked > now ? picked : now;
 }
 
 function requireFit(tariff: VehicleTariff, booking: Booking): void {
   const field = misfit(tariff, booking);
-  if (!field) return;
-  const limit = {
-    weightKg: `carries up to ${formatWeight(tariff.maxWeightKg)}`,
-    pallets: `takes up to ${formatPallets(tariff.maxPallets)}`,
-    tempClass: `cools only to ${formatTemperatureLimit(tariff.minTempC)}`,
-  }[field];
-  throw invalid(field, `A ${words.vehicleType[tariff.vehicleType].toLowerCase()} ${limit}`);
+  if (field) throw invalid(field, describeMisfit(tariff, field));
 }
 
 export async function bookOrder(work: Work, customer: Caller, booking: Booking): Promise<LockedOrder> {
