@@ -1,0 +1,11 @@
+export { type Ending, forgetQueue, type JobAlert, type QueuedAction, type Report } from './record';
+export { runStageQueue, useStageQueue } from './run-queue';
+export {
+  selectActiveJob,
+  selectQueueRestored,
+  useActiveJob,
+  useAwaitedJobId,
+  useJobAlert,
+  useWaiting,
+  useWaitingCount,
+} from './slice';
