@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { useFeature } from '../features/session';
+import { runStageQueue } from '../features/stage-queue';
 import { AccountScreen } from '../screens/common/account/AccountScreen';
 import { LocationPermissionScreen } from '../screens/driver/location/LocationPermissionScreen';
 import { HEADERLESS, Stack, Tabs } from './navigators';
@@ -13,6 +15,7 @@ function DriverTabs(): ReactNode {
 }
 
 export function DriverRoutes(): ReactNode {
+  useFeature(runStageQueue);
   return (
     <Stack.Navigator screenOptions={HEADERLESS}>
       <Stack.Screen name="Tabs" component={DriverTabs} />
