@@ -5,7 +5,7 @@ import type { Network } from './network';
 
 const LANDMARKS = 16;
 /** A search consults only the columns that say most about its own two ends. */
-const COLUMNS_USED = 6;
+const COLUMNS_USED = 8;
 
 /**
  * The cost from and to a few far-flung edges, for every edge. By the triangle inequality these give a close

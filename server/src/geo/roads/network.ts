@@ -11,6 +11,8 @@ import { applyRestrictions } from './restrictions';
 
 /** Makes a road for local traffic the last resort, unless the stop is on it. */
 const LOCAL_ROAD_PENALTY = 20 * MINUTE;
+/** The customer pays by the kilometre, so a longer way must save 40 seconds for each one that it adds. */
+const DISTANCE_PENALTY_PER_METRE = 40;
 /** A road's direction is judged over this length, so that a kink at the junction does not count. */
 const SIGHT_METRES = 15;
 
@@ -35,9 +37,12 @@ export function buildNetwork({ highways, vertexTags, restrictions }: MapExtract)
   return { edges, moves: packMoves(edges, moves, moveCost) };
 }
 
-/** Milliseconds to drive an edge and turn onto the next, and any penalty. */
+/** Milliseconds to drive an edge and turn onto the next, and the penalties. */
 const moveCost = (from: Edge, onto: Edge): number =>
-  from.ms + moveMs(from, onto) + (onto.local && !from.local ? LOCAL_ROAD_PENALTY : 0);
+  from.ms +
+  moveMs(from, onto) +
+  Math.round(from.segment.metres * DISTANCE_PENALTY_PER_METRE) +
+  (onto.local && !from.local ? LOCAL_ROAD_PENALTY : 0);
 
 export const moveMs = (from: Edge, onto: Edge): number =>
   turnsBack(from, onto) ? TURN_AROUND_MS : turnMs(turnAngle(from, onto));

@@ -5,8 +5,8 @@ import { forEachMove } from './move-table';
 import type { Network } from './network';
 import type { Kerb } from './snap';
 
-/** Goods are wheeled between kerb and door at walking pace. */
-const CARRY_MS_PER_METRE = 800;
+/** Goods are wheeled between kerb and door at walking pace, in two round trips. */
+const CARRY_MS_PER_METRE = 3200;
 /** A stop that is this little behind the truck is reached, and worth no trip round the block. */
 const OVERSHOOT_METRES = 15;
 
