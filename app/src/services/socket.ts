@@ -3,6 +3,8 @@ import { io, type Socket } from 'socket.io-client';
 
 export type AppSocket = Socket<ServerEvents, ClientEvents>;
 
+export const RETRY_MS = { first: SECOND / 2, longest: 10 * SECOND };
+
 /** The app's one socket. Once told to connect, it keeps trying for ever, with backoff and jitter. */
 export function createSocket(apiUrl: string, token: string | null): AppSocket {
   return io(apiUrl, {
@@ -11,8 +13,8 @@ export function createSocket(apiUrl: string, token: string | null): AppSocket {
     forceNew: true,
     extraHeaders: { Authorization: `Bearer ${token}` },
     auth: { token },
-    reconnectionDelay: SECOND / 2,
-    reconnectionDelayMax: 10 * SECOND,
+    reconnectionDelay: RETRY_MS.first,
+    reconnectionDelayMax: RETRY_MS.longest,
     randomizationFactor: 0.5,
     timeout: 10 * SECOND,
   });
