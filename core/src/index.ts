@@ -30,6 +30,7 @@ export * from './rules/price-lines';
 export * from './rules/temperature';
 export * from './rules/vehicle-fit';
 export * from './signature';
+export * from './temperature-plot';
 export * from './time';
 export * from './tracking';
 export * from './words';

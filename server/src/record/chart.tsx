@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic */
-import { formatTemperatureLimit, judgeTemperature, TEMP_RANGES, words } from '@frostlane/core';
+import { formatTemperatureLimit, plotTemperatures, words } from '@frostlane/core';
 import { colors } from '@frostlane/core/theme';
 import type { ReactElement } from 'react';
 import type { RecordProps } from './props';
@@ -8,16 +8,6 @@ const WIDTH = 688;
 const HEIGHT = 140;
 const PLOT = { left: 40, right: WIDTH - 1, top: 6, bottom: HEIGHT - 18 };
 const INSET = 12;
-const STEPS_C = [1, 2, 5, 10, 20];
-const MOST_STEPS = 6;
-
-/** Round temperatures that enclose the values, with some room at each end. */
-function gridAround(values: number[]): { low: number; high: number; lines: number[] } {
-  const [least, most] = [Math.min(...values) - 1, Math.max(...values) + 1];
-  const step = STEPS_C.find((size) => (most - least) / size <= MOST_STEPS) ?? 25;
-  const [low, high] = [Math.floor(least / step) * step, Math.ceil(most / step) * step];
-  return { low, high, lines: Array.from({ length: (high - low) / step + 1 }, (_, i) => low + i * step) };
-}
 
 export function TemperatureChart({
   order: { readings, tempClass },
@@ -26,16 +16,9 @@ export function TemperatureChart({
   const [first, last] = [readings[0], readings.at(-1)];
   if (!first || !last) return null;
 
-  const { minC, maxC } = TEMP_RANGES[tempClass];
-  const values = [...readings.map(({ valueC }) => valueC), minC, maxC].filter(Number.isFinite);
-  const { low, high, lines } = gridAround(values);
-  const spanMs = Date.parse(last.at) - Date.parse(first.at);
-  const x = (at: string): number => {
-    const share = (Date.parse(at) - Date.parse(first.at)) / (spanMs || 1);
-    return PLOT.left + INSET + share * (PLOT.right - PLOT.left - 2 * INSET);
-  };
-  const y = (valueC: number): number =>
-    PLOT.top + ((high - valueC) / (high - low)) * (PLOT.bottom - PLOT.top);
+  const box = { ...PLOT, left: PLOT.left + INSET, right: PLOT.right - INSET };
+  const { band, grid, limits, line, points } = plotTemperatures({ readings, tempClass }, box);
+  const spread = first.at !== last.at;
 
   return (
     <svg
@@ -45,43 +28,35 @@ export function TemperatureChart({
       fontSize={9.5}
       fill={colors.muted}
     >
-      <path
-        d={`M${PLOT.left} ${y(maxC)}H${PLOT.right}V${y(Math.max(minC, low))}H${PLOT.left}z`}
-        fill={colors[`${tempClass}-tint`]}
-      />
-      {lines.map((valueC) => (
-        <g key={valueC} transform={`translate(0 ${y(valueC)})`}>
+      <rect {...band} x={PLOT.left} width={PLOT.right - PLOT.left} fill={colors[`${tempClass}-tint`]} />
+      {grid.map(({ valueC, y }) => (
+        <g key={valueC} transform={`translate(0 ${y})`}>
           <line x1={PLOT.left} x2={PLOT.right} stroke={colors.ink} strokeOpacity={0.08} />
           <text x={PLOT.left - 6} y={3} textAnchor="end">
             {formatTemperatureLimit(valueC)}
           </text>
         </g>
       ))}
-      {[minC, maxC].filter(Number.isFinite).map((limit) => (
+      {limits.map(({ valueC, y }) => (
         <path
-          key={limit}
-          d={`M${PLOT.left} ${y(limit)}H${PLOT.right}`}
+          key={valueC}
+          d={`M${PLOT.left} ${y}H${PLOT.right}`}
           stroke={colors[tempClass]}
           strokeDasharray="4 3"
         />
       ))}
-      <polyline
-        points={readings.map(({ at, valueC }) => `${x(at)},${y(valueC)}`).join(' ')}
-        fill="none"
-        stroke={colors.slate}
-        strokeLinejoin="round"
-      />
-      {readings.map(({ id, at, valueC }) =>
-        judgeTemperature(tempClass, valueC) === 'in_range' ? (
-          <circle key={id} cx={x(at)} cy={y(valueC)} r={2.8} fill={colors[tempClass]} />
+      <polyline points={line} fill="none" stroke={colors.slate} strokeLinejoin="round" />
+      {points.map(({ id, x, y, inRange }) =>
+        inRange ? (
+          <circle key={id} cx={x} cy={y} r={2.8} fill={colors[tempClass]} />
         ) : (
-          <path key={id} d={`M${x(at)} ${y(valueC) - 5}l5 8.5h-10z`} fill={colors.danger} />
+          <path key={id} d={`M${x} ${y - 5}l5 8.5h-10z`} fill={colors.danger} />
         ),
       )}
-      <text x={PLOT.left} y={HEIGHT - 3}>
+      <text x={spread ? PLOT.left : points[0]?.x} y={HEIGHT - 3} textAnchor={spread ? 'start' : 'middle'}>
         {times.short(first.at)}
       </text>
-      {spanMs > 0 && (
+      {spread && (
         <text x={PLOT.right} y={HEIGHT - 3} textAnchor="end">
           {times.short(last.at)}
         </text>
