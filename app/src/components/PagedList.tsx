@@ -7,7 +7,7 @@ import { Loadable, type Query } from './Loadable';
 import { Notice } from './Notice';
 import { Spinner } from './Spinner';
 
-interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
+export interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage(): unknown;

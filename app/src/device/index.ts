@@ -6,6 +6,7 @@ import { DatePicker } from './DatePicker';
 import { locator } from './locator';
 import { mapboxMap } from './mapbox';
 import { networkChanges } from './network';
+import { sharing } from './sharing';
 import { tokenStore } from './token-store';
 
 export interface PhoneSettings {
@@ -23,6 +24,7 @@ export function phoneDevice({ apiUrl, mapboxToken }: PhoneSettings): Device {
     onNetworkChange: networkChanges(apiUrl),
     location: locator,
     map: mapboxMap(mapboxToken),
+    sharing,
     DatePicker,
   };
   reportFixes(device);

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Locator } from './locator';
 import type { MapParts } from './map';
+import type { Sharing } from './sharing';
 
 export interface TokenStore {
   /** Rejects while the token can't be read, as on a phone not yet unlocked. */
@@ -38,6 +39,7 @@ export interface Device {
   links: Links;
   location: Locator;
   map: MapParts;
+  sharing: Sharing;
   /** Only a hint to look again: whether the server answers is what counts. */
   onNetworkChange(listener: () => void): () => void;
   /** Open for as long as it is mounted. */

@@ -14,7 +14,11 @@ const STORAGE_KEY = 'cache/1';
 // Android can't read back a stored value of over 2 MB.
 const MOST_FOR_AN_ENDPOINT = 20;
 
+/** Each pause in typing makes one, and they would crowd out the lists themselves. */
+const isSearch = (args: unknown): boolean => args instanceof Object && 'q' in args;
+
 const isKept = (cache: Cache, key: string): boolean =>
+  !isSearch(cache.queries[key]?.originalArgs) &&
   Boolean(cache.provided.keys[key as keyof Cache['provided']['keys']]?.length) &&
   cache.queries[key]?.data !== undefined;
 

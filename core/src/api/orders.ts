@@ -41,8 +41,8 @@ const bookingInput = cargoInput
 export type Booking = z.output<typeof bookingInput>;
 
 const orderListQuery = pageQuery.extend({
-  /** Left out for both. */
-  list: z.enum(['current', 'past']).optional(),
+  /** Left out for all. `live` is the current orders whose driver has set off. */
+  list: z.enum(['current', 'past', 'live']).optional(),
   /** An order number, or words of the reference, places or description. */
   q: freeText(100).optional(),
 });

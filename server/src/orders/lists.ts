@@ -15,7 +15,8 @@ export function listOrders(
   query: OrderListQuery,
 ): Promise<Page<OrderSummary>> {
   let own = selectSummaries(db).where(ownerColumn(caller), '=', caller.id);
-  if (query.list) own = own.where('finishedAt', query.list === 'current' ? 'is' : 'is not', null);
+  if (query.list) own = own.where('finishedAt', query.list === 'past' ? 'is not' : 'is', null);
+  if (query.list === 'live') own = own.where('startedAt', 'is not', null);
   if (query.q) own = own.where(matchesSearch(query.q));
   return newestFirst(own, 'orders.serial', query, (row) => toSummary(withLatestPing(fleet, row), caller));
 }

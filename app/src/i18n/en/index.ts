@@ -4,5 +4,7 @@ export { booking } from './booking';
 export { common } from './common';
 export { location } from './location';
 export { map } from './map';
+export { order } from './order';
 export { orders } from './orders';
 export { signIn } from './sign-in';
+export { wallet } from './wallet';

@@ -3,6 +3,7 @@ import type { Device } from '@frostlane/app/src/services/device';
 import { DateInput } from './DateInput';
 import { simulatedLocator } from './gps/locator';
 import { browserMap } from './map';
+import { browserSharing } from './sharing';
 import { phoneStorage, phoneTokenStore } from './storage';
 import { showSystemNote } from './system-note';
 
@@ -17,6 +18,7 @@ export function browserDevice(phone: string, apiUrl: string): Device {
     },
     location: simulatedLocator(phone, apiUrl),
     map: browserMap(apiUrl),
+    sharing: browserSharing,
     onNetworkChange(listener) {
       addEventListener('online', listener);
       return () => removeEventListener('online', listener);

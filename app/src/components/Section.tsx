@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+
+export function Section({ title, children }: { title: string; children?: ReactNode }): ReactNode {
+  return (
+    <View className="gap-2 pt-2">
+      <Text role="heading" variant="strong">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { preloadOrders } from './preload-orders';

@@ -1,0 +1,73 @@
+import type { Order } from '@frostlane/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Header } from '../../../components/Header';
+import { Loadable } from '../../../components/Loadable';
+import { Notice } from '../../../components/Notice';
+import { StatusChip } from '../../../components/order/chips';
+import { TrackingHeadline } from '../../../components/order/TrackingHeadline';
+import { Screen } from '../../../components/Screen';
+import { useAnnouncement } from '../../../components/use-announcement';
+import { useOnline } from '../../../features/connection';
+import { t } from '../../../i18n';
+import type { ScreenProps } from '../../../routes/params';
+import { useOrderQuery } from '../../../store/endpoints/orders';
+import { MainAction } from './actions/MainAction';
+import { OtherActions } from './actions/OtherActions';
+import { Rating } from './actions/Rating';
+import { ShareRecord } from './actions/ShareRecord';
+import { CargoSection, PriceSection, RouteSection } from './details';
+import { DriverRow } from './DriverRow';
+import { MapPage } from './MapPage';
+import { Problems } from './Problems';
+import { Tiles } from './Tiles';
+import { Timeline } from './Timeline';
+
+function Status({ order }: { order: Order }): ReactNode {
+  useAnnouncement(t('order.statusNow', { number: order.number, status: t(`words.status.${order.status}`) }));
+  return (
+    <View className="flex-row flex-wrap-reverse items-center gap-x-2 gap-y-1">
+      <View className="grow basis-[210px] flex-row">
+        <TrackingHeadline order={order} />
+      </View>
+      <View role="status">
+        <StatusChip status={order.status} />
+      </View>
+    </View>
+  );
+}
+
+export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
+  const query = useOrderQuery({ id: route.params.id });
+  const order = query.currentData;
+  const failure = useOnline() && !query.isFetching && query.error?.message;
+
+  if (!order) {
+    return (
+      <Screen header={<Header back title={t('order.title')} />}>
+        <Loadable query={query}>{() => null}</Loadable>
+      </Screen>
+    );
+  }
+
+  const delivered = order.status === 'delivered';
+  return (
+    <MapPage key={order.id} order={order} footer={<MainAction order={order} />}>
+      <Status order={order} />
+      {failure ? (
+        <Notice tone="danger" title={failure} action={{ label: t('common.retry'), onPress: query.refetch }} />
+      ) : null}
+      <Problems order={order} />
+      {delivered && <Rating order={order} />}
+      <DriverRow order={order} />
+      <Tiles order={order} />
+      {delivered && <ShareRecord id={order.id} />}
+      <Timeline order={order} />
+      {!delivered && order.readings.length > 0 && <ShareRecord id={order.id} />}
+      <OtherActions order={order} />
+      <RouteSection order={order} />
+      <CargoSection order={order} />
+      <PriceSection order={order} />
+    </MapPage>
+  );
+}
