@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import { colors } from '@frostlane/core/theme';
 import type { ReactElement } from 'react';
 

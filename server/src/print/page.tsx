@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 // Each .tsx file of the server needs that line: `tsx` reads only the tsconfig of the folder it is run in.
 import type { Printable } from '@frostlane/core';
 import type { ReactNode } from 'react';

@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import { formatTemperatureLimit, plotTemperatures, words } from '@frostlane/core';
 import { colors } from '@frostlane/core/theme';
 import type { ReactElement } from 'react';

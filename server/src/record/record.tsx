@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import { type Printable, words } from '@frostlane/core';
 import type { Caller } from '../auth/sessions';
 import { findSignature } from '../dispatch/delivery';

@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import { formatTemperature, judgeTemperature, type Order, type Reading, words } from '@frostlane/core';
 import type { ReactElement } from 'react';
 import { TemperatureChart } from './chart';
