@@ -1,9 +1,11 @@
-import { authRoutes, dispatchRoutes, trackingRoutes } from '@frostlane/core';
+import { authRoutes, dispatchRoutes, MINUTE, trackingRoutes } from '@frostlane/core';
 import { apiClient, openLink } from '@frostlane/dev-server';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { describe, expect, onTestFinished, vi } from 'vitest';
+import { announce, STAFF } from '../src/realtime/announce';
 import { inBatches } from '../src/realtime/batches';
+import { transact } from '../src/services';
 import { test } from './support/fixtures';
 import { jobUnderWay, southOfPickup } from './support/on-the-road';
 
@@ -23,6 +25,22 @@ describe('with two processes', () => {
     for (let metres = 990; metres > 0; metres -= 10) await job.ping(metres);
     await expect.poll(job.seen).toHaveLength(100);
     await expect.poll(job.stored).toHaveLength(100);
+  });
+
+  test('one that had found itself alone passes on even a long message to a newcomer', async ({ carrier }) => {
+    vi.useFakeTimers({ toFake: ['setInterval'] });
+    const { services } = await carrier.addServer();
+    vi.advanceTimersByTime(MINUTE);
+    vi.useRealTimers();
+    const board = await carrier.listen(carrier.admin, (await carrier.addServer()).url);
+
+    const message = { record: 'order', id: 'Пекарня\t🧊\n'.repeat(2000) };
+    await expect
+      .poll(async () => {
+        await transact(services, async (work) => announce(work, [STAFF], 'changed', message));
+        return board.heard('changed');
+      })
+      .toContainEqual(message);
   });
 
   test('a job that ends on one is over on the other', async ({ carrier }) => {

@@ -9,27 +9,40 @@ export interface PointOnLine extends LatLng {
   heading: number;
 }
 
-const measured = new WeakMap<LngLat[], number[]>();
-
-/** How far along a route each point of its line is. A line is measured only once. */
-export function metresToPoints({ line }: HasLine): number[] {
-  let metres = measured.get(line);
-  if (!metres) {
-    let sum = 0;
-    metres = line
-      .map(toLatLng)
-      .map((point, index, all) => (sum += metresBetween(all[index - 1] ?? point, point)));
-    measured.set(line, metres);
-  }
-  return metres;
+/** Packed, because a server scans thousands of lines a second. */
+interface MeasuredLine {
+  lngs: Float64Array;
+  lats: Float64Array;
+  /** How far along the line each point is. */
+  metres: Float64Array;
+  lengthM: number;
 }
 
-export const routeLengthM = (route: HasLine): number => metresToPoints(route).at(-1) ?? 0;
+const measured = new WeakMap<LngLat[], MeasuredLine>();
+
+/** A line is measured only once. */
+export function measureRoute({ line }: HasLine): MeasuredLine {
+  const known = measured.get(line);
+  if (known) return known;
+
+  const points = line.map(toLatLng);
+  let lengthM = 0;
+  const fresh = {
+    lngs: Float64Array.from(points, ({ lng }) => lng),
+    lats: Float64Array.from(points, ({ lat }) => lat),
+    metres: Float64Array.from(points, (to, index) => (lengthM += metresBetween(points[index - 1] ?? to, to))),
+    lengthM,
+  };
+  measured.set(line, fresh);
+  return fresh;
+}
+
+export const routeLengthM = (route: HasLine): number => measureRoute(route).lengthM;
 
 /** The index of the first point beyond that distance, or else of the point that ends the line. */
-function pointAhead(route: HasLine, metres: number): number {
-  const [reachedM, endM] = [Math.max(0, metres), routeLengthM(route)];
-  return metresToPoints(route).findIndex((alongM) => alongM > reachedM || alongM === endM);
+function pointAhead(route: HasLine, reachedM: number): number {
+  const { metres, lengthM } = measureRoute(route);
+  return metres.findIndex((alongM) => alongM > Math.max(0, reachedM) || alongM === lengthM);
 }
 
 /** The point that many metres along a route, held between its two ends. */
@@ -38,7 +51,7 @@ export function pointAlong(route: HasLine, metres: number): PointOnLine {
   const behind = Math.max(0, ahead - 1);
   const [from, to = from] = route.line.slice(behind, ahead + 1).map(toLatLng);
   if (!from || !to) throw new RangeError('A route needs at least one point');
-  const [fromM = 0, toM = 1] = metresToPoints(route).slice(behind, ahead + 1);
+  const [fromM = 0, toM = 1] = measureRoute(route).metres.subarray(behind, ahead + 1);
   const { lat, lng } = between(from, to, Math.max(0, Math.min(1, (metres - fromM) / (toM - fromM))));
   return { lat, lng, heading: bearing(from, to) };
 }

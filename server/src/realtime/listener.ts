@@ -7,9 +7,12 @@ import type { Db } from '../db/tables';
 const RETRY_MS = SECOND / 2;
 const PATIENCE_MS = 10 * SECOND;
 
-/** Tells every process, this one too. Inside a transaction they hear when it commits, and only then. */
+/**
+ * Tells every process, this one too. Inside a transaction they hear when it commits, and only then.
+ * A payload holds no tab.
+ */
 export async function tellProcesses(db: Db, channel: string, payloads: string[]): Promise<void> {
-  await sql`select pg_notify(${channel}, unnest(${payloads}::text[]))`.execute(db);
+  await sql`select pg_notify(${channel}, string_to_table(${payloads.join('\t')}, ${'\t'}))`.execute(db);
 }
 
 interface ListenerParts {

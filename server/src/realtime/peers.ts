@@ -1,20 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { SECOND } from '@frostlane/core';
 import type { Services } from '../services';
 import type { Sighting } from '../tracking/fleet';
 import type { Announcement } from './announce';
 import { inBatches } from './batches';
 import { listen, tellProcesses } from './listener';
+import { partAssembler, toParts } from './parts';
 
 const NEWS = 'news';
 export const CHANGED_JOBS = 'changed_jobs';
 
-/** PostgreSQL takes notifications of under 8,000 bytes, and a part has a short heading. */
-const PART_LENGTH = 7900;
+/** Processes greet each other, so one that hears nobody for a while is alone and need pass nothing on. */
+const GREETING_MS = 5 * SECOND;
+const ALONE_AFTER_GREETINGS = 5;
 
-type News = ['announcement', Announcement] | ['sighting', Sighting];
+type News = ['greeting', null] | ['announcement', Announcement] | ['sighting', Sighting];
 
 interface Heard {
+  greeting: [null];
   announcement: [Announcement];
   sighting: [Sighting];
   changedJob: [orderId: string];
@@ -31,13 +35,6 @@ export interface Peers {
   close(): Promise<void>;
 }
 
-/** So that a character is a byte, and the text can be cut anywhere. */
-const toAsciiJson = (value: unknown): string =>
-  JSON.stringify(value).replace(
-    /[^ -~]/g,
-    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-
 export async function openPeers({
   db,
   log,
@@ -46,25 +43,28 @@ export async function openPeers({
   const self = randomUUID();
   const heard = new EventEmitter<Heard>();
   const warn = ({ message }: Error): void => log.warn({ message }, 'Out of touch with the other processes');
+  let assemble = partAssembler<News[]>();
+  let hearing = true;
+  let unanswered = 0;
 
-  // The parts of one batch arrive together and in order, being of one transaction.
-  function toParts(batch: News[]): string[] {
-    const text = toAsciiJson(batch);
-    const count = Math.ceil(text.length / PART_LENGTH);
-    return Array.from({ length: count }, (_, index) =>
-      [self, count - index, text.slice(index * PART_LENGTH, (index + 1) * PART_LENGTH)].join('\n'),
-    );
+  // A batch that fails is not tried again: its positions would be old, or their jobs over.
+  const outbox = inBatches<News>({
+    everyMs: 20,
+    size: 2000,
+    backlog: 10_000,
+    send: (batch) => tellProcesses(db, NEWS, toParts(self, batch)).catch(warn),
+    onError: warn,
+  });
+
+  function greet(): void {
+    unanswered = hearing ? unanswered + 1 : 0;
+    outbox.add(['greeting', null]);
   }
 
-  let arrived = '';
   function hearPart(part: string): void {
     if (part.startsWith(self)) return;
-    const [, countdown, text] = part.split('\n');
-    arrived += text;
-    if (countdown !== '1') return;
-    const batch: News[] = JSON.parse(arrived);
-    arrived = '';
-    for (const [kind, news] of batch) heard.emit(kind, news as never);
+    unanswered = 0;
+    for (const [kind, news] of assemble(part) ?? []) heard.emit(kind, news as never);
   }
 
   const listener = await listen({
@@ -72,24 +72,29 @@ export async function openPeers({
     channels: { [NEWS]: hearPart, [CHANGED_JOBS]: (orderId) => heard.emit('changedJob', orderId) },
     onLost(error) {
       warn(error);
-      arrived = '';
+      hearing = false;
+      unanswered = 0;
       heard.emit('lost');
     },
-    onBack: () => heard.emit('back'),
+    onBack() {
+      hearing = true;
+      assemble = partAssembler();
+      greet();
+      heard.emit('back');
+    },
   });
-
-  // A batch that fails is not tried again: its positions would be old, or their jobs over.
-  const outbox = inBatches<News>({
-    everyMs: 20,
-    size: 2000,
-    backlog: 10_000,
-    send: (batch) => tellProcesses(db, NEWS, toParts(batch)).catch(warn),
-    onError: warn,
-  });
+  // Before this process has any socket, so that a lone one starts sending in time.
+  await tellProcesses(db, NEWS, toParts(self, []));
+  const greeting = setInterval(greet, GREETING_MS);
 
   return {
     heard,
-    tell: (...news) => outbox.add(news),
-    close: async () => void (await Promise.all([outbox.close(), listener.close()])),
+    tell(...news) {
+      if (unanswered < ALONE_AFTER_GREETINGS) outbox.add(news);
+    },
+    async close() {
+      clearInterval(greeting);
+      await Promise.all([outbox.close(), listener.close()]);
+    },
   };
 }

@@ -1,4 +1,11 @@
-import { type LatLng, type Leg, metresBetween, OFF_ROUTE_M, type Ping, placeOnRoute } from '@frostlane/core';
+import {
+  type LatLng,
+  type Leg,
+  metresBetween,
+  OFF_ROUTE_M,
+  type Ping,
+  progressOnRoute,
+} from '@frostlane/core';
 import type { Geo } from '../geo/geo';
 import type { ActiveJob } from './active-jobs';
 
@@ -14,7 +21,7 @@ export function advance(geo: Geo, job: ActiveJob, ping: Ping, routedFrom?: LatLn
   if (!ahead) return {};
 
   if (leg?.to === ahead.to) {
-    const { offRoute, travelledM, leftMin } = placeOnRoute(leg.route, ping, job.travelledM);
+    const { offRoute, travelledM, leftMin } = progressOnRoute(leg.route, ping, job.travelledM);
     job.travelledM = travelledM;
     if (!offRoute) return { leftMin };
     // In a yard, far from any road, each new route would be the same one.

@@ -1,5 +1,5 @@
 import type { Position } from '@frostlane/core';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import pg from 'pg';
 import { type Batches, inBatches } from '../realtime/batches';
 import type { Services } from '../services';
@@ -13,14 +13,18 @@ export interface DriverPosition {
 const isBadRow = (error: unknown): error is pg.DatabaseError =>
   error instanceof pg.DatabaseError && /^2[23]/.test(error.code ?? '');
 
+/** Ids, numbers and times hold no commas, so they can skip the driver's slow quoting of each element. */
+const toArray = (values: unknown[]): RawBuilder<unknown> => sql`string_to_array(${values.join()}, ',', '')`;
+
 export function openPingStore({ db, log }: Pick<Services, 'db' | 'log'>): Batches<DriverPosition> {
   async function insert(rows: DriverPosition[]): Promise<void> {
-    const column = (name: keyof Position): unknown[] => rows.map(({ position }) => position[name]);
+    const column = (name: keyof Position): RawBuilder<unknown> =>
+      toArray(rows.map(({ position }) => position[name]));
     try {
       await sql`
         insert into location_pings (order_id, driver_id, lat, lng, heading, at, arrives_at)
         select * from unnest(
-          ${column('orderId')}::uuid[], ${rows.map(({ driverId }) => driverId)}::uuid[],
+          ${column('orderId')}::uuid[], ${toArray(rows.map(({ driverId }) => driverId))}::uuid[],
           ${column('lat')}::float8[], ${column('lng')}::float8[], ${column('heading')}::int2[],
           ${column('at')}::timestamptz[], ${column('arrivesAt')}::timestamptz[]
         )
@@ -38,7 +42,7 @@ export function openPingStore({ db, log }: Pick<Services, 'db' | 'log'>): Batche
 
   return inBatches({
     everyMs: 200,
-    size: 2000,
+    size: 10_000,
     backlog: 50_000,
     send: insert,
     onError: ({ message }) => log.warn({ message }, 'Pings wait for the database'),
