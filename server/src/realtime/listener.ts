@@ -66,15 +66,16 @@ export async function listen(parts: ListenerParts): Promise<{ close(): Promise<v
 
   live = await connect();
   // A connection that died without a word would pass for a quiet one.
-  const heartbeat = setInterval(() => {
+  const heartbeat = setTimeout(async () => {
     const client = live;
-    client?.query('select').catch((error: Error) => lose(client, error));
-  }, PATIENCE_MS + SECOND);
+    await client?.query('select').catch((error: Error) => lose(client, error));
+    if (!closed) heartbeat.refresh();
+  }, PATIENCE_MS / 2);
 
   return {
     async close() {
       closed = true;
-      clearInterval(heartbeat);
+      clearTimeout(heartbeat);
       await reconnecting;
       await live?.end();
     },
