@@ -1,5 +1,5 @@
-export { type Ending, forgetQueue, type JobAlert, type QueuedAction, type Report } from './record';
-export { runStageQueue, useStageQueue } from './run-queue';
+export { forgetQueue, type JobAlert, type QueuedAction, type Report } from './record';
+export { runStageQueue, sendWaiting, useStageQueue } from './run-queue';
 export {
   selectActiveJob,
   selectQueueRestored,

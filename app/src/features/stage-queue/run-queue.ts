@@ -34,6 +34,9 @@ export const runStageQueue: Feature = (session, userId) => {
   return () => stops.forEach((stop) => stop());
 };
 
+/** For whoever has just reached the server from the background, where the queue's own timer may stand still. */
+export const sendWaiting = (session: Session): void => void running.get(session)?.send();
+
 interface QueueControls {
   /** Resolves once it is stored on the phone, and rejects if it can't be. */
   report(job: Order, report: Report): Promise<void>;

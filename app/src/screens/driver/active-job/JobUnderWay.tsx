@@ -1,0 +1,42 @@
+import type { Order } from '@frostlane/core';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Screen } from '../../../components/Screen';
+import { SharingStatus } from '../../../features/location-sharing';
+import { useDevice } from '../../../features/session';
+import { JobActions } from './JobActions';
+import { NextStage } from './NextStage';
+import { StopHeading } from './StopHeading';
+import { CargoStatus } from './temperature/CargoStatus';
+import { TemperatureSheet } from './temperature/TemperatureSheet';
+import { useOfflineDetail } from './waiting';
+import { JobMap } from './way/JobMap';
+import { useWay } from './way/use-way';
+
+export function JobUnderWay({ job }: { job: Order }): ReactNode {
+  const way = useWay(job);
+  const [logging, setLogging] = useState(false);
+  const log = (): void => setLogging(true);
+  useFocusEffect(useDevice().keepAwake);
+
+  const footer = (
+    <>
+      <SharingStatus />
+      <NextStage key={job.status} job={job} way={way} covered={logging} />
+    </>
+  );
+  return (
+    <Screen fill offlineDetail={useOfflineDetail()} footer={footer}>
+      <JobMap job={job} way={way} />
+      <View className="shrink overflow-hidden rounded-t-sheet bg-white">
+        <ScrollView persistentScrollbar contentContainerClassName="gap-3 px-edge pb-1 pt-4">
+          <StopHeading job={job} way={way} />
+          <JobActions job={job} stop={way.stop} onLog={log} />
+          <CargoStatus job={job} onLog={log} />
+        </ScrollView>
+      </View>
+      {logging && <TemperatureSheet job={job} onClose={() => setLogging(false)} />}
+    </Screen>
+  );
+}

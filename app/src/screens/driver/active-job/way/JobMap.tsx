@@ -1,0 +1,54 @@
+import type { Order } from '@frostlane/core';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../../../components/Chip';
+import { Icon } from '../../../../components/Icon';
+import { NavigationMap } from '../../../../components/map/NavigationMap';
+import { Text } from '../../../../components/Text';
+import { useOnline } from '../../../../features/connection';
+import { useWaitingCount } from '../../../../features/stage-queue';
+import { t } from '../../../../i18n';
+import { instructionFor } from './instruction';
+import type { Way } from './use-way';
+
+/** The panel's rounded corners lie over the map's foot. */
+const UNDER_PANEL = 24;
+
+export function JobMap({ job, way }: { job: Order; way: Way }): ReactNode {
+  const { icon, title, detail } = instructionFor(job, way, useOnline());
+  const waiting = useWaitingCount() > 0;
+  const [top, setTop] = useState(0);
+  return (
+    <View className="min-h-[42%] flex-1" style={{ marginBottom: -UNDER_PANEL }}>
+      <NavigationMap
+        pickup={job.pickup}
+        dropoff={job.dropoff}
+        to={way.to}
+        route={way.route}
+        position={way.position}
+        insets={{ top, bottom: UNDER_PANEL }}
+      />
+      <View
+        className="absolute inset-x-3 top-0 pt-3"
+        onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
+      >
+        <View className="flex-row items-center gap-3 rounded-card bg-ink px-4 py-2.5">
+          <Icon name={icon} size={40} color="brand" />
+          <View className="flex-1">
+            <Text variant="title" color="white" maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+            <Text color="white" numberOfLines={2} maxFontSizeMultiplier={1.4} className="text-left">
+              {detail}
+            </Text>
+          </View>
+        </View>
+      </View>
+      {waiting && (
+        <View role="status" className="absolute bottom-12 right-3">
+          <Chip tone="brand" icon="cloud-upload-outline" label={t('job.waiting.chip')} />
+        </View>
+      )}
+    </View>
+  );
+}
