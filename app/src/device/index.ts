@@ -3,6 +3,8 @@ import * as Linking from 'expo-linking';
 import { reportFixes } from '../features/location-sharing';
 import type { Device } from '../services/device';
 import { DatePicker } from './DatePicker';
+import { playHaptic } from './haptics';
+import { keepAwake } from './keep-awake';
 import { locator } from './locator';
 import { mapboxMap } from './mapbox';
 import { networkChanges } from './network';
@@ -25,6 +27,8 @@ export function phoneDevice({ apiUrl, mapboxToken }: PhoneSettings): Device {
     location: locator,
     map: mapboxMap(mapboxToken),
     sharing,
+    playHaptic,
+    keepAwake,
     DatePicker,
   };
   reportFixes(device);

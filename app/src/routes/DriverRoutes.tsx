@@ -2,13 +2,24 @@ import type { ReactNode } from 'react';
 import { useFeature } from '../features/session';
 import { runStageQueue } from '../features/stage-queue';
 import { AccountScreen } from '../screens/common/account/AccountScreen';
+import { ActiveJobScreen } from '../screens/driver/active-job/ActiveJobScreen';
+import { JobAlertScreen } from '../screens/driver/active-job/alerts/JobAlertScreen';
+import { useJobAlerts } from '../screens/driver/active-job/alerts/use-job-alerts';
+import { DeliveredScreen } from '../screens/driver/active-job/delivery/DeliveredScreen';
+import { DeliveryScreen } from '../screens/driver/active-job/delivery/DeliveryScreen';
+import { HandBackScreen } from '../screens/driver/active-job/trouble/HandBackScreen';
+import { ProblemScreen } from '../screens/driver/active-job/trouble/ProblemScreen';
+import { useResumeJob } from '../screens/driver/active-job/use-resume-job';
 import { LocationPermissionScreen } from '../screens/driver/location/LocationPermissionScreen';
 import { HEADERLESS, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
 
 function DriverTabs(): ReactNode {
+  useJobAlerts();
+  useResumeJob();
   return (
     <Tabs.Navigator screenOptions={HEADERLESS} tabBar={TabBar}>
+      <Tabs.Screen name="ActiveJob" component={ActiveJobScreen} />
       <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>
   );
@@ -20,6 +31,15 @@ export function DriverRoutes(): ReactNode {
     <Stack.Navigator screenOptions={HEADERLESS}>
       <Stack.Screen name="Tabs" component={DriverTabs} />
       <Stack.Screen name="LocationPermission" component={LocationPermissionScreen} />
+      <Stack.Screen name="Delivery" component={DeliveryScreen} />
+      <Stack.Screen name="Delivered" component={DeliveredScreen} />
+      <Stack.Screen name="HandBack" component={HandBackScreen} />
+      <Stack.Screen name="Problem" component={ProblemScreen} />
+      <Stack.Screen
+        name="JobAlert"
+        component={JobAlertScreen}
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
     </Stack.Navigator>
   );
 }

@@ -28,6 +28,11 @@ export type StackParams = {
 
   Earnings: undefined;
   LocationPermission: undefined;
+  Delivery: { id: string };
+  Delivered: { id: string; number: string; recipientName: string; fee: string | null; cash: string | null };
+  HandBack: { id: string };
+  Problem: { id: string };
+  JobAlert: undefined;
 };
 
 export interface ScreenProps<Name extends keyof StackParams> {

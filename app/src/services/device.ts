@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { PlayHaptic } from './haptics';
 import type { Locator } from './locator';
 import type { MapParts } from './map';
 import type { Sharing } from './sharing';
@@ -40,6 +41,9 @@ export interface Device {
   location: Locator;
   map: MapParts;
   sharing: Sharing;
+  playHaptic: PlayHaptic;
+  /** Keeps the screen on until the returned function is called. */
+  keepAwake(): () => void;
   /** Only a hint to look again: whether the server answers is what counts. */
   onNetworkChange(listener: () => void): () => void;
   /** Open for as long as it is mounted. */

@@ -2,6 +2,7 @@ export { words } from '@frostlane/core';
 export { account } from './account';
 export { booking } from './booking';
 export { common } from './common';
+export { job } from './job';
 export { location } from './location';
 export { map } from './map';
 export { order } from './order';

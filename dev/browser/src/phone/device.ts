@@ -19,6 +19,11 @@ export function browserDevice(phone: string, apiUrl: string): Device {
     location: simulatedLocator(phone, apiUrl),
     map: browserMap(apiUrl),
     sharing: browserSharing,
+    playHaptic: (haptic) => document.body.setAttribute('data-haptic', haptic),
+    keepAwake() {
+      document.body.setAttribute('data-awake', '');
+      return () => document.body.removeAttribute('data-awake');
+    },
     onNetworkChange(listener) {
       addEventListener('online', listener);
       return () => removeEventListener('online', listener);
