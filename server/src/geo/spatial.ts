@@ -1,7 +1,7 @@
 import { type Area, between, type LatLng, METRES_A_DEGREE, RADIANS } from '@frostlane/core';
 import Flatbush from 'flatbush';
 
-export type Bounds = Omit<Area, 'name'>;
+type Bounds = Omit<Area, 'name'>;
 
 /** How much shorter a degree of longitude is here than at the equator. */
 export const eastScale = ({ lat }: LatLng): number => Math.cos(lat * RADIANS);

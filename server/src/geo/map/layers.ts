@@ -39,7 +39,7 @@ function groundFeatures({ tags, outer, inner }: Surface): Feature[] {
 function layerOf({ tags }: Line): LayerName | undefined {
   if (tags.area === 'yes') return undefined;
   if (AVENUES.has(tags.highway)) return 'avenues';
-  if (LANES.has(tags.highway)) return 'lanes';
+  if (LANES.has(tags.highway)) return tags.tunnel ? undefined : 'lanes';
   return isRoad(tags) ? 'streets' : undefined;
 }
 

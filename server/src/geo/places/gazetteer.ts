@@ -64,7 +64,7 @@ export class Gazetteer {
   }
 
   /** Names a pin, which stays where it was dropped. */
-  reverse(at: LatLng, streetNear: (at: LatLng) => string | undefined): Place {
+  reverse(at: LatLng, streetNear: () => string | undefined): Place {
     const [venue] = this.venues.near(at, METRES.venue, 1);
     const [door] = this.doors.near(at, METRES.nearDoor, 1);
     const toDoor = door ? metresBetween(at, door) : Infinity;
@@ -73,7 +73,7 @@ export class Gazetteer {
     }
     if (door)
       return this.place(at, addressOf(door.street, door.numbers), { approximate: toDoor > METRES.door });
-    return this.place(at, streetNear(at) ?? `${at.lat.toFixed(5)}, ${at.lng.toFixed(5)}`, {
+    return this.place(at, streetNear() ?? `${at.lat.toFixed(5)}, ${at.lng.toFixed(5)}`, {
       approximate: true,
     });
   }

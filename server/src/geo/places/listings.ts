@@ -25,7 +25,7 @@ const VENUE_KEYS = [
   ...['shop', 'amenity', 'office', 'craft', 'tourism', 'healthcare', 'leisure', 'industrial'],
   ...['man_made', 'aeroway', 'historic', 'building', 'landuse'],
 ];
-const ALIAS_KEYS = ['alt_name', 'short_name', 'official_name', 'old_name', 'loc_name', 'name:en', 'brand'];
+const ALIAS_KEY = /^((alt|short|official|old|loc)_name|name:[a-z]{2}|brand)$/;
 const DISTRICT_SPREAD = new Map<string | undefined, number>(
   Object.entries({ city: 1, town: 1, village: 1, suburb: 1, quarter: 0.7, hamlet: 0.5, neighbourhood: 0.4 }),
 );
@@ -34,7 +34,8 @@ const TOWNS = setOf('city town village');
 const venueKind = (tags: Tags): string | undefined =>
   tags.place === 'square' ? tags.place : VENUE_KEYS.map((key) => tags[key]).find(Boolean);
 
-export const aliasesOf = (tags: Tags): string[] => ALIAS_KEYS.flatMap((key) => tags[key]?.split(';') ?? []);
+export const aliasesOf = (tags: Tags): string[] =>
+  Object.entries(tags).flatMap(([key, value = '']) => (ALIAS_KEY.test(key) ? value.split(';') : []));
 
 export const isPlace = (tags: Tags): boolean =>
   Boolean(

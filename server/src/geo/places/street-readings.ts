@@ -35,12 +35,14 @@ export function streetReadings(
   if (match.left.length === 0) return readings;
   const marker = match.left.find(({ text }) => marksCorner(text));
   const rest = match.left.filter((token) => token !== marker);
+  const isTypedSecond = rest[0]?.place === 0;
+  const ofCorner = (marker ? DOUBT.corner : DOUBT.unmarkedCorner) + (isTypedSecond ? DOUBT.outOfOrder : 0);
 
   for (const [other, at] of street.corners) {
     for (const name of named.get(other) ?? []) {
       const { doubt, left } = matchName(rest, name);
       if (rest.every((token) => left.includes(token) || token.kind === 'title')) continue;
-      const both = { doubt: match.doubt + doubt + (marker ? DOUBT.corner : DOUBT.unmarkedCorner), left };
+      const both = { doubt: match.doubt + doubt + ofCorner, left };
       // In "Colonia 1234 esq. Yi" the corner only helps to find the door.
       if (left.some(isNumber)) readings.push(onStreet(street, both, doors));
       else readings.push({ ...both, label: `${street.name} & ${other.name}`, points: [at] });

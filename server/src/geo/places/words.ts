@@ -45,8 +45,7 @@ export const wordsOf = (text: string): string[] =>
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}]/gu, '')
     .replace(/[ßæœøłđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .match(/\p{L}+|\p{N}+/gu)
-    ?.slice() ?? [];
+    .match(/\p{L}+|\p{N}+/gu) ?? [];
 
 export const synonymsOf = (word: string): string[] => SYNONYMS.get(word) ?? [];
 

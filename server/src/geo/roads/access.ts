@@ -71,6 +71,7 @@ function runs(tags: Tags, direction: Direction): boolean {
 export function roadAccess(tags: Tags, direction: Direction): Access {
   if (!runs(tags, direction)) return 'closed';
   const rules = [signedAccess(tags, KEYS_FOR[direction]), accessBySize(tags)];
+  if (tags.highway === 'pedestrian') rules.push(TRUCK_MODES.some((mode) => tags[mode]) ? 'local' : 'closed');
   if (rules.includes('closed')) return 'closed';
   return rules.includes('local') ? 'local' : 'open';
 }

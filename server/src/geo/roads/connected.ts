@@ -1,13 +1,15 @@
-import { edgeCount, forEachMove, type MoveTable, reversed } from './move-table';
+import type { Edge } from './graph';
+import { forEachMove, type MoveTable, packMoves, reversed } from './move-table';
 
 const UNPLACED = -1;
 const REACHED = -2;
 
-/** Tells the edges of the largest strongly connected part: a truck can get to all of it, and away again. */
-export function largestPart(table: MoveTable): (edge: number) => boolean {
+/** The largest strongly connected part: a truck can get to all of it, and away again. */
+export function largestPart(edges: Edge[], after: (edge: Edge) => Edge[]): Set<Edge> {
+  const table = packMoves(edges, after, () => 0);
   const back = reversed(table);
   /** Each part goes by the first of its edges. */
-  const partOf = new Int32Array(edgeCount(table)).fill(UNPLACED);
+  const partOf = new Int32Array(edges.length).fill(UNPLACED);
 
   function flood(moves: MoveTable, seed: number, over: number, mark: number): number[] {
     const flooded = [seed];
@@ -30,5 +32,5 @@ export function largestPart(table: MoveTable): (edge: number) => boolean {
     for (const edge of reached) if (partOf[edge] === REACHED) partOf[edge] = UNPLACED;
     if (size > largest.size) largest = { seed, size };
   }
-  return (edge) => partOf[edge] === largest.seed;
+  return new Set(edges.filter(({ id }) => partOf[id] === largest.seed));
 }

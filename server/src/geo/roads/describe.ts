@@ -1,5 +1,7 @@
 import {
+  type LatLng,
   type LngLat,
+  metresBetween,
   MINUTE,
   type RoadRoute,
   splitRoute,
@@ -22,10 +24,12 @@ function pointsOf({ edge: { segment, forward }, start, end }: Step): LngLat[] {
   if (!forward) line.reverse();
   if (end - start === 1) return line;
   const { travelled } = splitRoute({ line }, end * segment.metres);
-  const part = splitRoute({ line: travelled }, start * segment.metres).remaining;
+  const part = splitRoute({ line: travelled }, start * segment.metres).remaining.map(toLatLng);
+  const ends = part.toSpliced(1, part.length - 2);
+  const isClear = (point: LatLng): boolean => ends.every((each) => metresBetween(each, point) > SAME_METRES);
   return part
-    .map((point) => toLngLat(rounded(toLatLng(point))))
-    .filter((point, index, points) => index < 2 || String(point) !== String(points[index - 1]));
+    .filter((point) => ends.includes(point) || isClear(point))
+    .map((point) => toLngLat(rounded(point)));
 }
 
 export function describeRoute(steps: Step[]): RoadRoute {

@@ -1,4 +1,4 @@
-import type { Edge, Moves } from './graph';
+import type { Edge } from './graph';
 
 /** The moves between numbered edges, packed for searching. Those of edge `e` run from `first[e]` to `first[e + 1]`. */
 export interface MoveTable {
@@ -7,33 +7,25 @@ export interface MoveTable {
   cost: Int32Array;
 }
 
-const emptyTable = (edges: number, moves: number): MoveTable => ({
-  first: new Int32Array(edges + 1),
-  onto: new Int32Array(moves),
-  cost: new Int32Array(moves),
-});
-
 /** Numbers these edges in their order, and packs the moves that stay among them. */
 export function packMoves(
   edges: Edge[],
-  moves: Moves,
+  after: (edge: Edge) => Edge[],
   costOf: (from: Edge, onto: Edge) => number,
 ): MoveTable {
   edges.forEach((edge, id) => (edge.id = id));
-  const table = emptyTable(
-    edges.length,
-    edges.reduce((sum, edge) => sum + (moves.get(edge)?.length ?? 0), 0),
-  );
-  let move = 0;
+  const first = [0];
+  const onto: number[] = [];
+  const cost: number[] = [];
   for (const edge of edges) {
-    for (const onto of moves.get(edge) ?? []) {
-      if (edges[onto.id] !== onto) continue;
-      table.onto[move] = onto.id;
-      table.cost[move++] = costOf(edge, onto);
+    for (const next of after(edge)) {
+      if (edges[next.id] !== next) continue;
+      onto.push(next.id);
+      cost.push(costOf(edge, next));
     }
-    table.first[edge.id + 1] = move;
+    first.push(onto.length);
   }
-  return table;
+  return { first: new Int32Array(first), onto: new Int32Array(onto), cost: new Int32Array(cost) };
 }
 
 export function forEachMove(
@@ -51,7 +43,9 @@ export const edgeCount = ({ first }: MoveTable): number => first.length - 1;
 /** The same moves, each pointing back at where it came from. */
 export function reversed(table: MoveTable): MoveTable {
   const edges = edgeCount(table);
-  const { first, onto, cost } = emptyTable(edges, table.onto.length);
+  const first = new Int32Array(edges + 1);
+  const onto = new Int32Array(table.onto.length);
+  const cost = new Int32Array(table.onto.length);
   for (let edge = 0; edge < edges; edge++)
     forEachMove(table, edge, (to) => (first[to] = (first[to] ?? 0) + 1));
   for (let edge = 1; edge <= edges; edge++) first[edge] = (first[edge] ?? 0) + (first[edge - 1] ?? 0);

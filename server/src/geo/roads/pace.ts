@@ -19,6 +19,7 @@ const KMH_BY_CLASS: Partial<Record<string, number>> = {
   road: 20,
   service: 12,
   living_street: 10,
+  pedestrian: 6,
 };
 const SHARE_OF_LIMIT = 0.85;
 const KMH_PER_MPH = 1.609;

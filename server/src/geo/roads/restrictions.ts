@@ -12,10 +12,9 @@ export function applyRestrictions(moves: Moves, relations: OsmRelation[]): void 
   const after = (edge: Edge): Edge[] => moves.get(edge) ?? [];
 
   function restrict(from: Edge, [next, ...rest]: Edge[], only: boolean): void {
-    if (!next) return;
     const others = only ? [] : after(from).filter((onto) => onto !== next);
-    if (rest.length === 0) {
-      moves.set(from, only ? [next] : others);
+    if (!next || rest.length === 0) {
+      moves.set(from, only && next ? [next] : others);
       return;
     }
     const copy = { ...next };
@@ -24,14 +23,14 @@ export function applyRestrictions(moves: Moves, relations: OsmRelation[]): void 
     restrict(copy, rest, only);
   }
 
-  /** The edges after `from` that a sign speaks of. */
+  /** The edges after `from` that a sign speaks of. None if a truck cannot take the road that it names. */
   function signedPath(from: Edge, relation: OsmRelation, to: number, sign: string): Edge[] | undefined {
     const viaWays = memberIds(relation, 'way', 'via');
     if (viaWays.length > 0) return pathThrough(from, [], viaWays, to);
     if (!memberIds(relation, 'node', 'via').includes(from.to.nodeId)) return undefined;
     const meansBack = to === wayOf(from) && sign.endsWith('u_turn');
     const next = after(from).find((onto) => wayOf(onto) === to && turnsBack(from, onto) === meansBack);
-    return next && [next];
+    return next ? [next] : [];
   }
 
   function pathThrough(from: Edge, path: Edge[], viaWays: number[], to: number): Edge[] | undefined {
