@@ -25,12 +25,12 @@ function createReporter(device: Device): Reporter {
   const { location, storage } = device;
   const sift = freshFixes();
   let isDue = rhythm(PING_INTERVAL_MS);
-  let changes: Promise<unknown> = Promise.resolve();
+  let steps: Promise<unknown> = Promise.resolve();
 
-  /** One job's stop must not overtake the next one's start. */
-  function inTurn(change: () => Promise<void>): Promise<void> {
-    const done = changes.then(change);
-    changes = Promise.allSettled([done]);
+  /** A fix must not overtake a job's stop, nor that stop the next job's start. */
+  function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
+    const done = steps.then(step);
+    steps = Promise.allSettled([done]);
     return done;
   }
 
@@ -52,7 +52,7 @@ function createReporter(device: Device): Reporter {
   location.onBackgroundFix(async (fix) => {
     const fresh = sift(fix);
     if (!fresh || !isDue()) return;
-    const orderId = await storage.getItem(SHARED_JOB);
+    const orderId = await inTurn(() => storage.getItem(SHARED_JOB));
     const outcome = orderId ? await report(orderId, fresh) : 'job_over';
     await inTurn(async () => {
       if ((await storage.getItem(SHARED_JOB)) !== orderId) return;

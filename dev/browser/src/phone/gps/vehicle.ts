@@ -15,7 +15,7 @@ import {
   toRequest,
 } from '@frostlane/core';
 import { type GpsControls, readGps, setGps, TOP_SPEED_KMH } from '@frostlane/stand-ins/gps-controls';
-import { phoneStorage, phoneTokenStore } from '../storage';
+import { phoneTokenStore } from '../storage';
 import { type Destination, findDestination } from './destination';
 
 /** A closed or sleeping page drives nowhere, so that the vehicle never jumps. */
@@ -54,7 +54,7 @@ export function createVehicle(phone: string, apiUrl: string): () => Promise<void
   }
 
   return async () => {
-    const destination = await findDestination(phoneStorage(phone));
+    const destination = await findDestination(phone);
     const controls = readGps(phone);
     const { lat, lng } = controls.position;
     const here = { lat, lng };

@@ -1,0 +1,87 @@
+// Lets this file import the TypeScript below.
+import 'tsx/cjs';
+import { relative } from 'node:path';
+import { colors } from '@frostlane/core/theme';
+import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
+import { version } from './package.json';
+import { secureApiUrl } from './src/device/settings';
+
+const APP_ID = 'com.frostlane.app';
+
+const WHY_LOCATION =
+  'Drivers share their location with the customer during a job, also with the screen off. ' +
+  'Customers can use it to fill in an address.';
+
+/** From the folder that Expo runs in, so that other entry points can use these settings. */
+const icon = (name: string): string => relative('.', `${__dirname}/src/assets/icons/${name}.png`);
+
+/** expo-task-manager also declares background fetch, which the app never uses. */
+const withOnlyLocationInBackground: ConfigPlugin = (config) =>
+  withInfoPlist(config, (plist) => {
+    plist.modResults.UIBackgroundModes = ['location'];
+    return plist;
+  });
+
+/** What every build for a phone has in common. */
+export function phoneConfig(): ExpoConfig {
+  return withOnlyLocationInBackground({
+    name: 'Frostlane',
+    slug: 'frostlane',
+    version,
+    platforms: ['android', 'ios'],
+    orientation: 'portrait',
+    icon: icon('icon'),
+    primaryColor: colors.brand,
+    ios: {
+      bundleIdentifier: APP_ID,
+      userInterfaceStyle: 'light',
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    },
+    android: {
+      package: APP_ID,
+      // A backup would carry one phone's waiting stages and its customers' contacts to another.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: icon('adaptive'),
+        monochromeImage: icon('monochrome'),
+        backgroundColor: colors.brand,
+      },
+      // expo-task-manager hands over each fix as a persisted job, which Android allows only with this.
+      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+      // Expo's template and libraries would add these.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
+      ],
+    },
+    plugins: [
+      '@rnmapbox/maps',
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      ['expo-splash-screen', { image: icon('splash'), imageWidth: 140, backgroundColor: colors.brand }],
+      [
+        'expo-location',
+        {
+          // Updates that start on screen go on in the background with the "while using" permission alone.
+          isAndroidForegroundServiceEnabled: true,
+          isIosBackgroundLocationEnabled: true,
+          androidForegroundServiceIcon: icon('notification'),
+          locationWhenInUsePermission: WHY_LOCATION,
+          locationAlwaysAndWhenInUsePermission: WHY_LOCATION,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+    ],
+  });
+}
+
+export default function releaseConfig(): ExpoConfig {
+  // A wrong address stops the build, instead of the app on a user's phone.
+  secureApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  return phoneConfig();
+}
