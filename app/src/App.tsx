@@ -8,6 +8,7 @@ import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { HideSplash } from './components/HideSplash';
 import { SessionProvider } from './features/session';
 import { Routes } from './routes/Routes';
 import type { Device } from './services/device';
@@ -28,6 +29,7 @@ export function App({ device }: { device: Device }): ReactNode {
       <ErrorBoundary storage={device.storage}>
         <SessionProvider device={device}>
           <Routes />
+          <HideSplash />
         </SessionProvider>
       </ErrorBoundary>
     </SafeAreaProvider>

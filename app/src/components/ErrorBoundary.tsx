@@ -6,6 +6,7 @@ import type { Storage } from '../services/device';
 import { forgetCache } from '../store/kept-cache';
 import { Art } from './Art';
 import { EmptyState } from './EmptyState';
+import { HideSplash } from './HideSplash';
 
 export class ErrorBoundary extends Component<{ storage: Storage; children: ReactNode }> {
   override state = { crashed: false };
@@ -28,6 +29,7 @@ export class ErrorBoundary extends Component<{ storage: Storage; children: React
           body={t('common.crashedBody')}
           action={{ label: t('common.restart'), onPress: this.restart }}
         />
+        <HideSplash />
       </View>
     );
   }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { shareLocation } from '../features/location-sharing';
 import { useFeature } from '../features/session';
 import { runStageQueue } from '../features/stage-queue';
 import { AccountScreen } from '../screens/common/account/AccountScreen';
@@ -27,6 +28,7 @@ function DriverTabs(): ReactNode {
 
 export function DriverRoutes(): ReactNode {
   useFeature(runStageQueue);
+  useFeature(shareLocation);
   return (
     <Stack.Navigator screenOptions={HEADERLESS}>
       <Stack.Screen name="Tabs" component={DriverTabs} />
