@@ -21,6 +21,7 @@ export * from './api/vehicles';
 export * from './fields';
 export * from './format';
 export * from './kinds';
+export * from './rules/attention';
 export * from './rules/dispatch';
 export * from './rules/order-states';
 export * from './rules/payment';

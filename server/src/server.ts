@@ -12,6 +12,8 @@ import { openFleet } from './tracking/fleet';
 export interface Server {
   services: Services;
   jobs: JobRunner;
+  /** Every route that it serves, such as "GET /orders/:id". */
+  routes: string[];
   /** Resolves to the address that it listens on. */
   listen(): Promise<string>;
   close(): Promise<void>;
@@ -31,6 +33,11 @@ export async function buildServer(surroundings: Surroundings, options: HttpOptio
   const services: Services = { ...basics, fleet: openFleet(basics) };
   const jobs = createJobRunner(services, pool);
 
+  const routes: string[] = [];
+  app.addHook(
+    'onRoute',
+    ({ method, url }) => void routes.push(...[method].flat().map((each) => `${each} ${url}`)),
+  );
   const api = createApi(app, services, jobs);
   for (const serve of subjects) serve(api);
   app.addHook('preClose', closeSockets);
@@ -40,6 +47,7 @@ export async function buildServer(surroundings: Surroundings, options: HttpOptio
   return {
     services,
     jobs,
+    routes,
     listen: () => app.listen({ host: settings.HOST, port: settings.PORT }),
     async close() {
       await Promise.all([jobs.stop(), app.close()]);

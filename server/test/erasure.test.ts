@@ -8,16 +8,15 @@ import {
   orderRoutes,
   placeRoutes,
   staffCustomerRoutes,
+  staffDriverRoutes,
+  staffOrderRoutes,
   staffTicketRoutes,
   supportRoutes,
   trackingRoutes,
 } from '@frostlane/core';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { lockOrder } from '../src/orders/lock';
-import { refundOrder } from '../src/payments/staff-actions';
 import { test } from './support/fixtures';
-import { asStaff, moveAsStaff } from './support/moves';
 
 // Each text of the customer's holds "Qcust", and each of the driver's "Qdriv".
 const stop = (end, lat, lng, contactPhone) => ({
@@ -77,7 +76,7 @@ async function liveTwoLives(carrier) {
   await carrier.drive(keyed(await carrier.driver()), handedBack);
 
   const cancelled = await carrier.drive(driver, await setOff(), 'at_dropoff');
-  await moveAsStaff(carrier, cancelled, { to: 'cancelled', note: 'Qcust could not reach Qdriv' });
+  await admin.call(staffOrderRoutes.cancel, { id: cancelled.id, reason: 'Qcust could not reach Qdriv' });
   await expect(driver.call(dispatchRoutes.stage, { id: cancelled.id, at, ...DELIVERY })).rejects.toThrow(
     'cancelled',
   );
@@ -85,9 +84,12 @@ async function liveTwoLives(carrier) {
   const { id: orderId } = await carrier.drive(driver, await setOff(), 'at_dropoff');
   await driver.call(dispatchRoutes.addReading, { id: orderId, valueC: 9, at });
   await driver.call(dispatchRoutes.stage, { id: orderId, at, ...DELIVERY });
-  await asStaff(carrier, async (work) =>
-    refundOrder(work, await lockOrder(work, orderId), 'Qdriv let Qcust down'),
-  );
+  await admin.call(staffOrderRoutes.refund, { id: orderId, reason: 'Qdriv let Qcust down' });
+  await admin.call(staffOrderRoutes.handleAlert, { id: orderId, note: 'Rang Qdriv and Qcust' });
+  await admin.call(staffOrderRoutes.finish, { id: (await setOff()).id, ...DELIVERY, note: 'Qdriv rang' });
+  await admin.call(staffCustomerRoutes.debit, { id: customer.id, amount: '1', reason: 'Paid to Qcust' });
+  await admin.call(staffDriverRoutes.setLicence, { id: driver.id, licenceExpiry: '2061-07-19' });
+  await admin.call(staffDriverRoutes.suspend, { id: driver.id, reason: 'Qdriv was rude' });
 
   for (const [user, own, aboutOther] of [
     [customer, 'Qcust', 'Qdriv name (QDR 7777, +59892800001)'],
@@ -129,6 +131,7 @@ const totals = async ({ db }) =>
       select
         (select json_agg((status, customer_id, driver_id, price_quote, driver_fee, payment_status) order by serial) from orders) as orders,
         (select json_agg((user_id, kind, amount) order by serial) from ledger_entries) as ledger,
+        (select json_agg((staff_id, action, at, details -> 'amount') order by serial) from staff_actions) as log,
         (select json_agg(wallets) from wallets) as wallets,
         (select json_agg(temp_readings) from temp_readings) as readings
     `.execute(db)

@@ -8,6 +8,11 @@ export interface ApiRoute {
   summary: string;
   /** `signed_in` lets in someone who has no role yet. */
   access: 'public' | 'signed_in' | readonly Role[];
+  /**
+   * How the log tells of it when staff call it, which their every write must say. The rest name the fields,
+   * of the request or else its answer, that hold the ids of what it concerns.
+   */
+  logged?: { as: string; user?: string; order?: string; ticket?: string };
   params?: z.ZodObject;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -4,7 +4,7 @@ export const idSchema = z.guid('Use an id that the API gave you');
 export const instantSchema = z.string().meta({ format: 'date-time' });
 export const moneySchema = z.string().meta({ format: 'decimal', examples: ['24.86'] });
 
-export const idParams = z.object({ id: idSchema });
+export const idParams = z.object({ id: idSchema.toLowerCase() });
 
 /** The answer of a route that has nothing to tell. */
 export const doneSchema = z.object({});

@@ -32,3 +32,9 @@ export function parseOrderNumber(typed: string): number | undefined {
   const digits = /^#?\s*(?:fl)?[\s\p{Pd}]*(\d{1,9})$/iu.exec(tidy(typed))?.[1];
   return digits ? Number(digits) : undefined;
 }
+
+/** The customer's serial in "WAL-00042" or, as a bank may print it, "wal 42". */
+export function parseTransferReference(typed: string): number | undefined {
+  const digits = /^wal[\s\p{Pd}]*(\d{1,9})$/iu.exec(tidy(typed))?.[1];
+  return digits ? Number(digits) : undefined;
+}

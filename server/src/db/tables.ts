@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { AuthTables } from '../auth/tables';
 import type { DispatchTables } from '../dispatch/tables';
 import type { NotificationTables } from '../notifications/tables';
+import type { OfficeTables } from '../office/tables';
 import type { OrderTables } from '../orders/tables';
 import type { PaymentTables } from '../payments/tables';
 import type { PlaceTables } from '../places/tables';
@@ -16,6 +17,7 @@ export interface Tables
     AuthTables,
     DispatchTables,
     NotificationTables,
+    OfficeTables,
     OrderTables,
     PaymentTables,
     PlaceTables,

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Job } from '../jobs/job';
 import type { Work } from '../services';
 import { eraseMentions } from './erase-mentions';
-import { eraseCustomerFromOrders, eraseDriverFromOrders } from './erase-orders';
+import { eraseCustomerFromOrders, eraseDriverFromOrders, ordersOf } from './erase-orders';
 
 export const ERASE_ACCOUNT: Job<{ id: string }> = { name: 'erase_account', payload: idParams };
 
@@ -13,6 +13,22 @@ async function voidStoredResults({ db }: Work, ids: string[]): Promise<void> {
     .updateTable('requestKeys')
     .set({ result: null, requestHash: '' })
     .where('result', 'like', sql<string>`any(${ids.map((id) => `%${id}%`)})`)
+    .execute();
+}
+
+/** The log keeps who did what and when. Of what was entered it keeps only an amount, whatever fields are added later. */
+async function eraseFromLog({ db }: Work, userId: string, otherTicketIds: string[]): Promise<void> {
+  await db
+    .updateTable('staffActions')
+    .set({ details: sql`jsonb_strip_nulls(jsonb_build_object('amount', details -> 'amount'))` })
+    .where(
+      'serial',
+      'in',
+      sql<number>`(
+      select serial from staff_actions where user_id = ${userId} or ticket_id = any(${otherTicketIds})
+      union select serial from staff_actions where order_id in ${ordersOf(userId)}
+    )`,
+    )
     .execute();
 }
 
@@ -48,6 +64,7 @@ export async function eraseAccount(work: Work, { id }: { id: string }): Promise<
   const ticketIds = await eraseMentions(work, user);
   if (user.role === 'customer') await eraseCustomerFromOrders(work, id);
   if (user.role === 'driver') await eraseDriverFromOrders(work, id);
+  await eraseFromLog(work, id, ticketIds);
   await eraseOwnRecords(work, id);
   await voidStoredResults(work, [id, ...ticketIds]);
   await work.db

@@ -1,14 +1,12 @@
-import { DAY, ERASED_WITHIN_DAYS, isStaff } from '@frostlane/core';
+import { isStaff } from '@frostlane/core';
 import { endAllSessions } from '../auth/sessions';
 import { conflict, forbidden } from '../http/problems';
 import { schedule } from '../jobs/job';
 import type { Work } from '../services';
 import { lockAccount, lockDriver } from '../users/users';
 import { ERASE_ACCOUNT } from './erase';
+import { erasureTime } from './erasure-time';
 import { findBlockingOrder } from './loose-ends';
-
-/** A day short of the promise, so that a job that fails has time to be tried again. */
-const ERASE_AFTER_MS = (ERASED_WITHIN_DAYS - 1) * DAY;
 
 /** A booking takes the account's lock and an Accept the driver's, so neither can slip past the check. */
 export async function requestDeletion(work: Work, id: string): Promise<void> {
@@ -30,5 +28,5 @@ export async function requestDeletion(work: Work, id: string): Promise<void> {
   // The vehicle goes with the driver, which frees its plate.
   await db.deleteFrom('drivers').where('userId', '=', id).execute();
   await endAllSessions(work, id);
-  await schedule(work, ERASE_ACCOUNT, { id }, new Date(now.getTime() + ERASE_AFTER_MS));
+  await schedule(work, ERASE_ACCOUNT, { id }, erasureTime(now));
 }

@@ -1,8 +1,10 @@
+import type { Readable } from 'node:stream';
 import type { ApiRoute, ResultOf } from '@frostlane/core';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { bearerToken, type Caller, findCaller } from '../auth/sessions';
 import type { JobRunner } from '../jobs/runner';
+import { isStaffWrite, logAction } from '../office/log';
 import { type Context, contextOf, type Services, transact, type Work } from '../services';
 import { forbidden, signedOut } from './problems';
 import { oncePerKey } from './request-keys';
@@ -24,10 +26,17 @@ export interface Call<Route extends ApiRoute> {
   ip: string;
 }
 
-type Handler<Given, Route extends ApiRoute> = (
+type Handler<Given, Route extends ApiRoute, Result = ResultOf<Route>> = (
   given: Given,
   call: Call<Route>,
-) => ResultOf<Route> | Promise<ResultOf<Route>>;
+) => Result | Promise<Result>;
+
+export interface Download {
+  /** It goes in a header, so it must hold no text of a user's. */
+  fileName: string;
+  type: string;
+  content: Readable;
+}
 
 /** What a subject uses to serve its routes and jobs. */
 export interface Api {
@@ -35,8 +44,12 @@ export interface Api {
   services: Services;
   /** Serves a route with no transaction around it. */
   answer<Route extends ApiRoute>(route: Route, handler: Handler<Context, Route>): void;
-  /** Serves a route in one transaction, which runs once for each Idempotency-Key. */
+  /** Serves a route in one transaction, which runs once for each Idempotency-Key and logs a staff action. */
   write<Route extends ApiRoute>(route: Route, handler: Handler<Work, Route>): void;
+  /** A `write` whose answer has nothing to tell. */
+  act<Route extends ApiRoute>(route: Route, handler: Handler<Work, Route, unknown>): void;
+  /** Serves a route that answers with a file. */
+  download<Route extends ApiRoute>(route: Route, handler: Handler<Context, Route, Download>): void;
   job: JobRunner['handle'];
   repeat: JobRunner['repeat'];
 }
@@ -54,7 +67,7 @@ export function createApi(app: FastifyInstance, services: Services, jobs: JobRun
 
   function serve<Route extends ApiRoute>(
     { method, path, summary, access, params, query, body, response }: Route,
-    handler: (request: FastifyRequest & Call<Route>) => unknown,
+    handler: (request: FastifyRequest & Call<Route>, reply: FastifyReply) => unknown,
   ): void {
     const inputs = Object.entries({ params, querystring: query, body }).filter(([, schema]) => schema);
     app.route({
@@ -62,19 +75,48 @@ export function createApi(app: FastifyInstance, services: Services, jobs: JobRun
       url: path,
       schema: { summary, ...Object.fromEntries(inputs), response: { 200: response } },
       onRequest: (request) => admit(request, access),
-      handler: async (request) => handler(request as FastifyRequest & Call<Route>),
+      handler: async (request, reply) => handler(request as FastifyRequest & Call<Route>, reply),
     });
   }
+
+  function serveWrite<Route extends ApiRoute>(route: Route, handler: Handler<Work, Route, unknown>): void {
+    if (isStaffWrite(route) && !route.logged) throw new Error(`${route.path} must say how it is logged`);
+    serve(route, (request) =>
+      transact(services, (work) =>
+        oncePerKey(work, request, async () => {
+          const result = await handler(work, request);
+          await logAction(work, route, request, result);
+          return result;
+        }),
+      ),
+    );
+  }
+
+  const serveRead: typeof serve = (route, handler) => {
+    if (isStaffWrite(route)) throw new Error(`${route.path} must be served as a write, so that it is logged`);
+    serve(route, handler);
+  };
 
   return {
     app,
     services,
     job: jobs.handle,
     repeat: jobs.repeat,
-    answer: (route, handler) => serve(route, (request) => handler(contextOf(services), request)),
-    write: (route, handler) =>
-      serve(route, (request) =>
-        transact(services, (work) => oncePerKey(work, request, async () => handler(work, request))),
-      ),
+    answer: (route, handler) => serveRead(route, (request) => handler(contextOf(services), request)),
+    write: serveWrite,
+    act: (route, handler) =>
+      serveWrite(route, async (work, call) => {
+        await handler(work, call);
+        return {};
+      }),
+    download: (route, handler) =>
+      serveRead(route, async (request, reply) => {
+        const { fileName, type, content } = await handler(contextOf(services), request);
+        await transact(services, (work) => logAction(work, route, request));
+        return reply
+          .type(type)
+          .header('content-disposition', `attachment; filename="${fileName}"`)
+          .send(content);
+      }),
   };
 }

@@ -6,7 +6,9 @@ import {
   type PageQuery,
   type Wallet,
 } from '@frostlane/core';
+import type { InferResult } from 'kysely';
 import { newestFirst } from '../db/page';
+import type { Db } from '../db/tables';
 import type { Context } from '../services';
 import { creditOf } from './invoices';
 import { balanceOf } from './ledger';
@@ -26,17 +28,23 @@ export async function viewWallet(context: Context, userId: string): Promise<Wall
   };
 }
 
-export function listLedger({ db }: Context, userId: string, page: PageQuery): Promise<Page<LedgerEntry>> {
-  const entries = db
+export const selectEntries = (db: Db) =>
+  db
     .selectFrom('ledgerEntries')
     .leftJoin('orders', 'orders.id', 'orderId')
     .select(['ledgerEntries.serial', 'kind', 'amount', 'orderId', 'note', 'at'])
-    .select('orders.serial as orderSerial')
-    .where('userId', '=', userId);
-  return newestFirst(entries, 'ledgerEntries.serial', page, ({ serial, orderSerial, at, ...entry }) => ({
+    .select('orders.serial as orderSerial');
+
+export function toEntry(row: InferResult<ReturnType<typeof selectEntries>>[number]): LedgerEntry {
+  const { serial, orderSerial, at, ...entry } = row;
+  return {
     ...entry,
     id: String(serial),
     orderNumber: orderSerial === null ? null : formatOrderNumber(orderSerial),
     at: at.toISOString(),
-  }));
+  };
+}
+
+export function listLedger({ db }: Context, userId: string, page: PageQuery): Promise<Page<LedgerEntry>> {
+  return newestFirst(selectEntries(db).where('userId', '=', userId), 'ledgerEntries.serial', page, toEntry);
 }

@@ -11,6 +11,7 @@ import { notify } from '../notifications/notify';
 import { type LockedOrder, updateOrder } from '../orders/lock';
 import { announce, STAFF } from '../realtime/announce';
 import type { Work } from '../services';
+import { openAlert } from './open-alerts';
 
 /** Ten days of half-hourly readings. Every view of an order carries them all. */
 const MAX_READINGS = 500;
@@ -48,6 +49,7 @@ async function alertIfOutOfRange(work: Work, order: LockedOrder, valueC: number,
   if (verdict === 'in_range') return;
 
   await updateOrder(work, order, { flagged: true });
+  await openAlert(work, order, valueC, at);
   announce(work, [customerId, STAFF], 'temp_alert', { orderId, valueC, at: at.toISOString() });
   await notify(work, [customerId], {
     kind: 'temp_alert',

@@ -2,6 +2,7 @@ import { type DriverProfile, mayPayByInvoice, type Profile } from '@frostlane/co
 import { violates } from '../db/connect';
 import { watchLicence } from '../dispatch/standing';
 import { conflict, invalid } from '../http/problems';
+import { announce, STAFF } from '../realtime/announce';
 import type { Work } from '../services';
 import { limitsOfType } from '../vehicles/tariffs';
 import { lockAccount } from './users';
@@ -22,6 +23,7 @@ export async function saveProfile(work: Work, userId: string, profile: Profile):
     .where('id', '=', userId)
     .execute();
   if (profile.role === 'driver') await saveDriver(work, userId, profile);
+  announce(work, [STAFF], 'changed', { record: 'me', id: userId });
 }
 
 async function saveDriver(work: Work, userId: string, profile: DriverProfile): Promise<void> {

@@ -1,26 +1,54 @@
-import { staffDriverRoutes } from '@frostlane/core';
+import { STAFF_ROLES, staffMemberRoutes } from '@frostlane/core';
+import { sql } from 'kysely';
+import { endAllSessions } from '../auth/sessions';
 import type { Api } from '../http/api';
-import { notify } from '../notifications/notify';
-import { announce } from '../realtime/announce';
-import { limitsOfType } from '../vehicles/tariffs';
-import { lockDriver, viewUser } from './users';
+import { conflict, invalid, notFound } from '../http/problems';
+import type { Context, Work } from '../services';
+import { toPerson } from './people';
+import { addStaff } from './staff';
 
-export function serveStaffDrivers(api: Api): void {
-  api.write(staffDriverRoutes.approve, async (work, { params: { id }, body }) => {
-    const { vehicleType, approved } = await lockDriver(work, id);
-    await work.db
-      .updateTable('vehicles')
-      .set({ ...(await limitsOfType(work, vehicleType)), ...body, approved: true })
-      .where('driverId', '=', id)
-      .execute();
-    if (!approved) {
-      await notify(work, [id], {
-        kind: 'account',
-        title: 'Your vehicle is approved',
-        body: 'Go online to see jobs.',
-      });
-    }
-    announce(work, [id], 'changed', { record: 'me' });
-    return viewUser(work, id);
+const selectMembers = ({ db }: Context) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('role', 'in', STAFF_ROLES)
+    .where('deletionRequestedAt', 'is', null);
+
+/** Changes take turns, so two administrators who remove each other at once can't both succeed. */
+async function keepingAnAdmin<Result>(work: Work, change: () => Promise<Result>): Promise<Result> {
+  await sql`select pg_advisory_xact_lock(hashtext('staff members'))`.execute(work.db);
+  const result = await change();
+  await selectMembers(work)
+    .where('role', '=', 'admin')
+    .executeTakeFirstOrThrow(() =>
+      conflict('last_admin', 'This is the last administrator. Add another first'),
+    );
+  return result;
+}
+
+/** The row stays, so that the log still says who acted. It no longer owns its address. */
+async function removeMember(work: Work, id: string): Promise<void> {
+  await selectMembers(work)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('member of staff'));
+  await work.db.updateTable('users').set({ deletionRequestedAt: work.now }).where('id', '=', id).execute();
+  await endAllSessions(work, id);
+}
+
+export function serveStaffMembers(api: Api): void {
+  api.answer(staffMemberRoutes.list, async (context) => {
+    const members = await selectMembers(context).orderBy('authSubject').execute();
+    return { items: members.map(toPerson), next: null };
   });
+
+  api.write(staffMemberRoutes.add, async (work, { body: { email, role } }) => {
+    const added = await keepingAnAdmin(work, () => addStaff(work, email, role));
+    if (!added)
+      throw invalid('email', 'A customer or a driver uses this address. Staff need one of their own');
+    return added;
+  });
+
+  api.act(staffMemberRoutes.remove, (work, { params }) =>
+    keepingAnAdmin(work, () => removeMember(work, params.id)),
+  );
 }

@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { palletsField, temperatureField, weightField } from '../../fields';
-import { STAFF_ROLES } from '../../kinds';
+import { dayField, palletsField, temperatureField, weightField } from '../../fields';
+import { earningsQuery, earningsSchema, pastJobsQuery } from '../earnings';
+import { orderSummarySchema } from '../order-shapes';
 import { defineRoutes } from '../route';
-import { idParams } from '../shapes';
-import { userSchema } from '../users';
+import { idParams, pageOf } from '../shapes';
+import { driverStateSchema, userSchema } from '../users';
+import { peopleQuery, personSchema, reasonInput, staffAction, staffRead } from './shapes';
 
 export const vehicleLimitsInput = z.object({
   maxWeightKg: weightField.refine(Number.isInteger, 'Use whole kilograms'),
@@ -11,14 +13,74 @@ export const vehicleLimitsInput = z.object({
   minTempC: temperatureField,
 });
 
+const driversQuery = peopleQuery.extend({
+  /** `licence` is those whose licence has expired or is about to. */
+  list: z.enum(['to_approve', 'online', 'licence', 'suspended']).optional(),
+});
+export type DriversQuery = z.output<typeof driversQuery>;
+
+/** `driver` is null once the account is deleted. */
+const staffDriverSchema = personSchema.extend({ driver: driverStateSchema.nullable() });
+export type StaffDriver = z.infer<typeof staffDriverSchema>;
+
 export const staffDriverRoutes = defineRoutes({
+  list: {
+    ...staffRead,
+    path: '/staff/drivers',
+    summary: 'Drivers, newest first, by name, address, phone or plate',
+    query: driversQuery,
+    response: pageOf(staffDriverSchema),
+  },
+  get: {
+    ...staffRead,
+    path: '/staff/drivers/:id',
+    summary: 'A driver with their vehicle and licence',
+    params: idParams,
+    response: staffDriverSchema,
+  },
+  earnings: {
+    ...staffRead,
+    path: '/staff/drivers/:id/earnings',
+    summary: "A driver's fees and cash collected in a range of days",
+    params: idParams,
+    query: earningsQuery,
+    response: earningsSchema,
+  },
+  jobs: {
+    ...staffRead,
+    path: '/staff/drivers/:id/jobs',
+    summary: 'The jobs that a driver delivered or had cancelled in those days',
+    params: idParams,
+    query: pastJobsQuery,
+    response: pageOf(orderSummarySchema),
+  },
   approve: {
-    method: 'POST',
+    ...staffAction,
     path: '/staff/drivers/:id/approve',
     summary: "Approve a driver. Limits that are left out are those of the vehicle's type",
-    access: STAFF_ROLES,
-    params: idParams,
+    logged: { as: 'Approved a vehicle', user: 'id' },
     body: vehicleLimitsInput.partial(),
     response: userSchema,
+  },
+  suspend: {
+    ...staffAction,
+    path: '/staff/drivers/:id/suspend',
+    summary: 'Keep a driver from new work. A job under way goes on',
+    logged: { as: 'Suspended a driver', user: 'id' },
+    body: reasonInput,
+  },
+  reinstate: {
+    ...staffAction,
+    path: '/staff/drivers/:id/reinstate',
+    summary: 'End a suspension',
+    logged: { as: 'Reinstated a driver', user: 'id' },
+  },
+  setLicence: {
+    ...staffAction,
+    method: 'PUT',
+    path: '/staff/drivers/:id/licence',
+    summary: "Correct the day on which a driver's licence expires",
+    logged: { as: 'Changed a licence date', user: 'id' },
+    body: z.object({ licenceExpiry: dayField('Pick the day the licence expires') }),
   },
 });

@@ -6,6 +6,7 @@ import { tracking } from './004-tracking';
 import { payments } from './005-payments';
 import { messages } from './006-messages';
 import { places } from './007-places';
+import { office } from './008-office';
 
 const running = (script: string): Migration => ({
   up: async (db) => void (await sql.raw(script).execute(db)),
@@ -20,4 +21,5 @@ export const migrations: Record<string, Migration> = {
   '005-payments': running(payments),
   '006-messages': running(messages),
   '007-places': running(places),
+  '008-office': running(office),
 };
