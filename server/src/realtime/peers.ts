@@ -43,7 +43,7 @@ export async function openPeers({
   const self = randomUUID();
   const heard = new EventEmitter<Heard>();
   const warn = ({ message }: Error): void => log.warn({ message }, 'Out of touch with the other processes');
-  let assemble = partAssembler<News[]>();
+  const assemble = partAssembler<News[]>();
   let hearing = true;
   let unanswered = 0;
 
@@ -78,7 +78,6 @@ export async function openPeers({
     },
     onBack() {
       hearing = true;
-      assemble = partAssembler();
       greet();
       heard.emit('back');
     },
