@@ -13,22 +13,21 @@ interface Props {
   still?: boolean;
   insets?: Insets;
   /** Room inside the insets, above and below the focus, for what floats over the map. */
-  clearance?: number;
+  clearance?: Insets;
   children: ReactNode;
 }
 
 /** A map whose camera follows its focus until the user pans, with a button that brings it back. */
 export const FramedMap = memo(function FramedMap(props: Props): ReactNode {
-  const { focus, still, insets: { top = 0, bottom = 0 } = {}, clearance = 0, children } = props;
+  const { focus, still, insets: { top = 0, bottom = 0 } = {}, clearance, children } = props;
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [panned, setPanned] = useState(false);
   const ready = width > 0 && focus.length > 0;
+  const above = top + (clearance?.top ?? 0);
+  const below = bottom + (clearance?.bottom ?? 0);
   const camera = useMemo(
-    () =>
-      ready && !panned
-        ? cameraOn(focus, { width, height, top: top + clearance, bottom: bottom + clearance })
-        : null,
-    [ready, panned, focus, width, height, top, bottom, clearance],
+    () => (ready && !panned ? cameraOn(focus, { width, height, top: above, bottom: below }) : null),
+    [ready, panned, focus, width, height, above, below],
   );
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {

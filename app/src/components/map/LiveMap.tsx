@@ -13,7 +13,8 @@ import { VehicleOnRoute } from './VehicleOnRoute';
 
 /** Quickest at the start, so that a ping shows at once. */
 const PACE: Pace = { ms: 2 * SECOND, easing: Easing.out(Easing.quad) };
-const BADGE_CLEARANCE = 56;
+/** The badge comes down to the foot only while a driver holds the order. */
+const CLEARANCES = { held: { top: 48, bottom: 56 }, other: { top: 48, bottom: 8 } };
 const CAMERA_STEP_M = 100;
 
 interface Props {
@@ -42,8 +43,9 @@ function Frame({ order, insets, children }: Props & { children: ReactNode }): Re
     return [...stops, ...(offLine ? [offLine] : [])].map(toLngLat).concat(line);
   }, [route, fromM, trip, to, pickup, dropoff, offLine]);
 
+  const held = order.driverId !== null && !isFinished(order.status);
   return (
-    <FramedMap focus={focus} insets={insets} clearance={BADGE_CLEARANCE}>
+    <FramedMap focus={focus} insets={insets} clearance={held ? CLEARANCES.held : CLEARANCES.other}>
       {children}
     </FramedMap>
   );

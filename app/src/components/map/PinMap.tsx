@@ -1,4 +1,5 @@
 import { between, type LatLng, type Leg, toLatLng } from '@frostlane/core';
+import debounce from 'lodash.debounce';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { Camera } from '../../services/map';
@@ -26,32 +27,31 @@ export function PinMap({ end, center, onMove, onSettle }: Props): ReactNode {
     return southWest && northEast ? { center: between(southWest, northEast, 0.5), zoom: ZOOMS.city } : null;
   }, [area]);
   const camera = useMemo(() => center && { center, zoom: ZOOMS.door }, [center]) ?? wholeCity;
-  const [draggedTo, setDraggedTo] = useState<LatLng | null>(null);
+  const [moving, setMoving] = useState(false);
+  const [draggedTo, setDraggedTo] = useState<LatLng>();
+  const [rest] = useState(() => debounce(setDraggedTo, REST_MS));
 
-  const settle = useEffectEvent(({ lat, lng }: LatLng) => {
-    setDraggedTo(null);
-    onSettle({ lat, lng });
+  const settle = useEffectEvent((point: LatLng | undefined) => {
+    rest.cancel();
+    setMoving(false);
+    if (point) onSettle({ lat: point.lat, lng: point.lng });
   });
-  useEffect(() => {
-    if (camera) settle(camera.center);
-  }, [camera]);
-  useEffect(() => {
-    if (!draggedTo) return undefined;
-    const timer = setTimeout(() => settle(draggedTo), REST_MS);
-    return () => clearTimeout(timer);
-  }, [draggedTo]);
+  useEffect(() => settle(camera?.center), [camera]);
+  useEffect(() => settle(draggedTo), [draggedTo]);
 
   function follow(point: LatLng, byUser: boolean): void {
-    if (byUser && !draggedTo) onMove?.();
     // The map coasts on after the finger has left it.
-    if (byUser || draggedTo) setDraggedTo(point);
+    if (!byUser && !moving) return;
+    if (!moving) onMove?.();
+    setMoving(true);
+    rest(point);
   }
 
   return (
     <View className="flex-1 items-center justify-center overflow-hidden bg-chip">
       {camera && <MapSurface camera={camera} interactive bottomInset={0} onMove={follow} />}
       <View className="pointer-events-none size-2 items-center rounded-full bg-ink/40">
-        <View className={`absolute w-14 items-center ${draggedTo ? 'bottom-3' : 'bottom-1'}`}>
+        <View className={`absolute w-14 items-center ${moving ? 'bottom-3' : 'bottom-1'}`}>
           <StopSign end={end} />
           <View className="-mt-2.5 h-5 w-[3px] rounded-full bg-ink" />
         </View>

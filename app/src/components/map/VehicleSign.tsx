@@ -30,6 +30,7 @@ function describe({ look, heading }: Props): string {
 
 export const VehicleSign = memo(function VehicleSign({ look, heading }: Props): ReactNode {
   const { halo, body, ink } = LOOKS[look];
+  const pointing = look === 'live' && heading !== null;
   const facesWest = heading !== null && heading > 180;
   return (
     <View
@@ -38,15 +39,12 @@ export const VehicleSign = memo(function VehicleSign({ look, heading }: Props): 
       aria-label={describe({ look, heading })}
       className={`size-[72px] items-center justify-center rounded-full ${halo}`}
     >
-      {look === 'live' && heading !== null && (
-        <View className="absolute inset-0 items-center" style={{ transform: [{ rotate: `${heading}deg` }] }}>
-          <Icon name="triangle" size={20} />
-        </View>
-      )}
+      {/* A circle with one square corner, which points the way. */}
       <View
-        className={`size-touch items-center justify-center rounded-full border-[3px] ${body}`}
-        style={{ transform: [{ scaleX: facesWest ? -1 : 1 }] }}
-      >
+        className={`absolute size-touch rounded-[22px] border-[3px] ${body}`}
+        style={pointing && { borderTopLeftRadius: 2, transform: [{ rotate: `${heading + 45}deg` }] }}
+      />
+      <View style={{ transform: [{ scaleX: facesWest ? -1 : 1 }] }}>
         <Icon name="truck" size={22} color={ink} />
       </View>
     </View>

@@ -7,7 +7,7 @@ export interface Insets {
   bottom?: number;
 }
 
-export interface Viewport extends Required<Insets> {
+interface Viewport extends Required<Insets> {
   width: number;
   height: number;
 }
@@ -16,6 +16,8 @@ export interface Viewport extends Required<Insets> {
 const WORLD = 512;
 /** Keeps a pin at the frame's edge whole. */
 const MARGIN = 32;
+/** On a small map, a route that runs under a button is better than one shrunk to a dot. */
+const LEAST_SHARE = 0.3;
 const CLOSEST_ZOOM = 15.2;
 
 // Web Mercator, in degrees of longitude.
@@ -31,10 +33,11 @@ function extentOf(values: number[]): { middle: number; span: number } {
 export function cameraOn(points: LngLat[], { width, height, top, bottom }: Viewport): Camera {
   const across = extentOf(points.map(([lng]) => lng));
   const up = extentOf(points.map(([, lat]) => toNorthing(lat)));
-  const room = (length: number): number => Math.max(MARGIN, length - 2 * MARGIN);
+  const room = (length: number, covered: number): number =>
+    Math.max(length * LEAST_SHARE, length - covered - 2 * MARGIN);
   const pointsADegree = Math.min(
-    room(width - MARGIN) / across.span,
-    room(height - top - bottom) / up.span,
+    room(width, MARGIN) / across.span,
+    room(height, top + bottom) / up.span,
     (WORLD * 2 ** CLOSEST_ZOOM) / 360,
   );
   return {

@@ -35,7 +35,9 @@ export function MapboxCanvas(props: MapCanvasProps & { hasToken: boolean }): Rea
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
+      logoEnabled
       logoPosition={{ left: 8, bottom: bottomInset + 24 }}
+      attributionEnabled
       attributionPosition={{ right: 8, bottom: bottomInset + 4 }}
       onCameraChanged={({ properties, gestures }) =>
         onMove?.(toLatLng(properties.center as LngLat), gestures.isGestureActive)

@@ -5,26 +5,31 @@ import { ordersApi } from '../../store/endpoints/orders';
 import { rootReducer } from '../../store/store';
 import type { Feature } from '../session';
 
-type Positions = Partial<Record<string, Position>>;
+interface Heard {
+  position: Position | null;
+  /** Of the job that was under way then, if known. A job that is handed back starts again. */
+  startedAt?: string | null;
+}
 
-const isAfter = (position: Position, instant: string): boolean =>
-  Date.parse(position.at) > Date.parse(instant);
+type Positions = Partial<Record<string, Heard>>;
 
-/**
- * What was heard before this job started is an earlier driver's. In a tie the order's own copy wins,
- * because the server withdraws an arrival time that was meant for the stop before.
- */
-function newest(heard: Position | undefined, order: OrderSummary): Position | null {
+const isAfter = (position: Position, instant: string | undefined): boolean =>
+  instant === undefined || Date.parse(position.at) > Date.parse(instant);
+
+/** In a tie the order's own copy wins, because the server withdraws an arrival time meant for the stop before. */
+function newest(heard: Heard | undefined, order: OrderSummary): Position | null {
   const { lastPing, startedAt } = order;
   if (!startedAt || !isActiveJob(order)) return null;
-  return heard && isAfter(heard, startedAt) && isAfter(heard, lastPing?.at ?? startedAt) ? heard : lastPing;
+  if (!heard?.position) return lastPing;
+  const sameJob = heard.startedAt === startedAt || isAfter(heard.position, startedAt);
+  return sameJob && isAfter(heard.position, lastPing?.at) ? heard.position : lastPing;
 }
 
 function learnFrom(positions: Positions, orders: OrderSummary[]): void {
   for (const order of orders) {
-    const position = newest(positions[order.id], order);
-    if (position) positions[order.id] = position;
-    else delete positions[order.id];
+    const { id, startedAt } = order;
+    if (isActiveJob(order)) positions[id] = { position: newest(positions[id], order), startedAt };
+    else delete positions[id];
   }
 }
 
@@ -33,9 +38,9 @@ const slice = createSlice({
   name: 'positions',
   initialState: {} as Positions,
   reducers: {
-    pingHeard(positions, { payload }: PayloadAction<Position>) {
-      const known = positions[payload.orderId];
-      if (!known || isAfter(payload, known.at)) positions[payload.orderId] = payload;
+    pingHeard(positions, { payload: position }: PayloadAction<Position>) {
+      const known = positions[position.orderId];
+      if (isAfter(position, known?.position?.at)) positions[position.orderId] = { ...known, position };
     },
   },
   extraReducers: (builder) =>
