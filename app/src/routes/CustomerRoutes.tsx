@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
+import { keepDraft } from '../features/booking';
 import { followOrders } from '../features/live-orders';
 import { preloadOrders } from '../features/order-lists';
 import { useFeature } from '../features/session';
 import { AccountScreen } from '../screens/common/account/AccountScreen';
+import { BookingSteps } from '../screens/customer/booking/BookingSteps';
 import { OrderScreen } from '../screens/customer/order/OrderScreen';
 import { OrdersScreen } from '../screens/customer/orders/OrdersScreen';
+import { FindPlaceScreen } from '../screens/customer/places/FindPlaceScreen';
+import { PinPlaceScreen } from '../screens/customer/places/PinPlaceScreen';
+import { PlaceDetailsScreen } from '../screens/customer/places/PlaceDetailsScreen';
+import { SavedPlacesScreen } from '../screens/customer/places/SavedPlacesScreen';
 import { WalletScreen } from '../screens/customer/wallet/WalletScreen';
 import { HEADERLESS, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
@@ -12,6 +18,7 @@ import { TabBar } from './TabBar';
 function CustomerTabs(): ReactNode {
   return (
     <Tabs.Navigator screenOptions={HEADERLESS} tabBar={TabBar}>
+      <Tabs.Screen name="NewOrder" component={BookingSteps} />
       <Tabs.Screen name="Orders" component={OrdersScreen} />
       <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>
@@ -19,6 +26,7 @@ function CustomerTabs(): ReactNode {
 }
 
 export function CustomerRoutes(): ReactNode {
+  useFeature(keepDraft);
   useFeature(followOrders);
   useFeature(preloadOrders);
   return (
@@ -26,6 +34,10 @@ export function CustomerRoutes(): ReactNode {
       <Stack.Screen name="Tabs" component={CustomerTabs} />
       <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="Wallet" component={WalletScreen} />
+      <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
+      <Stack.Screen name="FindPlace" component={FindPlaceScreen} />
+      <Stack.Screen name="PinPlace" component={PinPlaceScreen} />
+      <Stack.Screen name="PlaceDetails" component={PlaceDetailsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
-import type { APP_ROLES, Identity } from '@frostlane/core';
+import type { APP_ROLES, Identity, LatLng, Place, SavedPlace, Stop } from '@frostlane/core';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { End } from '../features/booking';
 
 export type BookingParams = Record<'Route' | 'Cargo' | 'Vehicle' | 'Confirm', undefined>;
 
@@ -25,6 +26,10 @@ export type StackParams = {
   Order: { id: string };
   Wallet: undefined;
   SavedPlaces: undefined;
+  /** These three fill one end of the draft or, with no `end`, a saved place. */
+  FindPlace: { end?: End };
+  PinPlace: { end?: End; center?: LatLng };
+  PlaceDetails: { end?: End; place: Place | Stop; editing?: SavedPlace };
 
   Earnings: undefined;
   LocationPermission: undefined;

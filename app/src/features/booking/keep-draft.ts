@@ -11,21 +11,24 @@ export const forgetDraft = (storage: Storage, userId: string): Promise<void> =>
 
 /** Never rejects: a phone whose storage is full can still book. */
 export function storeDraft({ store, device: { storage } }: Session, userId: string): Promise<void> {
-  const { draft, attempt } = selectBooking(store.getState() as object);
+  const { restored, ...kept } = selectBooking(store.getState() as object);
   const writing =
-    draft === EMPTY_DRAFT && !attempt
+    kept.draft === EMPTY_DRAFT && !kept.requestKey
       ? forgetDraft(storage, userId)
-      : storage.setItem(storageKey(userId), JSON.stringify({ draft, attempt }));
+      : storage.setItem(storageKey(userId), JSON.stringify(kept));
   return writing.catch(console.warn);
 }
 
 /** Brings back the user's draft, and stores each change to it. */
 export const keepDraft: Feature = (session, userId) => {
   const { store, device } = session;
-  void device.storage
+  const watching = device.storage
     .getItem(storageKey(userId))
     .then((text) => keptSchema.parse(JSON.parse(text ?? '')))
     .catch(() => undefined)
-    .then((kept) => store.dispatch(draftRestored(kept)));
-  return watch(store, selectBooking, ({ restored }) => restored && storeDraft(session, userId));
+    .then((kept) => {
+      store.dispatch(draftRestored(kept));
+      return watch(store, selectBooking, () => storeDraft(session, userId));
+    });
+  return () => void watching.then((stop) => stop());
 };

@@ -6,42 +6,49 @@ import { type Draft, draftSchema, EMPTY_DRAFT } from './draft';
 
 export const keptSchema = z.object({
   draft: draftSchema,
-  /** A booking that was sent and has no answer yet. It outlives any change to the draft. */
-  attempt: z.object({ key: z.string(), body: z.string() }).optional(),
+  /** Lasts, through any change to the draft, until the server is known to have made an order with it. */
+  requestKey: z.string().optional(),
+  /** The draft was sent just as it stands, and no answer has come. */
+  unanswered: z.boolean(),
 });
 type Kept = z.infer<typeof keptSchema>;
 
-const initialState: Kept & { restored: boolean } = { draft: EMPTY_DRAFT, restored: false };
+const initialState: Kept & { restored: boolean } = { draft: EMPTY_DRAFT, unanswered: false, restored: false };
 
 const slice = createSlice({
   name: 'booking',
   initialState,
   reducers: {
-    draftRestored: (state, { payload }: PayloadAction<Kept | undefined>) => ({
-      ...state,
+    draftRestored: (_, { payload }: PayloadAction<Kept | undefined>) => ({
+      ...initialState,
       ...payload,
       restored: true,
     }),
-    draftChanged({ draft }, { payload }: PayloadAction<Partial<Draft>>) {
-      Object.assign(draft, payload);
+    draftChanged(state, { payload }: PayloadAction<Partial<Draft>>) {
+      Object.assign(state.draft, payload);
+      state.unanswered = false;
     },
-    draftCleared(state) {
-      state.draft = EMPTY_DRAFT;
-    },
-    attemptChanged(state, { payload }: PayloadAction<Kept['attempt']>) {
-      state.attempt = payload;
-    },
+    draftCleared: (state) => ({ ...state, draft: EMPTY_DRAFT, unanswered: false }),
+    sent: (state, { payload }: PayloadAction<string>) => ({
+      ...state,
+      requestKey: payload,
+      unanswered: true,
+    }),
+    refused: (state) => ({ ...state, unanswered: false }),
+    keySpent: (state) => ({ ...state, requestKey: undefined, unanswered: false }),
+    booked: () => ({ ...initialState, restored: true }),
   },
   selectors: {
     selectBooking: (state) => state,
     selectDraft: (state) => state.draft,
-    selectAttempt: (state) => state.attempt,
+    selectUnanswered: (state) => state.unanswered,
     selectRestored: (state) => state.restored,
   },
 }).injectInto(rootReducer);
 
-export const { attemptChanged, draftChanged, draftCleared, draftRestored } = slice.actions;
-export const { selectAttempt, selectBooking, selectDraft } = slice.selectors;
+export const { booked, draftChanged, draftCleared, draftRestored, keySpent, refused, sent } = slice.actions;
+export const { selectBooking } = slice.selectors;
 
-export const useDraft = (): Draft => useSelector(selectDraft);
+export const useDraft = (): Draft => useSelector(slice.selectors.selectDraft);
 export const useDraftRestored = (): boolean => useSelector(slice.selectors.selectRestored);
+export const useUnanswered = (): boolean => useSelector(slice.selectors.selectUnanswered);

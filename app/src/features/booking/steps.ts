@@ -1,4 +1,6 @@
 import type { RepeatTrip } from '@frostlane/core';
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useDispatch } from 'react-redux';
 import { useAppNavigation } from '../../routes/navigators';
 import type { BookingParams } from '../../routes/params';
@@ -6,6 +8,8 @@ import { draftRepeating } from './draft';
 import { draftChanged } from './slice';
 
 export const STEPS = ['Route', 'Cargo', 'Vehicle', 'Confirm'] as const satisfies (keyof BookingParams)[];
+
+export const useStepNavigation = (): NativeStackNavigationProp<BookingParams> => useNavigation();
 
 /** Opens Confirm from anywhere, with the earlier steps behind it. */
 export function useOpenConfirm(): () => void {

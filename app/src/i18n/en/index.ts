@@ -7,5 +7,6 @@ export { location } from './location';
 export { map } from './map';
 export { order } from './order';
 export { orders } from './orders';
+export { places } from './places';
 export { signIn } from './sign-in';
 export { wallet } from './wallet';

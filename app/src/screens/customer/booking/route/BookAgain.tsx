@@ -1,0 +1,58 @@
+import { formatWeight, type RepeatTrip } from '@frostlane/core';
+import { memo, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Card } from '../../../../components/Card';
+import { Icon } from '../../../../components/Icon';
+import { ClassChip } from '../../../../components/order/chips';
+import { RouteStops } from '../../../../components/order/RouteStops';
+import { Text } from '../../../../components/Text';
+import { useBookAgain } from '../../../../features/booking';
+import { t } from '../../../../i18n';
+import { useRepeatsQuery } from '../../../../store/endpoints/booking';
+
+function RepeatCard({ trip }: { trip: RepeatTrip }): ReactNode {
+  const bookAgain = useBookAgain();
+  const weight = formatWeight(trip.weightKg);
+  const label = t('booking.route.repeat', {
+    pickup: trip.pickup.label,
+    dropoff: trip.dropoff.label,
+    tempClass: t(`words.tempClass.${trip.tempClass}`),
+    weight,
+  });
+  return (
+    <Card aria-label={label} onPress={() => bookAgain(trip)} className="w-[216px] gap-2 py-3">
+      <RouteStops pickup={trip.pickup} dropoff={trip.dropoff} />
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <ClassChip tempClass={trip.tempClass} />
+          <Text variant="detail" color="muted">
+            {weight}
+          </Text>
+        </View>
+        <Icon name="replay" size={20} />
+      </View>
+    </Card>
+  );
+}
+
+export const BookAgain = memo(function BookAgain(): ReactNode {
+  const trips = useRepeatsQuery().data?.items;
+  if (!trips?.length) return null;
+  return (
+    <View className="gap-1.5 pt-1">
+      <Text role="heading" variant="strong">
+        {t('booking.route.bookAgain')}
+      </Text>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-edge"
+        contentContainerClassName="gap-3 px-edge py-1"
+      >
+        {trips.map((trip) => (
+          <RepeatCard key={trip.id} trip={trip} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+});

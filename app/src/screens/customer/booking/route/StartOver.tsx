@@ -1,0 +1,31 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { Dialog } from '../../../../components/Dialog';
+import { RoundButton } from '../../../../components/RoundButton';
+import { draftCleared } from '../../../../features/booking';
+import { t } from '../../../../i18n';
+
+export function StartOver(): ReactNode {
+  const dispatch = useDispatch();
+  const [asking, setAsking] = useState(false);
+  return (
+    <View className="absolute right-2 top-2">
+      <RoundButton
+        kind="floating"
+        icon="close"
+        label={t('booking.route.clear')}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <Dialog
+          icon="restart"
+          title={t('booking.route.clearTitle')}
+          body={t('booking.route.clearBody')}
+          confirm={{ label: t('booking.route.clearConfirm'), onPress: () => dispatch(draftCleared()) }}
+          dismiss={{ label: t('booking.route.keep'), onPress: () => setAsking(false) }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { geoRoutes, type LatLng, placeRoutes } from '@frostlane/core';
+import { api, calling } from '../api';
+
+export const {
+  usePlaceSearchQuery,
+  usePlaceAtQuery,
+  useSavedPlacesQuery,
+  useRecentPlacesQuery,
+  useSavePlaceMutation,
+  useEditPlaceMutation,
+  useRemovePlaceMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    placeSearch: build.query(calling(geoRoutes.search)),
+    placeAt: build.query(calling(geoRoutes.reverse)),
+    savedPlaces: build.query({ ...calling(placeRoutes.list), providesTags: ['places'] }),
+    recentPlaces: build.query({ ...calling(placeRoutes.recent), providesTags: ['places'] }),
+    savePlace: build.mutation({ ...calling(placeRoutes.save), invalidatesTags: ['places'] }),
+    editPlace: build.mutation({ ...calling(placeRoutes.edit), invalidatesTags: ['places'] }),
+    removePlace: build.mutation({ ...calling(placeRoutes.remove), invalidatesTags: ['places'] }),
+  }),
+});
+
+/** A point as the geo routes take it. */
+export const pointText = ({ lat, lng }: LatLng): string => `${lat.toFixed(7)},${lng.toFixed(7)}`;
