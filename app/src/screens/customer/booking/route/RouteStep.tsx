@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '../../../../components/Button';
 import { Greeting } from '../../../../components/Greeting';
 import { Notice } from '../../../../components/Notice';
+import { LiveOrderCard } from '../../../../components/order/LiveOrderCard';
 import {
   ENDS,
   useDraft,
@@ -49,7 +50,7 @@ export function RouteStep(): ReactNode {
   );
 
   return (
-    <StepScreen step="Route" header={<Greeting />} footer={footer}>
+    <StepScreen step="Route" header={<Greeting />} above={<LiveOrderCard />} footer={footer}>
       <TripCard road={road} errors={errors} />
       <BookAgain />
     </StepScreen>
