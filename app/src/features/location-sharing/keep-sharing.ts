@@ -50,11 +50,11 @@ export function keepSharing(session: Session, reporter: Reporter, jobId: string)
   }
 
   function onOutcome(outcome: PingOutcome): void {
+    if (outcome !== 'unavailable') sendWaiting(session);
     // One bad fix is no news, and a run of them counts as silence.
     if (FIX_FAULTS.some((fault) => fault === outcome)) return;
     if (outcome === 'job_over') return void store.dispatch(api.util.invalidateTags(['orders', 'order']));
     show(outcome === 'taken' ? 'shared' : 'not_sent');
-    if (outcome === 'taken') sendWaiting(session);
   }
 
   show('starting');

@@ -1,6 +1,6 @@
 import { PING_INTERVAL_MS, type PingOutcome } from '@frostlane/core';
 import type { Device } from '../../services/device';
-import type { Locator, OwnPosition } from '../../services/locator';
+import type { OwnPosition } from '../../services/locator';
 import type { AppSocket } from '../../services/socket';
 import { freshFixes } from './fresh-fixes';
 import { rhythm } from './rhythm';
@@ -65,11 +65,11 @@ function createReporter(device: Device): Reporter {
   return reporter;
 }
 
-const reporters = new WeakMap<Locator, Reporter>();
+const reporters = new WeakMap<Device, Reporter>();
 
 /** The phone's one reporter. Whoever builds a `Device` calls this, so that the task exists before any screen. */
 export function reportFixes(device: Device): Reporter {
-  const reporter = reporters.get(device.location) ?? createReporter(device);
-  reporters.set(device.location, reporter);
+  const reporter = reporters.get(device) ?? createReporter(device);
+  reporters.set(device, reporter);
   return reporter;
 }
