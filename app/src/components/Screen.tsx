@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, use } from 'react';
+import { type ReactNode, type Ref, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from './OfflineBanner';
@@ -12,10 +12,11 @@ interface Props {
   fill?: boolean;
   /** What the Offline banner says here. */
   offlineDetail?: string;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function Screen({ header, footer, fill, offlineDetail, children }: Props): ReactNode {
+export function Screen({ header, footer, fill, offlineDetail, scrollRef, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   return (
@@ -30,6 +31,7 @@ export function Screen({ header, footer, fill, offlineDetail, children }: Props)
           <View className="flex-1">{children}</View>
         ) : (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow gap-3 px-edge pb-4 pt-1"
           >

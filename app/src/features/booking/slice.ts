@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { z } from 'zod';
 import { rootReducer } from '../../store/store';
-import { type Draft, draftSchema, EMPTY_DRAFT } from './draft';
+import { type Draft, draftSchema, EMPTY_DRAFT, type End } from './draft';
 
 export const keptSchema = z.object({
   draft: draftSchema,
@@ -41,6 +41,7 @@ const slice = createSlice({
   selectors: {
     selectBooking: (state) => state,
     selectDraft: (state) => state.draft,
+    selectStops: ({ draft: { pickup, dropoff } }) => ({ pickup, dropoff }),
     selectUnanswered: (state) => state.unanswered,
     selectRestored: (state) => state.restored,
   },
@@ -50,5 +51,7 @@ export const { booked, draftChanged, draftCleared, draftRestored, keySpent, refu
 export const { selectBooking } = slice.selectors;
 
 export const useDraft = (): Draft => useSelector(slice.selectors.selectDraft);
+/** Unlike `useDraft`, this does not draw again for each letter typed into the cargo. */
+export const useStops = (): Pick<Draft, End> => useSelector(slice.selectors.selectStops, shallowEqual);
 export const useDraftRestored = (): boolean => useSelector(slice.selectors.selectRestored);
 export const useUnanswered = (): boolean => useSelector(slice.selectors.selectUnanswered);

@@ -5,11 +5,11 @@ import { useQuoteQuery, useTripRouteQuery } from '../../store/endpoints/booking'
 import { pointText } from '../../store/endpoints/places';
 import { useRetryWhenOnline } from '../connection';
 import type { End } from './draft';
-import { useDraft } from './slice';
+import { useStops } from './slice';
 
 /** The road between the draft's stops, or what is wrong at either end. */
 export function useDraftRoute(): { road?: RoadRoute; problems: Partial<Record<End, string>> } {
-  const { pickup, dropoff } = useDraft();
+  const { pickup, dropoff } = useStops();
   const apart = pickup && dropoff && stopsAreApart({ pickup, dropoff });
   const { currentData, error, isError } = useTripRouteQuery(
     apart ? { from: pointText(pickup), to: pointText(dropoff) } : skipToken,

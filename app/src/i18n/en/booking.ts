@@ -15,6 +15,7 @@ export const booking = {
     dropoff: 'Drop-off',
     prompt: { pickup: 'Where do we collect it?', dropoff: 'Where does it go?' },
     missing: { pickup: 'Choose the pickup address', dropoff: 'Choose the drop-off address' },
+    quick: { pickup: 'From', dropoff: 'To' },
     swap: 'Swap pickup and drop-off',
     length: '{{distance}} · {{minutes}} min',
     bookAgain: 'Book again',
@@ -24,6 +25,12 @@ export const booking = {
     clearBody: 'The addresses and cargo of this draft will be cleared.',
     clearConfirm: 'Clear the draft',
     keep: 'Keep the draft',
+  },
+  firstOrder: {
+    title: 'With every order',
+    price: 'A fixed price before you book',
+    tracking: 'Your vehicle live on the map',
+    temperature: 'Temperature readings, in a record you can share',
   },
   cargo: {
     tempClass: 'Temperature',
@@ -68,7 +75,7 @@ export const booking = {
     wallet: 'Held now, charged at delivery',
     cash: 'Pay the driver at delivery',
     invoice: 'Billed to {{business}}',
-    short: 'Your wallet is {{amount}} short. No driver is called until the order is paid.',
+    short: 'Your wallet is {{amount}} short. No driver comes until it’s paid.',
     topUp: 'Top up',
   },
   confirm: {
@@ -78,7 +85,7 @@ export const booking = {
     priceChanged: 'The price has changed',
     priceChangedBody: 'This trip now costs {{price}}. Nothing is booked yet.',
     notNow: 'Not now',
-    unanswered: 'We didn’t hear back about your order',
+    unanswered: 'No answer to your order',
     retryIsSafe: 'Retry is safe: it is never booked twice.',
     retryWhenOnline: 'Retry once you’re back online.',
     review: 'Review',

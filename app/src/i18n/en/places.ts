@@ -15,7 +15,7 @@ export const places = {
   editContact: 'Edit the contact and note for {{place}}',
   saved: 'Saved places',
   recent: 'Recent',
-  suggestions: 'In {{area}}',
+  suggestions: 'Suggestions',
   approximate: 'Approximate',
   noMatch: 'Nothing like that in {{area}}',
   noMatchBody: 'Check the spelling, or choose it on the map. We can’t drive outside {{area}}.',

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { type ScrollView, View } from 'react-native';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -12,15 +12,16 @@ interface Props {
   /** Scrolls with the page, above the step's title. */
   above?: ReactNode;
   footer: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function StepScreen({ step, header, above, footer, children }: Props): ReactNode {
+export function StepScreen({ step, header, above, children, ...screen }: Props): ReactNode {
   const reached = STEPS.indexOf(step);
   return (
     <Screen
       header={header ?? <Header back title={t('booking.title')} />}
-      footer={footer}
+      {...screen}
       offlineDetail={t('booking.offline')}
     >
       {above}
@@ -29,7 +30,7 @@ export function StepScreen({ step, header, above, footer, children }: Props): Re
           <Text role="heading" variant="title" className="shrink">
             {t(`booking.steps.${step}`)}
           </Text>
-          <Text variant="detail" color="muted" maxFontSizeMultiplier={1.3}>
+          <Text variant="detail" color="muted" maxFontSizeMultiplier={1.3} className="shrink-0">
             {t('booking.step', { step: reached + 1, steps: STEPS.length })}
           </Text>
         </View>

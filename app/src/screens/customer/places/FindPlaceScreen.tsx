@@ -4,7 +4,7 @@ import { Input } from '../../../components/form/Input';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { useDraft } from '../../../features/booking';
+import { useStops } from '../../../features/booking';
 import { t } from '../../../i18n';
 import { useAppNavigation } from '../../../routes/navigators';
 import type { ScreenProps } from '../../../routes/params';
@@ -20,7 +20,7 @@ export function FindPlaceScreen({ route }: ScreenProps<'FindPlace'>): ReactNode 
   const { end } = route.params;
   const navigation = useAppNavigation();
   const chooseAddress = useChooseAddress(end);
-  const { pickup } = useDraft();
+  const { pickup } = useStops();
   const { saved, recent } = useKnownPlaces();
   const area = useOperatorQuery().data?.area.name ?? '';
   const [text, setText] = useState('');

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { type End, useDraft } from '../../../features/booking';
+import { type End, useStops } from '../../../features/booking';
 import { t } from '../../../i18n';
 import { asStop, describeContact, matches, useKnownPlaces } from './known-places';
 import { PlaceLines, PlaceRow, PlaceSection } from './PlaceRow';
 import { useChooseAddress, useChooseStop } from './use-choose';
 
 export function ChosenStop({ end }: { end: End }): ReactNode {
-  const stop = useDraft()[end];
+  const stop = useStops()[end];
   const edit = useChooseAddress(end);
   if (!stop) return null;
   return (

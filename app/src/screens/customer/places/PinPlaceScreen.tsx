@@ -7,7 +7,7 @@ import { Header } from '../../../components/Header';
 import { PinMap } from '../../../components/map/PinMap';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { useDraft } from '../../../features/booking';
+import { useStops } from '../../../features/booking';
 import { useRetryWhenOnline } from '../../../features/connection';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../routes/params';
@@ -18,7 +18,7 @@ import { useChooseAddress } from './use-choose';
 export function PinPlaceScreen({ route }: ScreenProps<'PinPlace'>): ReactNode {
   const { end, center } = route.params;
   const chooseAddress = useChooseAddress(end);
-  const draft = useDraft();
+  const stops = useStops();
   const [point, setPoint] = useState<LatLng>();
   const lookUp = usePlaceAtQuery(point ? { at: pointText(point) } : skipToken);
   useRetryWhenOnline(lookUp);
@@ -52,7 +52,7 @@ export function PinPlaceScreen({ route }: ScreenProps<'PinPlace'>): ReactNode {
     <Screen fill header={<Header back title={t('places.onMap')} />} footer={footer}>
       <PinMap
         end={end ?? 'pickup'}
-        center={center ?? (end && (draft[end] ?? draft.pickup))}
+        center={center ?? (end && (stops[end] ?? stops.pickup))}
         onMove={() => setPoint(undefined)}
         onSettle={setPoint}
       />

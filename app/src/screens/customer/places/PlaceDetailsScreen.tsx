@@ -4,7 +4,8 @@ import { Button } from '../../../components/Button';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { TextField } from '../../../components/form/TextField';
 import { Header } from '../../../components/Header';
-import { FailureNotice, Notice } from '../../../components/Notice';
+import { NeedsConnection } from '../../../components/NeedsConnection';
+import { FailureNotice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { Toggle } from '../../../components/Toggle';
@@ -19,17 +20,13 @@ export function PlaceDetailsScreen({ route }: ScreenProps<'PlaceDetails'>): Reac
   const { end, place, editing } = route.params;
   const { form, keeps, setKeeps, submit } = usePlaceForm(route.params);
   const { control } = form;
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { dirtyFields, errors, isDirty, isSubmitting } = form.formState;
   const blocked = !useOnline() && keeps;
 
   const title = t(`places.details.${end ?? (editing ? 'edit' : 'add')}`);
   const footer = (
     <>
-      {blocked ? (
-        <Notice tone="info" icon="cloud-off-outline" title={t('common.needsConnection')} />
-      ) : (
-        <FailureNotice error={errors.root} />
-      )}
+      {blocked ? <NeedsConnection /> : <FailureNotice error={errors.root} />}
       <Button
         label={t(end ? 'common.done' : 'common.save')}
         busy={isSubmitting}
@@ -66,7 +63,7 @@ export function PlaceDetailsScreen({ route }: ScreenProps<'PlaceDetails'>): Reac
         label={t('places.details.contactName')}
         icon="account-outline"
         autoCapitalize="words"
-        selectTextOnFocus
+        selectTextOnFocus={!dirtyFields.contactName}
       />
       <TextField
         control={control}
@@ -74,7 +71,7 @@ export function PlaceDetailsScreen({ route }: ScreenProps<'PlaceDetails'>): Reac
         label={t('places.details.contactPhone')}
         icon="phone-outline"
         inputMode="tel"
-        selectTextOnFocus
+        selectTextOnFocus={!dirtyFields.contactPhone}
       />
       <TextField
         control={control}

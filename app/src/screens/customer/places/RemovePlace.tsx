@@ -1,6 +1,7 @@
 import type { SavedPlace } from '@frostlane/core';
 import { type ReactNode, useState } from 'react';
 import { Dialog } from '../../../components/Dialog';
+import { NeedsConnection } from '../../../components/NeedsConnection';
 import { FailureNotice } from '../../../components/Notice';
 import { RoundButton } from '../../../components/RoundButton';
 import { useOnline } from '../../../features/connection';
@@ -37,7 +38,7 @@ export function RemovePlace({ place }: { place: SavedPlace }): ReactNode {
           }}
           dismiss={{ label: t('places.keep'), onPress: () => setAsking(false) }}
         >
-          <FailureNotice error={online ? removal.error : { message: t('common.needsConnection') }} />
+          {online ? <FailureNotice error={removal.error} /> : <NeedsConnection />}
         </Dialog>
       )}
     </>

@@ -38,7 +38,7 @@ export function Suggestions({ typed, area, onChoose }: Props): ReactNode {
   const places = search.isError ? undefined : search.data?.items;
 
   return (
-    <PlaceSection title={t('places.suggestions', { area })}>
+    <PlaceSection title={t('places.suggestions')}>
       <View className="absolute right-0 top-3">{waiting && <Spinner color="muted" />}</View>
       <View className="py-1">
         {places?.map((place) => (

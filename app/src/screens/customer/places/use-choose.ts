@@ -1,6 +1,6 @@
 import type { Place, Stop } from '@frostlane/core';
 import { useDispatch } from 'react-redux';
-import { draftChanged, type End, toDraftStop, useDraft } from '../../../features/booking';
+import { draftChanged, type End, toDraftStop, useStops } from '../../../features/booking';
 import { useAppNavigation } from '../../../routes/navigators';
 
 /** Opens the contact form for an address, or returns to one that is open, with what was typed in it. */
@@ -14,7 +14,7 @@ export function useChooseAddress(end: End | undefined): (place: Place | Stop) =>
 export function useChooseStop(): (end: End, stop: Stop) => void {
   const dispatch = useDispatch();
   const navigation = useAppNavigation();
-  const { dropoff } = useDraft();
+  const { dropoff } = useStops();
   return (end, stop) => {
     dispatch(draftChanged({ [end]: toDraftStop(stop) }));
     navigation.popToTop();

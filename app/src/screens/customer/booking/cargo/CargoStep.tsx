@@ -10,7 +10,7 @@ import { PickupTimeField } from './PickupTimeField';
 import { useCargoForm } from './use-cargo-form';
 
 export function CargoStep(): ReactNode {
-  const { control, fitProblem, next } = useCargoForm();
+  const { control, fitProblem, page, next } = useCargoForm();
   const switchTo = fitProblem?.switchTo;
   const footer = (
     <>
@@ -27,7 +27,7 @@ export function CargoStep(): ReactNode {
     </>
   );
   return (
-    <StepScreen step="Cargo" footer={footer}>
+    <StepScreen step="Cargo" footer={footer} scrollRef={page}>
       <ClassField control={control} fitProblem={fitProblem} />
       <LoadFields control={control} fitProblem={fitProblem} />
       <DescriptionField control={control} />

@@ -1,8 +1,8 @@
 import { cargoInput, pickupTimeProblem, type VehicleType } from '@frostlane/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 import type { z } from 'zod';
 import {
@@ -27,6 +27,7 @@ export interface CargoFieldProps {
 }
 
 interface CargoForm extends CargoFieldProps {
+  page: RefObject<ScrollView | null>;
   next(switchTo?: VehicleType): Promise<unknown>;
 }
 
@@ -43,6 +44,7 @@ export function useCargoForm(): CargoForm {
   const steps = useStepNavigation();
   const { clock } = useSession();
   const fitProblem = useFitProblem();
+  const page = useRef<ScrollView>(null);
   const [blocked, setBlocked] = useState(false);
   const { control, getValues, handleSubmit, setError, setFocus, watch } = useForm<Typed, unknown, Cargo>({
     resolver: zodResolver(cargoInput),
@@ -54,18 +56,28 @@ export function useCargoForm(): CargoForm {
     return typing.unsubscribe;
   }, [dispatch, getValues, watch]);
 
+  /** Brings a field's error into view. Only a text field can do that by taking the focus. */
+  function reveal(field: keyof Cargo): void {
+    if (field === 'tempClass') page.current?.scrollTo({ y: 0, animated: false });
+    else if (field === 'scheduledAt') page.current?.scrollToEnd({ animated: false });
+    else setFocus(field);
+  }
+
   function next(switchTo?: VehicleType): Promise<unknown> {
     if (switchTo) dispatch(draftChanged({ vehicleType: switchTo }));
     const misfit = switchTo ? undefined : fitProblem?.field;
     setBlocked(misfit !== undefined);
-    return handleSubmit(({ scheduledAt }) => {
-      const message = scheduledAt && pickupTimeProblem(new Date(scheduledAt), clock.now());
-      if (message) return setError('scheduledAt', { message });
-      if (misfit) return setFocus(misfit);
-      Keyboard.dismiss();
-      steps.navigate('Vehicle');
-    })();
+    return handleSubmit(
+      ({ scheduledAt }) => {
+        const message = scheduledAt && pickupTimeProblem(new Date(scheduledAt), clock.now());
+        if (message) setError('scheduledAt', { message });
+        if (misfit || message) return reveal(misfit ?? 'scheduledAt');
+        Keyboard.dismiss();
+        steps.navigate('Vehicle');
+      },
+      ({ tempClass }) => tempClass && reveal('tempClass'),
+    )();
   }
 
-  return { control, next, fitProblem: blocked ? fitProblem : undefined };
+  return { control, page, next, fitProblem: blocked ? fitProblem : undefined };
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { NeedsConnection } from '../../../../components/NeedsConnection';
 import { Notice } from '../../../../components/Notice';
 import { EARLIER_ORDER_MADE, ENDS, useStepNavigation } from '../../../../features/booking';
 import { useOnline } from '../../../../features/connection';
@@ -30,7 +31,7 @@ export function ConfirmNotice({ unanswered, failure, shortBy }: Props): ReactNod
     const detail = t(online ? 'booking.confirm.retryIsSafe' : 'booking.confirm.retryWhenOnline');
     return <Notice tone="warning" title={t('booking.confirm.unanswered')} detail={detail} />;
   }
-  if (!online) return <Notice tone="info" icon="cloud-off-outline" title={t('common.needsConnection')} />;
+  if (!online) return <NeedsConnection />;
   if (failure && !SHOWN_IN_A_DIALOG.includes(failure.code)) {
     const step = stepAtFault(failure);
     const change = step && { label: t('booking.change'), onPress: () => steps.popTo(step) };

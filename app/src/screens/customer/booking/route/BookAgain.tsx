@@ -5,10 +5,12 @@ import { Card } from '../../../../components/Card';
 import { Icon } from '../../../../components/Icon';
 import { ClassChip } from '../../../../components/order/chips';
 import { RouteStops } from '../../../../components/order/RouteStops';
+import { Section } from '../../../../components/Section';
 import { Text } from '../../../../components/Text';
 import { useBookAgain } from '../../../../features/booking';
 import { t } from '../../../../i18n';
 import { useRepeatsQuery } from '../../../../store/endpoints/booking';
+import { FirstOrder } from './FirstOrder';
 
 function RepeatCard({ trip }: { trip: RepeatTrip }): ReactNode {
   const bookAgain = useBookAgain();
@@ -37,22 +39,20 @@ function RepeatCard({ trip }: { trip: RepeatTrip }): ReactNode {
 
 export const BookAgain = memo(function BookAgain(): ReactNode {
   const trips = useRepeatsQuery().data?.items;
-  if (!trips?.length) return null;
+  if (!trips) return null;
+  if (trips.length === 0) return <FirstOrder />;
   return (
-    <View className="gap-1.5 pt-1">
-      <Text role="heading" variant="strong">
-        {t('booking.route.bookAgain')}
-      </Text>
+    <Section title={t('booking.route.bookAgain')}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         className="-mx-edge"
-        contentContainerClassName="gap-3 px-edge py-1"
+        contentContainerClassName="gap-3 px-edge pb-1"
       >
         {trips.map((trip) => (
           <RepeatCard key={trip.id} trip={trip} />
         ))}
       </ScrollView>
-    </View>
+    </Section>
   );
 });

@@ -1,11 +1,12 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { Greeting } from '../../../../components/Greeting';
 import { Notice } from '../../../../components/Notice';
 import { LiveOrderCard } from '../../../../components/order/LiveOrderCard';
 import {
   ENDS,
-  useDraft,
+  useStops,
   useDraftRoute,
   useOpenConfirm,
   useStepNavigation,
@@ -20,20 +21,22 @@ import { TripCard } from './TripCard';
 export function RouteStep(): ReactNode {
   const steps = useStepNavigation();
   const openConfirm = useOpenConfirm();
-  const draft = useDraft();
+  const stops = useStops();
   const unanswered = useUnanswered();
   const { road, problems } = useDraftRoute();
+  const page = useRef<ScrollView>(null);
   const [blocked, setBlocked] = useState(false);
   // Fetched ahead, so that the address page opens with them, offline too.
   useKnownPlaces();
 
-  const missing = ENDS.find((end) => !draft[end]);
+  const missing = ENDS.find((end) => !stops[end]);
   const errors = blocked && missing ? { [missing]: t(`booking.route.missing.${missing}`) } : problems;
 
   function next(): void {
-    const ready = ENDS.every((end) => draft[end] && !problems[end]);
+    const ready = ENDS.every((end) => stops[end] && !problems[end]);
     setBlocked(!ready);
     if (ready) steps.navigate('Cargo');
+    else page.current?.scrollToEnd({ animated: false });
   }
 
   const footer = (
@@ -50,7 +53,7 @@ export function RouteStep(): ReactNode {
   );
 
   return (
-    <StepScreen step="Route" header={<Greeting />} above={<LiveOrderCard />} footer={footer}>
+    <StepScreen step="Route" header={<Greeting />} above={<LiveOrderCard />} footer={footer} scrollRef={page}>
       <TripCard road={road} errors={errors} />
       <BookAgain />
     </StepScreen>

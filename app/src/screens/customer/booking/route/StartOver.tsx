@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Dialog } from '../../../../components/Dialog';
 import { RoundButton } from '../../../../components/RoundButton';
@@ -10,13 +9,8 @@ export function StartOver(): ReactNode {
   const dispatch = useDispatch();
   const [asking, setAsking] = useState(false);
   return (
-    <View className="absolute right-2 top-2">
-      <RoundButton
-        kind="floating"
-        icon="close"
-        label={t('booking.route.clear')}
-        onPress={() => setAsking(true)}
-      />
+    <>
+      <RoundButton icon="close" label={t('booking.route.clear')} onPress={() => setAsking(true)} />
       {asking && (
         <Dialog
           icon="restart"
@@ -26,6 +20,6 @@ export function StartOver(): ReactNode {
           dismiss={{ label: t('booking.route.keep'), onPress: () => setAsking(false) }}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -1,54 +1,76 @@
 import { formatKm, type RoadRoute } from '@frostlane/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { heroTruck } from '../../../../assets/art/hero-truck';
+import { Art } from '../../../../components/Art';
 import { RouteMap } from '../../../../components/map/RouteMap';
 import { RoundButton } from '../../../../components/RoundButton';
 import { FLOATING, RESTING } from '../../../../components/shadows';
 import { Text } from '../../../../components/Text';
-import { draftChanged, type End, useDraft } from '../../../../features/booking';
+import { draftChanged, type End, useStops } from '../../../../features/booking';
 import { t } from '../../../../i18n';
+import { SavedPlacePills } from './SavedPlacePills';
 import { StartOver } from './StartOver';
 import { StopRow } from './StopRow';
+
+const SHORT_PHONE = 700;
 
 interface Props {
   road?: RoadRoute;
   errors: Partial<Record<End, string>>;
 }
 
+function Preview({ road }: Pick<Props, 'road'>): ReactNode {
+  const { pickup, dropoff } = useStops();
+  const short = useWindowDimensions().height < SHORT_PHONE;
+  if (!pickup && !dropoff) {
+    return short ? null : (
+      <View className="items-center bg-brand-soft pb-1 pt-2">
+        <Art svg={heroTruck} width={184} height={92} />
+      </View>
+    );
+  }
+  return (
+    <View className={short ? 'h-[150px]' : 'h-[190px]'}>
+      <RouteMap pickup={pickup} dropoff={dropoff} line={road?.line} />
+      {road && (
+        <View className="absolute left-2 top-2 rounded-full bg-white px-2.5 py-1" style={FLOATING}>
+          <Text variant="tag">
+            {t('booking.route.length', {
+              distance: formatKm(road.distanceKm),
+              minutes: Math.ceil(road.durationMin),
+            })}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
 export function TripCard({ road, errors }: Props): ReactNode {
   const dispatch = useDispatch();
-  const { pickup, dropoff } = useDraft();
-  const begun = Boolean(pickup ?? dropoff);
+  const { pickup, dropoff } = useStops();
   return (
     <View className="overflow-hidden rounded-card border border-line bg-white" style={RESTING}>
-      <View className={`bg-tile ${begun ? 'h-[190px]' : 'h-[120px]'}`}>
-        <RouteMap pickup={pickup} dropoff={dropoff} line={road?.line} />
-        {road && (
-          <View className="absolute left-2 top-2 rounded-full bg-white px-2.5 py-1" style={FLOATING}>
-            <Text variant="tag">
-              {t('booking.route.length', {
-                distance: formatKm(road.distanceKm),
-                minutes: Math.ceil(road.durationMin),
-              })}
-            </Text>
-          </View>
-        )}
-        {begun && <StartOver />}
-      </View>
-      <View className="flex-row items-center gap-2 px-4 py-2.5">
+      <Preview road={road} />
+      <View className="flex-row items-center gap-2 py-2.5 pl-4 pr-3">
         <View className="flex-1">
           <StopRow end="pickup" stop={pickup} error={errors.pickup} />
           <StopRow end="dropoff" stop={dropoff} error={errors.dropoff} />
         </View>
-        {begun && (
-          <RoundButton
-            icon="swap-vertical"
-            label={t('booking.route.swap')}
-            onPress={() => dispatch(draftChanged({ pickup: dropoff, dropoff: pickup }))}
-          />
+        {(pickup ?? dropoff) && (
+          <View className="gap-1.5">
+            <RoundButton
+              icon="swap-vertical"
+              label={t('booking.route.swap')}
+              onPress={() => dispatch(draftChanged({ pickup: dropoff, dropoff: pickup }))}
+            />
+            <StartOver />
+          </View>
         )}
       </View>
+      {!(pickup && dropoff) && <SavedPlacePills end={pickup ? 'dropoff' : 'pickup'} />}
     </View>
   );
 }
