@@ -73,7 +73,8 @@ export function phoneConfig(): ExpoConfig {
           locationWhenInUsePermission: WHY_LOCATION,
           locationAlwaysAndWhenInUsePermission: WHY_LOCATION,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never shown. The library links this API, and the App Store refuses an upload with no text for it.
+          motionUsagePermission: 'Frostlane does not read your motion or fitness activity.',
         },
       ],
     ],

@@ -131,10 +131,10 @@ test('an app that opens on a locked phone waits for the token', async () => {
 });
 
 test.each([
-  ['Location isn’t allowed for Frostlane.', { permission: { granted: false, canAskAgain: false } }],
-  ['Precise location is off for Frostlane.', { permission: { granted: true, ios: { accuracy: 'reduced' } } }],
-  ['Location is switched off on this phone.', { gpsOn: false }],
-  ['This phone won’t let Frostlane run in the background.', { refusesUpdates: true }],
+  ['permission is off', { permission: { granted: false, canAskAgain: false } }],
+  ['precise location is off', { permission: { granted: true, ios: { accuracy: 'reduced' } } }],
+  ['GPS is off', { gpsOn: false }],
+  ['this phone blocks it', { refusesUpdates: true }],
 ])('mid-job the driver reads “%s”, can open settings, and sharing then resumes', async (cause, change) => {
   jest.clearAllMocks();
   await openApp(JOB);
@@ -142,7 +142,7 @@ test.each([
   Object.assign(system, change, { updates: null });
   setAppState('active');
   await pass(40);
-  expect(screen.getByText(cause)).toBeOnTheScreen();
+  expect(screen.getByText(`Location not shared: ${cause}`)).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Settings'));
   expect([...Linking.openSettings.mock.calls, ...Linking.sendIntent.mock.calls]).toHaveLength(1);
 
@@ -167,10 +167,10 @@ test('the driver is told of a lost GPS signal and of a failing server before the
   const app = await openApp(JOB);
   await pass(1);
   await pass(26, { latitude: 0, longitude: 0 });
-  expect(screen.getByText(/^No GPS signal/)).toBeOnTheScreen();
+  expect(screen.getByText(/no GPS signal$/)).toBeOnTheScreen();
   expect(app.position.lat).toBeLessThan(-34);
 
   system.answer = null;
   await pass(10);
-  expect(screen.getByText(/^It isn’t reaching Frostlane/)).toBeOnTheScreen();
+  expect(screen.getByText(/can’t reach Frostlane$/)).toBeOnTheScreen();
 });

@@ -25,7 +25,7 @@ test('a driver’s phone shares its location by itself, and says why when it can
 
   await phone.tap('Active job');
   await phone.gps({ access: 'denied' });
-  await phone.sees('Location isn’t allowed for Frostlane.');
+  await phone.sees('Location not shared: permission is off');
   await phone.look('sharing-denied');
   await phone.tap('Settings');
   await phone.sees('The phone opens its settings');
@@ -35,7 +35,7 @@ test('a driver’s phone shares its location by itself, and says why when it can
   await phone.gps({ access: 'granted', signal: false });
   await phone.sees('Finding your location');
   await skip(25);
-  await phone.sees(/^No GPS signal/);
+  await phone.sees('Location not shared: no GPS signal');
   await phone.look('sharing-no-signal');
 
   phone.link.set('cut');

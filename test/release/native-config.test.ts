@@ -27,13 +27,14 @@ test('the manifest has what the location service needs, and no permission that i
   expect(manifest.$.package).toBe('com.frostlane.app');
 });
 
-test('Info.plist allows location in the background, and explains only that', () => {
+test('Info.plist allows location in the background, and asks for nothing else', () => {
   expect(infoPlist.CFBundleDisplayName).toBe('Frostlane');
   expect(infoPlist.UIBackgroundModes).toEqual(['location']);
   const texts = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
   expect(Object.fromEntries(texts)).toEqual({
     NSLocationWhenInUseUsageDescription: expect.stringContaining('during a job'),
     NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining('during a job'),
+    NSMotionUsageDescription: expect.stringContaining('does not read'),
     // expo-dev-client's own build step takes this one out of a release.
     NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
   });

@@ -7,8 +7,8 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { useOnline } from '../connection';
 import { useDevice } from '../session';
-import { useLocationAccess } from './access';
 import { selectSharing } from './slice';
+import { useLocationAccess } from './use-location-access';
 
 const LINES = {
   shared: { icon: 'map-marker-check-outline', color: 'success' },
@@ -42,8 +42,7 @@ export function SharingStatus(): ReactNode {
       <Notice
         tone="danger"
         icon="map-marker-off-outline"
-        title={t('location.notShared')}
-        detail={t(`location.cause.${cause}`)}
+        title={t(`location.notShared.${cause}`)}
         action={{
           label: t(cause === 'unasked' ? 'location.allow' : 'location.settings'),
           onPress: refusal ? request : links.openSettings,
@@ -52,7 +51,7 @@ export function SharingStatus(): ReactNode {
     );
   }
   if (sharing === 'no_signal' || (sharing === 'not_sent' && online)) {
-    return <Notice tone="warning" title={t('location.notShared')} detail={t(`location.cause.${sharing}`)} />;
+    return <Notice tone="warning" title={t(`location.notShared.${sharing}`)} />;
   }
   if (!online) return <Line state="offline" />;
   return <Line state={sharing === 'shared' ? sharing : 'starting'} />;

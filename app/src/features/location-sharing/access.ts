@@ -1,45 +1,56 @@
 import { SECOND } from '@frostlane/core';
-import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import type { LocationAccess, Locator } from '../../services/locator';
-import { useDevice } from '../session';
+import type { Device } from '../../services/device';
+import type { LocationAccess } from '../../services/locator';
+import { onePerDevice } from './one-per-device';
 
 /** No event tells of a change, and Android's location switch can be flipped without leaving the app. */
 const LOOK_EVERY_MS = 2 * SECOND;
 
-/** Calls back with what the phone allows: now, on each return to the app, and regularly while in it. */
-export function pollAccess(locator: Locator, onAccess: (access: LocationAccess) => void): () => void {
-  let stopped = false;
-  function look(): void {
-    if (AppState.currentState === 'background') return;
-    locator.access().then((access) => stopped || onAccess(access), console.warn);
+type Listener = (access: LocationAccess) => void;
+
+interface AccessMonitor {
+  latest(): LocationAccess | undefined;
+  look(): Promise<void>;
+  /** Calls back with what the phone allows: now, on each return to the app, and regularly while in it. */
+  subscribe(listener: Listener): () => void;
+}
+
+function createMonitor({ location }: Device): AccessMonitor {
+  const listeners = new Set<Listener>();
+  let latest: LocationAccess | undefined;
+  let stopLooking: (() => void) | undefined;
+
+  function tell(access: LocationAccess): void {
+    latest = access;
+    listeners.forEach((listener) => listener(access));
   }
-  look();
-  const timer = setInterval(look, LOOK_EVERY_MS);
-  const changes = AppState.addEventListener('change', look);
-  return () => {
-    stopped = true;
-    clearInterval(timer);
-    changes.remove();
-  };
-}
 
-interface AccessControl {
-  /** Undefined for the moment that the phone takes to say. */
-  access: LocationAccess | undefined;
-  /** Shows the system's question or, where that can't help, opens the settings. */
-  request(): Promise<unknown>;
-}
-
-export function useLocationAccess(): AccessControl {
-  const { location, links } = useDevice();
-  const [access, setAccess] = useState<LocationAccess>();
-  useEffect(() => pollAccess(location, setAccess), [location]);
-
-  function request(): Promise<unknown> {
-    if (access === 'gps_off') return location.openGpsSettings();
-    if (access === 'denied' || access === 'approximate') return links.openSettings();
-    return location.ask().then(setAccess);
+  async function look(): Promise<void> {
+    if (AppState.currentState !== 'background') await location.access().then(tell, console.warn);
   }
-  return { access, request };
+
+  function keepLooking(): () => void {
+    const timer = setInterval(look, LOOK_EVERY_MS);
+    const changes = AppState.addEventListener('change', look);
+    return () => {
+      clearInterval(timer);
+      changes.remove();
+      latest = undefined;
+    };
+  }
+
+  function subscribe(listener: Listener): () => void {
+    if (listeners.size === 0) stopLooking = keepLooking();
+    listeners.add(listener);
+    void look();
+    return () => {
+      listeners.delete(listener);
+      if (listeners.size === 0) stopLooking?.();
+    };
+  }
+
+  return { latest: () => latest, look, subscribe };
 }
+
+export const accessMonitor = onePerDevice(createMonitor);

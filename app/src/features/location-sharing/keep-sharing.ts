@@ -4,7 +4,7 @@ import type { LocationAccess } from '../../services/locator';
 import { api } from '../../store/api';
 import type { Session } from '../session';
 import { sendWaiting } from '../stage-queue';
-import { pollAccess } from './access';
+import { accessMonitor } from './access';
 import type { Reporter } from './reporter';
 import { type Sharing, sharingChanged } from './slice';
 
@@ -60,13 +60,13 @@ export function keepSharing(session: Session, reporter: Reporter, jobId: string)
   show('starting');
   reporter.openApp = { socket, onOutcome };
   const returns = AppState.addEventListener('change', (state) => state === 'active' && restart());
-  const stopPolling = pollAccess(device.location, onAccess);
+  const unsubscribe = accessMonitor(device).subscribe(onAccess);
 
   return () => {
     updates = 'left';
     reporter.openApp = undefined;
     clearTimeout(silence);
     returns.remove();
-    stopPolling();
+    unsubscribe();
   };
 }

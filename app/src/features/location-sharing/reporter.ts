@@ -3,6 +3,7 @@ import type { Device } from '../../services/device';
 import type { OwnPosition } from '../../services/locator';
 import type { AppSocket } from '../../services/socket';
 import { freshFixes } from './fresh-fixes';
+import { onePerDevice } from './one-per-device';
 import { rhythm } from './rhythm';
 import { sendPing } from './send-ping';
 
@@ -65,11 +66,5 @@ function createReporter(device: Device): Reporter {
   return reporter;
 }
 
-const reporters = new WeakMap<Device, Reporter>();
-
-/** The phone's one reporter. Whoever builds a `Device` calls this, so that the task exists before any screen. */
-export function reportFixes(device: Device): Reporter {
-  const reporter = reporters.get(device) ?? createReporter(device);
-  reporters.set(device, reporter);
-  return reporter;
-}
+/** Whoever builds a `Device` calls this, so that the task exists before any screen. */
+export const reportFixes = onePerDevice(createReporter);

@@ -2,9 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { OwnPosition } from '../../services/locator';
 import { useDevice } from '../session';
-import { useLocationAccess } from './access';
 import { freshFixes } from './fresh-fixes';
 import { rhythm } from './rhythm';
+import { useLocationAccess } from './use-location-access';
 
 /**
  * Where this phone last was, followed while the calling screen is in front. Null without access or before

@@ -8,7 +8,15 @@ export const location = {
     starting: 'Finding your location',
     offline: 'Location isn’t shared while offline',
   },
-  notShared: 'Location not shared',
+  notShared: {
+    unasked: 'Location not shared: permission needed',
+    denied: 'Location not shared: permission is off',
+    approximate: 'Location not shared: precise location is off',
+    gps_off: 'Location not shared: GPS is off',
+    blocked: 'Location not shared: this phone blocks it',
+    no_signal: 'Location not shared: no GPS signal',
+    not_sent: 'Location not shared: can’t reach Frostlane',
+  },
   allow: 'Allow',
   settings: 'Settings',
   cause: {
@@ -16,9 +24,6 @@ export const location = {
     denied: 'Location isn’t allowed for Frostlane.',
     approximate: 'Precise location is off for Frostlane.',
     gps_off: 'Location is switched off on this phone.',
-    blocked: 'This phone won’t let Frostlane run in the background.',
-    no_signal: 'No GPS signal. It should return outdoors.',
-    not_sent: 'It isn’t reaching Frostlane. We keep trying.',
   },
   page: {
     title: 'Share your location to go online',
