@@ -83,6 +83,7 @@ export const job = {
     point: 'Decimal point',
     erase: 'Delete the last digit',
     save: 'Save reading',
+    saved: 'Saved',
   },
 
   delivery: {

@@ -9,6 +9,7 @@ import { JobActions } from './JobActions';
 import { NextStage } from './NextStage';
 import { StopHeading } from './StopHeading';
 import { CargoStatus } from './temperature/CargoStatus';
+import { RangeWarning } from './temperature/RangeWarning';
 import { TemperatureSheet } from './temperature/TemperatureSheet';
 import { useOfflineDetail } from './waiting';
 import { JobMap } from './way/JobMap';
@@ -23,14 +24,20 @@ export function JobUnderWay({ job }: { job: Order }): ReactNode {
   const footer = (
     <>
       <SharingStatus />
-      <NextStage key={job.status} job={job} way={way} covered={logging} />
+      <NextStage key={job.status} job={job} way={way} />
     </>
   );
   return (
     <Screen fill offlineDetail={useOfflineDetail()} footer={footer}>
       <JobMap job={job} way={way} />
       <View className="shrink overflow-hidden rounded-t-sheet bg-white">
-        <ScrollView persistentScrollbar contentContainerClassName="gap-3 px-edge pb-1 pt-4">
+        {/* A new stage or reading starts the panel from its top, where the news is. */}
+        <ScrollView
+          key={job.events.length + job.readings.length}
+          persistentScrollbar
+          contentContainerClassName="gap-3 px-edge pb-1 pt-4"
+        >
+          <RangeWarning job={job} />
           <StopHeading job={job} way={way} />
           <JobActions job={job} stop={way.stop} onLog={log} />
           <CargoStatus job={job} onLog={log} />

@@ -11,7 +11,7 @@ import type { Way } from './way/use-way';
 /** Further than any yard is long. It only asks, since the pin or the GPS may be what is wrong. */
 const FAR_FROM_STOP_M = 500;
 
-export function NextStage({ job, way, covered }: { job: Order; way: Way; covered: boolean }): ReactNode {
+export function NextStage({ job, way }: { job: Order; way: Way }): ReactNode {
   const navigation = useAppNavigation();
   const { save, error } = useReport(job);
   const [askingAtM, setAskingAtM] = useState<number>();
@@ -30,7 +30,6 @@ export function NextStage({ job, way, covered }: { job: Order; way: Way; covered
       <FailureNotice error={error} />
       <StageButton
         label={t(`job.stage.${status}`)}
-        covered={covered}
         onPress={awayM > FAR_FROM_STOP_M ? () => setAskingAtM(awayM) : report}
       />
       {askingAtM !== undefined && (

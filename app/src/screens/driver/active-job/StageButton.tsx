@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Button, type ButtonProps } from '../../../components/Button';
 
-const DOUBLE_TAP_MS = 700;
+export const DOUBLE_TAP_MS = 700;
 
 interface Props extends Pick<ButtonProps, 'label' | 'onPress'> {
   /** A sheet lies over it. */

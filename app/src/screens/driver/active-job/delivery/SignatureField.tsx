@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
@@ -16,7 +15,6 @@ interface Props extends SignatureProps {
 }
 
 export function SignatureField({ value, onChange, open, onOpenChange }: Props): ReactNode {
-  const inFront = useIsFocused();
   const signed = value.length > 0;
   const close = (): void => onOpenChange(false);
 
@@ -51,7 +49,7 @@ export function SignatureField({ value, onChange, open, onOpenChange }: Props): 
         </Text>
         <Icon name="chevron-right" color="muted" />
       </Card>
-      {open && inFront && (
+      {open && (
         <Sheet title={t('job.delivery.signature')} onClose={close} footer={pad}>
           <Text color="muted">{t('job.delivery.handOver')}</Text>
         </Sheet>

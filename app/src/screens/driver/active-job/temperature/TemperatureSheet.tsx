@@ -5,7 +5,7 @@ import {
   temperatureField,
   type TempVerdict,
 } from '@frostlane/core';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { Chip } from '../../../../components/Chip';
@@ -18,6 +18,7 @@ import { Touchable } from '../../../../components/Touchable';
 import { useAnnouncement } from '../../../../components/use-announcement';
 import { useDevice } from '../../../../features/session';
 import { t } from '../../../../i18n';
+import { DOUBLE_TAP_MS } from '../StageButton';
 import { useReport } from '../use-report';
 import { Keypad } from './Keypad';
 import { hasDigits, type Key, nothingTyped, press } from './keys';
@@ -38,12 +39,22 @@ export function TemperatureSheet({ job, onClose }: { job: Order; onClose(): void
   const { save, error } = useReport(job);
   const [typed, setTyped] = useState(nothingTyped(tempClass));
   const [tried, setTried] = useState(false);
+  const [saved, setSaved] = useState(false);
   const reading = temperatureField.safeParse(typed.replace(/\.$/, ''));
   const verdict = reading.success ? judgeTemperature(tempClass, reading.data) : undefined;
   const slip = tried || hasDigits(typed) ? reading.error?.issues[0]?.message : undefined;
   const judgedColor = verdict === 'in_range' ? tempClass : 'danger';
 
+  // It stays a moment to say "Saved", which also keeps a double tap off the tab bar beneath.
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!saved) return undefined;
+    const timer = setTimeout(() => close(), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [saved]);
+
   function type(key: Key): void {
+    if (saved) return;
     playHaptic('key');
     setTried(false);
     setTyped((before) => press(before, key));
@@ -51,7 +62,7 @@ export function TemperatureSheet({ job, onClose }: { job: Order; onClose(): void
 
   async function submit(): Promise<void> {
     if (!reading.success) return setTried(true);
-    if (await save({ valueC: reading.data }, verdict === 'in_range' ? 'success' : 'warning')) onClose();
+    if (await save({ valueC: reading.data }, verdict === 'in_range' ? 'success' : 'warning')) setSaved(true);
   }
 
   const footer = (
@@ -65,7 +76,13 @@ export function TemperatureSheet({ job, onClose }: { job: Order; onClose(): void
         >
           <Icon name="backspace-outline" size={28} />
         </Touchable>
-        <Button size="stage" className="flex-1" label={t('job.reading.save')} onPress={submit} />
+        <Button
+          size="stage"
+          className="flex-1"
+          icon={saved ? 'check-bold' : undefined}
+          label={t(saved ? 'job.reading.saved' : 'job.reading.save')}
+          onPress={submit}
+        />
       </View>
     </>
   );

@@ -18,8 +18,10 @@ export function JobMap({ job, way }: { job: Order; way: Way }): ReactNode {
   const { icon, title, detail } = instructionFor(job, way, useOnline());
   const waiting = useWaitingCount() > 0;
   const [top, setTop] = useState(0);
+  // Where room is short, the map gets it on the road and the panel gets it at a stop.
+  const flexShrink = way.driving ? 0.3 : 1;
   return (
-    <View className="min-h-[42%] flex-1" style={{ marginBottom: -UNDER_PANEL }}>
+    <View className="grow basis-[300px]" style={{ marginBottom: -UNDER_PANEL, flexShrink }}>
       <NavigationMap
         pickup={job.pickup}
         dropoff={job.dropoff}

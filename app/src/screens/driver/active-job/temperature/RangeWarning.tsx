@@ -1,0 +1,21 @@
+import { formatTemperature, judgeTemperature, type Order } from '@frostlane/core';
+import type { ReactNode } from 'react';
+import { Notice } from '../../../../components/Notice';
+import { useWaiting } from '../../../../features/stage-queue';
+import { t } from '../../../../i18n';
+
+/** Shows for as long as the latest reading is out of range. */
+export function RangeWarning({ job: { tempClass, lastReading } }: { job: Order }): ReactNode {
+  const unsent = useWaiting().some(({ key }) => key === lastReading?.id);
+  if (!lastReading) return null;
+  const verdict = judgeTemperature(tempClass, lastReading.valueC);
+  if (verdict === 'in_range') return null;
+  return (
+    <Notice
+      tone="danger"
+      icon="thermometer-alert"
+      title={`${t(`job.reading.verdict.${verdict}`)}: ${formatTemperature(lastReading.valueC)}`}
+      detail={t(unsent ? 'job.reading.customerWillBeTold' : 'job.reading.customerTold')}
+    />
+  );
+}
