@@ -3,6 +3,7 @@ import { Modal, ScrollView, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useInFront } from './use-in-front';
 
 interface Props {
   icon: IconName;
@@ -19,6 +20,7 @@ export function Dialog({ icon, title, body, confirm, dismiss, children }: Props)
   const grave = confirm?.kind === 'danger';
   return (
     <Modal
+      visible={useInFront()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

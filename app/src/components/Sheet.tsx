@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
+import { useInFront } from './use-in-front';
 
 interface Props {
   title: string;
@@ -17,6 +18,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Modal
+      visible={useInFront()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
