@@ -11,6 +11,8 @@ import { DeliveryScreen } from '../screens/driver/active-job/delivery/DeliverySc
 import { HandBackScreen } from '../screens/driver/active-job/trouble/HandBackScreen';
 import { ProblemScreen } from '../screens/driver/active-job/trouble/ProblemScreen';
 import { useResumeJob } from '../screens/driver/active-job/use-resume-job';
+import { EarningsScreen } from '../screens/driver/earnings/EarningsScreen';
+import { JobsScreen } from '../screens/driver/jobs/JobsScreen';
 import { LocationPermissionScreen } from '../screens/driver/location/LocationPermissionScreen';
 import { HEADERLESS, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
@@ -20,6 +22,7 @@ function DriverTabs(): ReactNode {
   useResumeJob();
   return (
     <Tabs.Navigator screenOptions={HEADERLESS} tabBar={TabBar}>
+      <Tabs.Screen name="Jobs" component={JobsScreen} />
       <Tabs.Screen name="ActiveJob" component={ActiveJobScreen} />
       <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>
@@ -32,6 +35,7 @@ export function DriverRoutes(): ReactNode {
   return (
     <Stack.Navigator screenOptions={HEADERLESS}>
       <Stack.Screen name="Tabs" component={DriverTabs} />
+      <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="LocationPermission" component={LocationPermissionScreen} />
       <Stack.Screen name="Delivery" component={DeliveryScreen} />
       <Stack.Screen name="Delivered" component={DeliveredScreen} />

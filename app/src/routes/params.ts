@@ -21,6 +21,7 @@ export type StackParams = {
   ProfileSetup: { role: (typeof APP_ROLES)[number] };
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  EditProfile: undefined;
   NewTicket: { orderId?: string; subject?: string } | undefined;
 
   Order: { id: string };

@@ -7,7 +7,7 @@ interface Lifecycle<Result> {
 
 /** An `onQueryStarted` that dispatches an action made from the answer. Whoever called shows a failure. */
 export function onSuccess<Result>(actionFor: (result: Result) => Action) {
-  return (_: unknown, { dispatch, queryFulfilled }: Lifecycle<Result>): Promise<void> =>
+  return <Args>(_: Args, { dispatch, queryFulfilled }: Lifecycle<Result>): Promise<void> =>
     queryFulfilled.then(
       ({ data }) => void dispatch(actionFor(data)),
       () => undefined,

@@ -1,0 +1,17 @@
+export const earnings = {
+  title: 'Earnings',
+  period: { label: 'Period', today: 'Today', week: 'This week', range: 'Pick dates' },
+  from: 'From',
+  to: 'To',
+  earned: 'Earned',
+  jobs: 'Jobs',
+  cash: 'Cash collected',
+  rating: 'Rating',
+  rated_one: '{{rating}} from {{count}} rating',
+  rated_other: '{{rating}} from {{count}} ratings',
+  notRated: 'None yet',
+  pastJobs: 'Past jobs',
+  noJobs: 'No jobs in these days',
+  noJobsDetail: 'Each job that you deliver shows here with its fee.',
+  stars: '{{rating}} of 5',
+} as const;
