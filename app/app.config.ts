@@ -31,11 +31,11 @@ export function phoneConfig(): ExpoConfig {
     version,
     platforms: ['android', 'ios'],
     orientation: 'portrait',
+    userInterfaceStyle: 'light',
     icon: icon('icon'),
     primaryColor: colors.brand,
     ios: {
       bundleIdentifier: APP_ID,
-      userInterfaceStyle: 'light',
       config: { usesNonExemptEncryption: false },
       infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     },
@@ -61,6 +61,8 @@ export function phoneConfig(): ExpoConfig {
     },
     plugins: [
       '@rnmapbox/maps',
+      // Android keeps to userInterfaceStyle only with this.
+      'expo-system-ui',
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       ['expo-splash-screen', { image: icon('splash'), imageWidth: 140, backgroundColor: colors.brand }],
       [

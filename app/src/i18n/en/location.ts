@@ -20,7 +20,6 @@ export const location = {
   allow: 'Allow',
   settings: 'Settings',
   cause: {
-    unasked: 'Frostlane needs your permission.',
     denied: 'Location isn’t allowed for Frostlane.',
     approximate: 'Precise location is off for Frostlane.',
     gps_off: 'Location is switched off on this phone.',
