@@ -33,4 +33,6 @@ export const DOUBT = {
   /** Suggestions this much more doubtful than the best are left out. */
   spread: 1.6,
   most: 6,
+  /** A street whose name fits this much worse than another's is not searched for doors and corners. */
+  streetSpread: 4,
 };

@@ -58,11 +58,14 @@ export class PlaceSearch {
     }
 
     const areaWords = wordsOf(this.gazetteer.areaName);
-    const readings = entries
+    const matches = entries
       .map((entry) => ({ entry, match: matchName(tokens, entry.name) }))
       .map(({ entry, match }) => ({ entry, match, doubt: totalDoubt(match) }))
       .sort((a, b) => a.doubt - b.doubt)
-      .slice(0, MOST.namesRead)
+      .slice(0, MOST.namesRead);
+    const bestStreet = matches.find(({ entry }) => entry.street)?.doubt ?? 0;
+    const readings = matches
+      .filter(({ entry, doubt }) => !entry.street || doubt <= bestStreet + DOUBT.streetSpread)
       .flatMap(({ entry, match }) => readingsOf(entry, match, streets, this.listings.doors))
       .sort((a, b) => totalDoubt(a) - totalDoubt(b))
       .slice(0, MOST.readingsPlaced);
@@ -78,7 +81,8 @@ export class PlaceSearch {
     named: Map<string, string[]>,
     areaWords: string[],
   ): Suggestion | undefined {
-    const mayNameDistrict = named.size > 0 && countNames(reading.left) > 0;
+    const mayNameDistrict =
+      countNames(matchContext(reading, [...named.values()].flat()).left) < countNames(reading.left);
     const options = (mayNameDistrict ? reading.points : reading.points.slice(0, 1)).map((at) => {
       const around = mayNameDistrict ? this.gazetteer.districtsAround(at) : [];
       const [own = [], ...next] = around.slice(0, 3).map((district) => named.get(district) ?? []);
@@ -96,7 +100,8 @@ function readingsOf(entry: Entry, match: Match, streets: Map<Street, Name[]>, do
   if (entry.street) return streetReadings(entry.street, match, streets, doors);
   if (entry.district) return [{ ...match, label: entry.district.name, points: [entry.district] }];
   const { venue, context, address } = entry;
-  return [{ ...matchContext(match, context), label: venue.name, points: [venue], address }];
+  const { doubt, left } = matchContext(match, context);
+  return [{ doubt, left, label: venue.name, points: [venue], address }];
 }
 
 function isSamePlace(a: Suggestion, b: Suggestion): boolean {

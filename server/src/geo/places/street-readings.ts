@@ -6,7 +6,7 @@ import { houseNumbersOf } from './house-numbers';
 import { type Match, matchName, type Name } from './match';
 import type { Street } from './streets';
 import type { Token } from './vocabulary';
-import { marksCorner, wordsOf } from './words';
+import { marksCorner } from './words';
 
 /** A number this far from any on the street is as doubtful as a number gets. */
 const FAR_NUMBERS = 200;
@@ -116,10 +116,11 @@ function doorOf(
   const options = numbered.flatMap((door) =>
     houseNumbersOf(door.numbers)
       .filter((number) => number.value === value)
-      .map((number) => ({
-        ...number,
+      .map(({ text }) => ({
         door,
-        sameSuffix: wordsOf(number.text).find((word) => /\D/.test(word)) === suffix,
+        value,
+        text,
+        sameSuffix: /[a-z]+/.exec(text.toLowerCase())?.[0] === suffix,
       })),
   );
   return options.find(({ sameSuffix }) => sameSuffix) ?? options[0];

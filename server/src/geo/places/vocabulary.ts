@@ -38,7 +38,9 @@ export class Vocabulary<Entry> {
   tokensOf(words: string[]): Token[] {
     const lastWord = words.findLastIndex((word) => kindOfWord(word) !== 'number');
     return words.map((text, index) => {
-      const kind = kindOfWord(text);
+      // The letter of "Pasaje A" is its name.
+      const isLettered = /^[a-z]$/.test(text) && kindOfWord(words[index - 1] ?? '') === 'title';
+      const kind = isLettered ? 'name' : kindOfWord(text);
       const variants = kind === 'number' ? new Map<string, number>() : this.lookAlikes(text);
       for (const synonym of synonymsOf(text)) variants.set(synonym, DOUBT.synonym);
       // Before a house number, a word that is whole as it stands is taken to be finished.
@@ -65,14 +67,14 @@ export class Vocabulary<Entry> {
   private lookAlikes(text: string): Map<string, number> {
     const found = new Map<string, number>();
     if (text.length < LETTERS_FOR.typo) return found;
-    for (const [word, [, edits]] of this.entries.fuzzyGet(text, text.length < LETTERS_FOR.twoTypos ? 1 : 2)) {
-      found.set(word, edits > 1 ? DOUBT.twoTypos : DOUBT.typo);
-    }
+    for (const word of this.entries.fuzzyGet(text, 1).keys()) found.set(word, DOUBT.typo);
     // Two swapped letters are one slip, though they are two edits.
     for (let at = 1; at < text.length; at++) {
       const swapped = text.slice(0, at - 1) + text.charAt(at) + text.charAt(at - 1) + text.slice(at + 1);
       if (this.has(swapped)) found.set(swapped, DOUBT.typo);
     }
+    if (found.size > 0 || text.length < LETTERS_FOR.twoTypos) return found;
+    for (const word of this.entries.fuzzyGet(text, 2).keys()) found.set(word, DOUBT.twoTypos);
     return found;
   }
 }
