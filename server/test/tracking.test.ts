@@ -11,6 +11,7 @@ import {
 } from '@frostlane/core';
 import fc from 'fast-check';
 import { describe, expect } from 'vitest';
+import { toIsoTime } from '../src/tracking/iso-time';
 import { MOST_PINGS } from '../src/tracking/limit';
 import { COLD_STORE } from './support/carrier';
 import { test } from './support/fixtures';
@@ -203,4 +204,9 @@ test('every answer and every connection carries the server’s time', async ({ c
   }
   const socket = await carrier.listen(carrier.admin);
   await expect.poll(() => socket.heard('clock')).toEqual([{ now }]);
+});
+
+test('a position’s times are written as Date writes them', () => {
+  const times = fc.double({ min: 1e12, max: 1e13, noNaN: true });
+  fc.assert(fc.property(times, (ms) => toIsoTime(ms) === new Date(ms).toISOString()));
 });

@@ -1,5 +1,6 @@
 import { judgeFix, MINUTE, type Ping, type PingOutcome, toFix } from '@frostlane/core';
 import type { Services } from '../services';
+import { toIsoTime } from './iso-time';
 import { replaceLeg } from './legs';
 import { advance } from './progress';
 
@@ -19,8 +20,8 @@ export async function takePing(services: Services, driverId: string, ping: Ping)
   }
 
   const { leftMin, newLeg } = advance(geo, job, ping, last?.routedFrom);
-  const at = new Date(fix.at).toISOString();
-  const arrivesAt = leftMin === undefined ? null : new Date(fix.at + leftMin * MINUTE).toISOString();
+  const at = toIsoTime(fix.at);
+  const arrivesAt = leftMin === undefined ? null : toIsoTime(fix.at + leftMin * MINUTE);
   fleet.report({
     position: { orderId, lat, lng, heading, at, arrivesAt },
     customerId: job.customerId,
