@@ -124,6 +124,17 @@ test('a van that waits at a dock stays live, and goes stale only past a minute o
   expect(screen.getByText('Live · At pickup')).toBeTruthy();
 });
 
+test('a position that aged while the phone was not listening is stale only once the server has no newer', async () => {
+  await show(<LiveMap order={order} />);
+  ping(0);
+  act(() => mockSession.socket.emit('disconnect'));
+  pass(2 * MINUTE, MINUTE);
+  expect(screen.getByText('Updating')).toBeTruthy();
+  await act(() => mockSession.store.dispatch(ordersApi.endpoints.order.initiate({ id: order.id })));
+  pass(100);
+  expect(screen.getByText('Location last updated 2 min ago')).toBeTruthy();
+});
+
 test('the driver’s camera keeps to the road just ahead', async () => {
   const mapAt = (alongM) => (
     <NavigationMap {...stops} to="dropoff" route={route} position={pointAlong(route, alongM)} />

@@ -1,4 +1,13 @@
-import { DAY, dispatchRoutes, HOUR, MINUTE, routeLengthM, SECOND } from '@frostlane/core';
+import {
+  DAY,
+  dispatchRoutes,
+  formatDistance,
+  HOUR,
+  MINUTE,
+  PING_INTERVAL_MS,
+  routeLengthM,
+  SECOND,
+} from '@frostlane/core';
 import { colors } from '@frostlane/core/theme';
 import { southOfPickup } from '../../server/test/support/on-the-road';
 import { expect, test } from '../support/fixtures';
@@ -10,7 +19,24 @@ const WAITING = "Waiting for the driver's location";
 
 const clockOffBy = (ms) => ({ prepare: (page) => page.clock.install({ time: Date.now() + ms }) });
 
-test('acceptance check 6: the marker follows the driver, and the camera obeys the customer', async ({
+test('acceptance check 6: the driver moves, and the next ping moves the customer’s marker', async ({
+  carrier,
+  openPhone,
+}) => {
+  const { customer, driver, order, along } = await trackedOrder(carrier, 'in_transit');
+  const cab = await openPhone(driver, { gps: { paused: true, position: along(500) }, ...clockOffBy(0) });
+  const map = await openMap(await openPhone(customer), order);
+  await map.showsVehicleAt(along(500));
+
+  await cab.gps({ position: along(700) });
+  await cab.sees(new RegExp(formatDistance(routeLengthM(order.route) - 700)));
+  carrier.clock.skip(PING_INTERVAL_MS);
+  await cab.clock.fastForward(PING_INTERVAL_MS);
+  await map.showsVehicleAt(along(700));
+  await cab.look('map-navigation');
+});
+
+test('the map shows the way left and each stage, and its camera obeys the customer', async ({
   carrier,
   openPhone,
 }) => {

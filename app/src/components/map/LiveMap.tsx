@@ -24,7 +24,7 @@ interface Props {
 
 function Vehicle({ order }: Props): ReactNode {
   const { state, position } = useTracking(order);
-  const look = state === 'stale' || state === 'offline' ? state : 'live';
+  const look = state === 'live' || state === 'stale' ? state : 'unheard';
   return <VehicleOnRoute route={legOf(order)?.route ?? null} position={position} look={look} pace={PACE} />;
 }
 

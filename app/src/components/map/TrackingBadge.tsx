@@ -14,6 +14,7 @@ const LOOKS = {
   none: { at: 'head', ground: 'bg-white', ink: 'ink', icon: 'circle-medium', tint: 'muted' },
   live: { at: 'head', ground: 'bg-white', ink: 'ink', icon: 'record', tint: 'success' },
   offline: { at: 'head', ground: 'bg-slate', ink: 'white', icon: 'cloud-off-outline', tint: 'white' },
+  updating: { at: 'head', ground: 'bg-white', ink: 'ink', icon: 'sync', tint: 'muted' },
   upcoming: { at: 'foot', ground: 'bg-white', ink: 'ink', icon: 'calendar-clock', tint: 'ink' },
   waiting: { at: 'foot', ground: 'bg-brand-soft', ink: 'ink', icon: 'crosshairs-question', tint: 'ink' },
   stale: { at: 'foot', ground: 'bg-ink', ink: 'white', icon: 'clock-alert-outline', tint: 'brand' },

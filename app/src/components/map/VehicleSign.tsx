@@ -10,7 +10,7 @@ const LOOKS = {
     body: 'border-muted bg-line',
     ink: 'muted',
   },
-  offline: { halo: '', body: 'border-muted bg-white', ink: 'muted' },
+  unheard: { halo: '', body: 'border-muted bg-white', ink: 'muted' },
 } as const;
 
 export type VehicleLook = keyof typeof LOOKS;

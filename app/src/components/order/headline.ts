@@ -22,8 +22,7 @@ function onTheWay(to: Leg['to'], { order, tracking: { state, position }, place }
   }
   const title = t(`map.onTheWay.${to}`);
   if (state === 'stale') return [title, t('map.detail.stale')];
-  if (state === 'offline' && position)
-    return [title, t('map.detail.asOf', { time: formatTime(position.at) })];
+  if (state !== 'live' && position) return [title, t('map.detail.asOf', { time: formatTime(position.at) })];
   return [title, t('map.detail.to', { stop })];
 }
 

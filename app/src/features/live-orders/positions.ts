@@ -9,6 +9,8 @@ interface Heard {
   position: Position | null;
   /** Of the job that was under way then, if known. A job that is handed back starts again. */
   startedAt?: string | null;
+  /** The phone has been listening ever since, so there is no newer position. */
+  upToDate: boolean;
 }
 
 type Positions = Partial<Record<string, Heard>>;
@@ -28,7 +30,8 @@ function newest(heard: Heard | undefined, order: OrderSummary): Position | null 
 function learnFrom(positions: Positions, orders: OrderSummary[]): void {
   for (const order of orders) {
     const { id, startedAt } = order;
-    if (isActiveJob(order)) positions[id] = { position: newest(positions[id], order), startedAt };
+    if (isActiveJob(order))
+      positions[id] = { position: newest(positions[id], order), startedAt, upToDate: true };
     else delete positions[id];
   }
 }
@@ -40,7 +43,11 @@ const slice = createSlice({
   reducers: {
     pingHeard(positions, { payload: position }: PayloadAction<Position>) {
       const known = positions[position.orderId];
-      if (isAfter(position, known?.position?.at)) positions[position.orderId] = { ...known, position };
+      if (isAfter(position, known?.position?.at))
+        positions[position.orderId] = { ...known, position, upToDate: true };
+    },
+    stoppedHearing(positions) {
+      for (const heard of Object.values(positions)) if (heard) heard.upToDate = false;
     },
   },
   extraReducers: (builder) =>
@@ -51,11 +58,17 @@ const slice = createSlice({
       .addMatcher(ordersApi.endpoints.orders.matchFulfilled, (positions, { payload }) =>
         payload.pages.forEach(({ items }) => learnFrom(positions, items)),
       ),
-  selectors: { selectPosition: (positions, order: OrderSummary) => newest(positions[order.id], order) },
+  selectors: {
+    selectUpToDate: (positions, id: string) => positions[id]?.upToDate ?? false,
+    selectPosition: (positions, order: OrderSummary) => newest(positions[order.id], order),
+  },
 }).injectInto(rootReducer);
 
 export const selectPosition = (state: object, order: OrderSummary): Position | null =>
   slice.selectors.selectPosition(state, order);
+
+export const selectUpToDate = (state: object, id: string): boolean =>
+  slice.selectors.selectUpToDate(state, id);
 
 /** The vehicle's newest position. Null unless the job is active. */
 export const usePosition = (order: OrderSummary): Position | null =>
@@ -63,6 +76,7 @@ export const usePosition = (order: OrderSummary): Position | null =>
 
 export const followOrders: Feature = ({ socket, store }) => {
   const hear = (position: Position): void => void store.dispatch(slice.actions.pingHeard(position));
-  socket.on('ping', hear);
-  return () => socket.off('ping', hear);
+  const doubt = (): void => void store.dispatch(slice.actions.stoppedHearing());
+  socket.on('ping', hear).on('disconnect', doubt);
+  return () => socket.off('ping', hear).off('disconnect', doubt);
 };

@@ -8,12 +8,14 @@ import {
   SECOND,
 } from '@frostlane/core';
 import { useCallback, useSyncExternalStore } from 'react';
+import { useSelector } from 'react-redux';
 import { useOnline } from '../connection';
 import { useSession } from '../session';
-import { selectPosition, usePosition } from './positions';
+import { selectPosition, selectUpToDate, usePosition } from './positions';
 
-/** `offline` is the customer's own connection, which says nothing about the driver's. */
-export type TrackingState = Freshness | { state: 'none' } | { state: 'upcoming' } | { state: 'offline' };
+/** `offline` and `updating` are about the customer's own phone, and say nothing of the driver's. */
+export type TrackingState =
+  Freshness | { state: 'none' } | { state: 'upcoming' } | { state: 'offline' | 'updating' };
 export type Tracking = TrackingState & { position: Position | null };
 
 /** Looks at the server's clock every second, and draws its caller again only when the verdict changes. */
@@ -43,8 +45,11 @@ function useFreshness(order: OrderSummary): Freshness {
 export function useTrackingState(order: OrderSummary): TrackingState {
   const online = useOnline();
   const freshness = useFreshness(order);
+  const upToDate = useSelector((state: object) => selectUpToDate(state, order.id));
   if (!isActiveJob(order)) return { state: isUpcomingJob(order) ? 'upcoming' : 'none' };
-  return online ? freshness : { state: 'offline' };
+  if (!online) return { state: 'offline' };
+  // A position that aged while the app was closed or cut off may only be missing its successors.
+  return freshness.state === 'stale' && !upToDate ? { state: 'updating' } : freshness;
 }
 
 /** The same with the position. Its caller draws again on every ping, so keep the caller small. */

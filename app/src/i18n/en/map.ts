@@ -19,6 +19,7 @@ export const map = {
   live: 'Live',
   liveAtStop: 'Live · {{stage}}',
   offline: 'Offline',
+  updating: 'Updating',
   waiting: "Waiting for the driver's location",
   upcoming: 'Tracking starts when the driver sets off',
   stale: 'Location last updated {{minutes}} min ago',
