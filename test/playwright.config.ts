@@ -3,7 +3,7 @@ import { launchOptions } from './support/chromium';
 
 export default defineConfig({
   testDir: 'journeys',
-  globalSetup: './support/serve-app.ts',
+  globalSetup: ['./support/build-release.ts', './support/serve-app.ts'],
   fullyParallel: true,
   workers: 2,
   reporter: 'list',

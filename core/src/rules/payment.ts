@@ -22,6 +22,10 @@ export const LEDGER_EFFECTS: Record<LedgerKind, Record<'available' | 'held', -1 
   debit: { available: -1, held: 0 },
 };
 
+/** Into the wallet or out of it. A hold and its release only move money within it, and come to 0. */
+export const directionOf = (kind: LedgerKind): number =>
+  LEDGER_EFFECTS[kind].available + LEDGER_EFFECTS[kind].held;
+
 /** How long after its pickup time an order may stay uncovered before it is cancelled. */
 export const UNCOVERED_GRACE_MS = HOUR;
 

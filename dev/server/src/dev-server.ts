@@ -1,4 +1,5 @@
 import { BUNDLED_REGION, loadRegion, readSettings, settingsSchema, StartupError } from '@frostlane/server';
+import { buildWorkspace } from './build';
 import { DEV_DATABASE_URL, ensureDevDatabase } from './databases';
 import { type LocalServer, startLocalServer } from './local-server';
 import { type Mailbox, openMailbox } from './mailbox';
@@ -17,7 +18,7 @@ export async function startDevServer(): Promise<{ server: LocalServer; mailbox: 
   const { PORT } = readSettings(settingsSchema.pick({ PORT: true }), process.env);
   const mailbox = await openMailbox();
   const parts = { databaseUrl: DEV_DATABASE_URL, mailbox, geo: await loadRegion(BUNDLED_REGION) };
-  await addSampleWeek(parts);
+  await Promise.all([addSampleWeek(parts), buildWorkspace('office')]);
 
   const clock = { now: () => new Date() };
   const server = await startLocalServer({ ...parts, clock, settings: { PORT: String(PORT) } }).catch(

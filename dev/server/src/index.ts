@@ -1,3 +1,4 @@
+export * from './build';
 export * from './client';
 export * from './databases';
 export * from './desk/desk';

@@ -2,6 +2,7 @@ import { isStaff } from '@frostlane/core';
 import { endAllSessions } from '../auth/sessions';
 import { conflict, forbidden } from '../http/problems';
 import { schedule } from '../jobs/job';
+import { announce, STAFF } from '../realtime/announce';
 import type { Work } from '../services';
 import { lockAccount, lockDriver } from '../users/users';
 import { ERASE_ACCOUNT } from './erase';
@@ -28,5 +29,6 @@ export async function requestDeletion(work: Work, id: string): Promise<void> {
   // The vehicle goes with the driver, which frees its plate.
   await db.deleteFrom('drivers').where('userId', '=', id).execute();
   await endAllSessions(work, id);
+  announce(work, [STAFF], 'changed', { record: 'me', id });
   await schedule(work, ERASE_ACCOUNT, { id }, erasureTime(now));
 }

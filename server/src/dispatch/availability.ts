@@ -1,6 +1,6 @@
 import { type DriverState, isLicenceValid } from '@frostlane/core';
 import { conflict, type Refusal } from '../http/problems';
-import { announce } from '../realtime/announce';
+import { announce, STAFF } from '../realtime/announce';
 import type { Context, Work } from '../services';
 import { lockDriver } from '../users/users';
 import { hasActiveJob } from './workload';
@@ -21,7 +21,7 @@ export function requireGoodStanding(context: Context, driver: DriverState): void
 /** The caller holds the driver's lock. */
 export async function storeOnline(work: Work, driverId: string, online: boolean): Promise<void> {
   await work.db.updateTable('drivers').set({ online }).where('userId', '=', driverId).execute();
-  announce(work, [driverId], 'changed', { record: 'me' });
+  announce(work, [driverId, STAFF], 'changed', { record: 'me' });
   announce(work, [driverId], 'changed', { record: 'offers' });
 }
 

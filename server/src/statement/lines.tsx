@@ -1,7 +1,13 @@
-/** @jsxRuntime automatic */
-import { describePayment, formatCount, formatOrderNumber, type Money, words } from '@frostlane/core';
+import {
+  describePayment,
+  directionOf,
+  formatCount,
+  formatOrderNumber,
+  type Money,
+  words,
+} from '@frostlane/core';
 import type { ReactElement, ReactNode } from 'react';
-import { directionOf, type Month, MOST_LINES } from './month';
+import { type Month, MOST_LINES } from './month';
 
 export interface Spelling {
   money(amount: Money): string;

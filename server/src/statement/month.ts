@@ -1,6 +1,6 @@
 import {
   boundsOfDay,
-  LEDGER_EFFECTS,
+  directionOf,
   LEDGER_KINDS,
   type LedgerEntry,
   type LedgerKind,
@@ -53,10 +53,6 @@ export interface Month {
   deliveries: Deliveries;
   wallet: WalletMonth;
 }
-
-/** A hold and its release only move money within the wallet, and come to 0. */
-export const directionOf = (kind: LedgerKind): number =>
-  LEDGER_EFFECTS[kind].available + LEDGER_EFFECTS[kind].held;
 
 const kindsGoing = (direction: number): LedgerKind[] =>
   LEDGER_KINDS.filter((kind) => directionOf(kind) === direction);

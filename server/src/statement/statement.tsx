@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic */
 import { tz } from '@date-fns/tz';
 import { formatMoney, type Printable, sumMoney } from '@frostlane/core';
 import { colors } from '@frostlane/core/theme';

@@ -11,6 +11,8 @@ import { apiClient, createThrowawayDatabase, openMailbox, startLocalServer } fro
 import { FIXED_PLACES, fixedGeo } from '@frostlane/stand-ins/fixed-geo';
 import { io } from 'socket.io-client';
 
+const ADMIN = 'admin@frostlane.test';
+
 const stopAt = ({ approximate, ...place }, contactName, contactPhone) => ({
   ...place,
   contactName,
@@ -31,7 +33,12 @@ export function runningClock() {
 }
 
 /** The real server on a throw-away database, and shortcuts that go through its API. */
-export async function startCarrier({ clock = stoppedClock(), geo = fixedGeo, settings = {} } = {}) {
+export async function startCarrier({
+  clock = stoppedClock(),
+  geo = fixedGeo,
+  settings = {},
+  makeAdmin = undefined,
+} = {}) {
   const [database, mailbox] = await Promise.all([createThrowawayDatabase(), openMailbox()]);
   const servers = [];
   const sockets = [];
@@ -41,8 +48,9 @@ export async function startCarrier({ clock = stoppedClock(), geo = fixedGeo, set
     servers.push(await startLocalServer({ databaseUrl: database.url, mailbox, clock, geo, settings }));
     return servers.at(-1);
   }
+  await makeAdmin?.(ADMIN, database.url);
   const server = await addServer();
-  const admin = await server.signInStaff('admin@frostlane.test');
+  const admin = await (makeAdmin ? server.signIn(ADMIN) : server.signInStaff(ADMIN));
 
   const carrier = {
     server,

@@ -1,0 +1,79 @@
+import { type BoardOrder, type LatLng, type Order, staffOrderRoutes } from '@frostlane/core';
+import { mdiClose } from '@mdi/js';
+import { type ReactNode, useState } from 'react';
+import { Button, LinkButton } from '../../components/Button';
+import { CARD } from '../../components/Card';
+import { OrderChips } from '../../components/Chip';
+import { Lines } from '../../components/Table';
+import { useClock } from '../../live/clock';
+import { latestPosition } from '../../live/positions';
+import { MapView } from '../../map/MapView';
+import { FreshnessChip, TripLayers } from '../../map/TripLayers';
+import { VehicleMarker } from '../../map/VehicleMarker';
+import { useRead } from '../../store/use-read';
+
+const CROWD = 30;
+const TRIP_CARD_HEIGHT = 110;
+
+function ChosenTrip({ order, onClose }: { order: Order; onClose(): void }): ReactNode {
+  return (
+    <section
+      aria-label={order.number}
+      className={`${CARD} absolute left-3 right-16 top-3 z-10 flex max-w-[460px] flex-col gap-2 px-4 py-3`}
+    >
+      <div className="flex items-center gap-2">
+        <div className="flex-1 font-semibold">
+          <Lines
+            first={order.number}
+            second={order.driver && `${order.driver.plate} · ${order.driver.name}`}
+          />
+        </div>
+        <LinkButton to={`/orders/${order.id}`} label="Open order" />
+        <Button round tone="quiet" icon={mdiClose} label="Close" onClick={onClose} />
+      </div>
+      <div className="flex flex-wrap gap-1.5">
+        <OrderChips order={order} />
+        <FreshnessChip order={order} />
+      </div>
+      <TripLayers order={order} />
+    </section>
+  );
+}
+
+export function FleetMap({ vehicles }: { vehicles: BoardOrder[] }): ReactNode {
+  const [id, choose] = useState('');
+  const chosen = vehicles.find((vehicle) => vehicle.id === id);
+  const trip = useRead(staffOrderRoutes.get, { id }, { follows: [id], skip: !chosen }).data;
+  // Asked on each tick, since a vehicle's first position comes by a ping alone.
+  const whole = useClock(() => (vehicles.some(latestPosition) ? 'fleet' : 'region'));
+  const points = (): LatLng[] =>
+    (trip ? [trip.pickup, trip.dropoff, latestPosition(trip)] : vehicles.map(latestPosition)).filter(
+      (point) => point !== null,
+    );
+
+  return (
+    <MapView
+      label="Map of the vehicles under way"
+      className="flex-1"
+      subject={trip?.id ?? whole}
+      points={points}
+      coveredAtTop={trip ? TRIP_CARD_HEIGHT : 0}
+    >
+      {trip && <ChosenTrip key={trip.id} order={trip} onClose={() => choose('')} />}
+      {vehicles.length === 0 && (
+        <p className={`${CARD} absolute left-3 top-3 z-10 px-4 py-2.5 text-label font-medium`}>
+          No vehicle is on a job right now
+        </p>
+      )}
+      {vehicles.map((vehicle) => (
+        <VehicleMarker
+          key={vehicle.id}
+          order={vehicle}
+          chosen={vehicle === chosen}
+          small={vehicles.length > CROWD && vehicle !== chosen}
+          onChoose={choose}
+        />
+      ))}
+    </MapView>
+  );
+}
