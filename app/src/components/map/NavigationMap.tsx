@@ -11,7 +11,7 @@ import { VehicleOnRoute } from './VehicleOnRoute';
 
 /** The phone's own fixes come about every second, so one glide runs into the next. */
 const PACE: Pace = { ms: SECOND, easing: Easing.linear };
-const LOOK_AHEAD_M = 100;
+const LOOK_AHEAD_M = 200;
 const CAMERA_STEP_M = 60;
 
 interface Props {
@@ -25,14 +25,14 @@ interface Props {
 
 /** The driver's map, which follows their own position and the road just ahead. It fills its parent. */
 export function NavigationMap({ pickup, dropoff, to, route, position, insets }: Props): ReactNode {
-  const place = usePlaceOnRoute(route, position);
-  const ahead = route && place && !place.offRoute && pointAlong(route, place.travelledM + LOOK_AHEAD_M);
-  const watched = useSteady<LatLng>(ahead || position, CAMERA_STEP_M);
+  const vehicle = useSteady(position, CAMERA_STEP_M);
+  const place = usePlaceOnRoute(route, vehicle);
   const stop = to === 'pickup' ? pickup : dropoff;
-  const focus = useMemo(
-    () => (watched ? [toLngLat(watched)] : [toLngLat(stop), ...(route?.line ?? [])]),
-    [watched, stop, route],
-  );
+  const focus = useMemo(() => {
+    if (!vehicle) return [toLngLat(stop), ...(route?.line ?? [])];
+    const ahead = route && place && !place.offRoute && pointAlong(route, place.travelledM + LOOK_AHEAD_M);
+    return [vehicle, ahead || vehicle].map(toLngLat);
+  }, [vehicle, place, stop, route]);
   return (
     <FramedMap focus={focus} insets={insets}>
       <StopPin end="pickup" at={pickup} done={to === 'dropoff'} />
