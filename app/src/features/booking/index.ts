@@ -2,6 +2,6 @@ export { type DraftStop, type End, ENDS, type Shipment, shipmentOf, toDraftStop 
 export { findFitProblem, type FitProblem } from './fit';
 export { forgetDraft, keepDraft } from './keep-draft';
 export { EARLIER_ORDER_MADE, sendBooking } from './send-booking';
-export { draftChanged, draftCleared, useDraft, useDraftRestored, useStops, useUnanswered } from './slice';
+export { draftChanged, draftCleared, useDraft, useDraftRestored, useStops, useSentPrice } from './slice';
 export { STEPS, useBookAgain, useOpenConfirm, useStepNavigation } from './steps';
 export { useDraftRoute, useQuote } from './trip-queries';

@@ -24,7 +24,7 @@ export async function sendBooking(
   const sentAt = clock.now().getTime();
   // A method that was only preselected could be another one by the time of a retry.
   store.dispatch(draftChanged({ paymentMethod: booking.paymentMethod }));
-  store.dispatch(sent(requestKey));
+  store.dispatch(sent({ requestKey, sentPrice: String(booking.priceQuote) }));
   await storeDraft(session, userId);
 
   const outcome = (await http({ ...toRequest(orderRoutes.book, booking), requestKey })) as Outcome<Order>;
@@ -36,7 +36,7 @@ export async function sendBooking(
 
   store.dispatch(api.util.invalidateTags(['orders', 'wallet', 'places']));
   // Someone who books the same trip afresh must not take the earlier order for a second vehicle.
-  const afresh = before.requestKey !== undefined && !before.unanswered;
+  const afresh = before.requestKey !== undefined && before.sentPrice === undefined;
   if (!order || (afresh && Date.parse(order.createdAt) < sentAt - CLOCK_SLACK_MS)) {
     store.dispatch(keySpent());
     return { error: { code: EARLIER_ORDER_MADE, message: t('booking.confirm.wentThrough') } };

@@ -8,12 +8,12 @@ export const keptSchema = z.object({
   draft: draftSchema,
   /** Lasts, through any change to the draft, until the server is known to have made an order with it. */
   requestKey: z.string().optional(),
-  /** The draft was sent just as it stands, and no answer has come. */
-  unanswered: z.boolean(),
+  /** The price at which the draft was sent, just as it stands, while no answer has come. */
+  sentPrice: z.string().optional(),
 });
 type Kept = z.infer<typeof keptSchema>;
 
-const initialState: Kept & { restored: boolean } = { draft: EMPTY_DRAFT, unanswered: false, restored: false };
+const initialState: Kept & { restored: boolean } = { draft: EMPTY_DRAFT, restored: false };
 
 const slice = createSlice({
   name: 'booking',
@@ -26,23 +26,19 @@ const slice = createSlice({
     }),
     draftChanged(state, { payload }: PayloadAction<Partial<Draft>>) {
       Object.assign(state.draft, payload);
-      state.unanswered = false;
+      state.sentPrice = undefined;
     },
-    draftCleared: (state) => ({ ...state, draft: EMPTY_DRAFT, unanswered: false }),
-    sent: (state, { payload }: PayloadAction<string>) => ({
-      ...state,
-      requestKey: payload,
-      unanswered: true,
-    }),
-    refused: (state) => ({ ...state, unanswered: false }),
-    keySpent: (state) => ({ ...state, requestKey: undefined, unanswered: false }),
+    draftCleared: (state) => ({ ...state, draft: EMPTY_DRAFT, sentPrice: undefined }),
+    sent: (state, { payload }: PayloadAction<Omit<Kept, 'draft'>>) => ({ ...state, ...payload }),
+    refused: (state) => ({ ...state, sentPrice: undefined }),
+    keySpent: (state) => ({ ...state, requestKey: undefined, sentPrice: undefined }),
     booked: () => ({ ...initialState, restored: true }),
   },
   selectors: {
     selectBooking: (state) => state,
     selectDraft: (state) => state.draft,
     selectStops: ({ draft: { pickup, dropoff } }) => ({ pickup, dropoff }),
-    selectUnanswered: (state) => state.unanswered,
+    selectSentPrice: (state) => state.sentPrice,
     selectRestored: (state) => state.restored,
   },
 }).injectInto(rootReducer);
@@ -54,4 +50,4 @@ export const useDraft = (): Draft => useSelector(slice.selectors.selectDraft);
 /** Unlike `useDraft`, this does not draw again for each letter typed into the cargo. */
 export const useStops = (): Pick<Draft, End> => useSelector(slice.selectors.selectStops, shallowEqual);
 export const useDraftRestored = (): boolean => useSelector(slice.selectors.selectRestored);
-export const useUnanswered = (): boolean => useSelector(slice.selectors.selectUnanswered);
+export const useSentPrice = (): string | undefined => useSelector(slice.selectors.selectSentPrice);

@@ -7,7 +7,7 @@ export const booking = {
     Confirm: 'Pay and confirm',
   },
   step: 'Step {{step}} of {{steps}}',
-  offline: 'Booking needs a connection. Your draft is kept',
+  offline: 'Booking needs a connection',
   change: 'Change',
   total: 'Total',
   route: {
@@ -30,7 +30,7 @@ export const booking = {
     title: 'With every order',
     price: 'A fixed price before you book',
     tracking: 'Your vehicle live on the map',
-    temperature: 'Temperature readings, in a record you can share',
+    temperature: 'A temperature record you can share',
   },
   cargo: {
     tempClass: 'Temperature',

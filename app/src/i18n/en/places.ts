@@ -14,6 +14,7 @@ export const places = {
   },
   editContact: 'Edit the contact and note for {{place}}',
   saved: 'Saved places',
+  manage: 'Manage saved places',
   recent: 'Recent',
   suggestions: 'Suggestions',
   approximate: 'Approximate',

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Input } from '../../../components/form/Input';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
@@ -70,6 +71,15 @@ export function FindPlaceScreen({ route }: ScreenProps<'FindPlace'>): ReactNode 
         </View>
       )}
       {end && <KnownPlaces end={end} typed={typed} />}
+      {end && typed === '' && (
+        <Button
+          kind="quiet"
+          size="small"
+          icon="star-outline"
+          label={t('places.manage')}
+          onPress={() => navigation.navigate('SavedPlaces')}
+        />
+      )}
       {typed !== '' && (
         <View>
           <Suggestions typed={typed} area={area} onChoose={chooseAddress} />

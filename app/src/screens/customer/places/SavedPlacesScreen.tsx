@@ -62,9 +62,7 @@ export function SavedPlacesScreen(): ReactNode {
   return (
     <Screen
       header={<Header back title={t('places.saved')} />}
-      footer={
-        <Button icon="plus" label={t('places.add')} onPress={() => navigation.navigate('FindPlace', {})} />
-      }
+      footer={<Button icon="plus" label={t('places.add')} onPress={() => navigation.push('FindPlace', {})} />}
     >
       <Loadable query={saved}>
         {({ items }) => (items.length > 0 ? <PlaceList places={items} /> : empty)}

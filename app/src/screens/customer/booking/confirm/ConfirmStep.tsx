@@ -10,7 +10,7 @@ import {
   type Shipment,
   useDraft,
   useQuote,
-  useUnanswered,
+  useSentPrice,
 } from '../../../../features/booking';
 import { useOnline } from '../../../../features/connection';
 import { t } from '../../../../i18n';
@@ -29,7 +29,10 @@ export function ConfirmStep({ shipment }: { shipment: Shipment }): ReactNode {
   const item = quote.currentData?.items.find((each) => each.vehicleType === vehicleType);
   const { method, shortBy } = usePayment(item?.price);
   const { confirm, sending, failure, forgetFailure } = useConfirm(shipment, method, quote.refetch);
-  const unanswered = useUnanswered() && !sending;
+  const sentPrice = useSentPrice();
+  const unanswered = sentPrice !== undefined && !sending;
+  // Retry sends the price that was confirmed, whatever the quote says by now.
+  const agreed = sentPrice ?? item?.price;
 
   const currency = quote.currentData?.currency;
   const money = (amount: string): string => (currency ? formatMoney(amount, currency) : amount);
@@ -49,8 +52,8 @@ export function ConfirmStep({ shipment }: { shipment: Shipment }): ReactNode {
       <Button
         label={unanswered ? t('common.retry') : label}
         busy={sending}
-        disabled={!online || !item || !method}
-        onPress={() => item && confirm(item.price)}
+        disabled={!online || !agreed || !method}
+        onPress={() => agreed && confirm(agreed)}
       />
     </>
   );

@@ -10,7 +10,7 @@ import {
   useDraftRoute,
   useOpenConfirm,
   useStepNavigation,
-  useUnanswered,
+  useSentPrice,
 } from '../../../../features/booking';
 import { t } from '../../../../i18n';
 import { useKnownPlaces } from '../../places/known-places';
@@ -22,7 +22,7 @@ export function RouteStep(): ReactNode {
   const steps = useStepNavigation();
   const openConfirm = useOpenConfirm();
   const stops = useStops();
-  const unanswered = useUnanswered();
+  const unanswered = useSentPrice() !== undefined;
   const { road, problems } = useDraftRoute();
   const page = useRef<ScrollView>(null);
   const [blocked, setBlocked] = useState(false);

@@ -10,10 +10,14 @@ export function StartOver(): ReactNode {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <RoundButton icon="close" label={t('booking.route.clear')} onPress={() => setAsking(true)} />
+      <RoundButton
+        icon="trash-can-outline"
+        label={t('booking.route.clear')}
+        onPress={() => setAsking(true)}
+      />
       {asking && (
         <Dialog
-          icon="restart"
+          icon="trash-can-outline"
           title={t('booking.route.clearTitle')}
           body={t('booking.route.clearBody')}
           confirm={{ label: t('booking.route.clearConfirm'), onPress: () => dispatch(draftCleared()) }}
