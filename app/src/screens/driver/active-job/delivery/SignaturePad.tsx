@@ -33,14 +33,23 @@ export interface SignatureProps {
 
 export function SignaturePad({ value, onChange }: SignatureProps): ReactNode {
   const width = useRef(SIGNATURE_BOX.width);
+  const corner = useRef({ x: 0, y: 0 });
   // Touches can come faster than the pad is drawn.
   const stroke = useRef<Stroke>([]);
   const [drawing, setDrawing] = useState<Signature>([]);
 
-  function draw({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
+  function draw({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const { x, y } = corner.current;
     const scale = SIGNATURE_BOX.width / width.current;
-    stroke.current = [...stroke.current, [locationX * scale, locationY * scale]];
+    stroke.current = [...stroke.current, [(pageX - x) * scale, (pageY - y) * scale]];
     setDrawing([stroke.current]);
+  }
+
+  /** Only the first touch is sure to be measured from the pad: Android measures from whatever is under the finger. */
+  function touch(event: GestureResponderEvent): void {
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    corner.current = { x: pageX - locationX, y: pageY - locationY };
+    draw(event);
   }
 
   function lift(): void {
@@ -57,7 +66,7 @@ export function SignaturePad({ value, onChange }: SignatureProps): ReactNode {
       onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={draw}
+      onResponderGrant={touch}
       onResponderMove={draw}
       onResponderRelease={lift}
       onResponderTerminate={lift}

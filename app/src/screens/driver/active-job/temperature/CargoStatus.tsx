@@ -7,6 +7,7 @@ import { ClassChip } from '../../../../components/order/chips';
 import { Text } from '../../../../components/Text';
 import { useNow } from '../../../../features/session';
 import { t } from '../../../../i18n';
+import { describeLoad } from '../way/instruction';
 
 function describeReading(reading: Reading | null, now: Date): string {
   if (!reading) return t('job.reading.none');
@@ -15,7 +16,7 @@ function describeReading(reading: Reading | null, now: Date): string {
   return minutes > 0 ? t('job.reading.last', { value, minutes }) : t('job.reading.justNow', { value });
 }
 
-/** The last reading, and a reminder when the next is due. */
+/** The load with its last reading, and a reminder when the next is due. */
 export function CargoStatus({ job, onLog }: { job: Order; onLog(): void }): ReactNode {
   const { tempClass, lastReading } = job;
   const now = useNow(15 * SECOND);
@@ -36,6 +37,9 @@ export function CargoStatus({ job, onLog }: { job: Order; onLog(): void }): Reac
           {describeReading(lastReading, now)}
         </Text>
       </View>
+      <Text variant="detail" color="muted" className="-mt-1 text-left">
+        {`${describeLoad(job)} · ${job.description}`}
+      </Text>
     </>
   );
 }

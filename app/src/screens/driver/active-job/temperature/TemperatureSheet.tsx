@@ -91,7 +91,7 @@ export function TemperatureSheet({ job, onClose }: { job: Order; onClose(): void
     <Sheet title={t('job.reading.title')} onClose={onClose} footer={footer}>
       <View className="min-h-[92px] items-center">
         <Text variant="hero" color={hasDigits(typed) ? judgedColor : 'muted'} maxFontSizeMultiplier={1.2}>
-          {`${typed}${hasDigits(typed) ? '' : '__'} °C`}
+          {`${typed}${hasDigits(typed) ? '' : '…'} °C`}
         </Text>
         {slip ? <FieldError error={slip} /> : <Verdict tempClass={tempClass} verdict={verdict} />}
       </View>
