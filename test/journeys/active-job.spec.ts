@@ -123,11 +123,12 @@ test('a lost job is told on any screen and after a restart, but not one that was
     note: 'The vehicle broke down',
   });
 
-  const loaded = await take('in_transit');
-  await phone.sees('Arrived at drop-off');
-  await phone.tap('Account');
+  const loaded = await take('at_dropoff');
+  await tapEach(phone, 'Delivered', 'Add a signature');
+  await phone.sees('Sign here');
   await moveAsStaff(carrier, loaded, { to: 'cancelled', note: 'The market is closed today' });
   await phone.sees('Job cancelled');
+  await phone.seesNo('Sign here');
   await phone.reload();
   await phone.sees('Keep the load cold, and ask the office where to take it.');
   await phone.sees('Reason: The market is closed today');
@@ -142,10 +143,10 @@ test('a lost job is told on any screen and after a restart, but not one that was
   await moveAsStaff(carrier, active, { to: 'requested' });
   await phone.goto(address);
   await phone.sees('This job is no longer yours');
+  await tapEach(phone, 'I understand', 'Account');
   await moveAsStaff(carrier, upcoming, { to: 'cancelled' });
-  await phone.tap('I understand');
   await phone.sees('Job cancelled');
   await phone.sees(upcoming.number);
   await phone.tap('I understand');
-  await phone.sees('No job under way');
+  await expect(phone.control('Account')).toHaveAttribute('aria-selected', 'true');
 });
