@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { useInFront } from './use-in-front';
 
 interface Props {
   icon: IconName;
@@ -19,15 +19,7 @@ interface Props {
 export function Dialog({ icon, title, body, confirm, dismiss, children }: Props): ReactNode {
   const grave = confirm?.kind === 'danger';
   return (
-    <Modal
-      visible={useInFront()}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={dismiss.onPress}
-    >
+    <Overlay title={title} onClose={dismiss.onPress}>
       <ScrollView className="bg-ink/50" contentContainerClassName="grow justify-center px-edge py-12">
         <View className="w-full max-w-[400px] gap-3 self-center rounded-sheet bg-white p-5">
           <View
@@ -46,6 +38,6 @@ export function Dialog({ icon, title, body, confirm, dismiss, children }: Props)
           <Button kind={confirm ? 'outline' : 'primary'} {...dismiss} />
         </View>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }

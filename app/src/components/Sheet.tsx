@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
+import { Overlay } from './Overlay';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
-import { useInFront } from './use-in-front';
 
 interface Props {
   title: string;
@@ -17,15 +17,7 @@ interface Props {
 export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      visible={useInFront()}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ink/50">
         <Pressable
           aria-hidden
@@ -47,6 +39,6 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
           {footer && <View className="gap-2 px-edge pt-3">{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
