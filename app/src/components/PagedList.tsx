@@ -1,5 +1,5 @@
 import type { Page } from '@frostlane/core';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useOnline } from '../features/connection';
 import { t } from '../i18n';
@@ -10,6 +10,7 @@ import { Spinner } from './Spinner';
 export interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
+  isFetchNextPageError?: boolean;
   fetchNextPage(): unknown;
 }
 
@@ -29,7 +30,15 @@ export function PagedList<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   const [refreshing, setRefreshing] = useState(false);
   const items = useMemo(() => query.currentData?.pages.flatMap((page) => page.items), [query.currentData]);
+  const [wantsMore, setWantsMore] = useState(false);
   const failure = useOnline() && items && !query.isFetching && query.error?.message;
+
+  // The cache ignores a call for the next page while it refreshes the others, so the wish has to wait.
+  useEffect(() => {
+    if (!wantsMore || query.isFetching) return;
+    setWantsMore(false);
+    if (query.hasNextPage) query.fetchNextPage();
+  }, [wantsMore, query]);
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
@@ -37,12 +46,16 @@ export function PagedList<Item extends { id: string }>({
     setRefreshing(false);
   }
 
+  const failed = (retry: () => unknown): ReactElement | null =>
+    failure ? (
+      <Notice tone="danger" title={failure} action={{ label: t('common.retry'), onPress: retry }} />
+    ) : null;
+  const above = query.isFetchNextPageError ? null : failed(refresh);
+  const below = query.isFetchNextPageError ? failed(query.fetchNextPage) : null;
   const top = (
     <>
       {header}
-      {failure && (
-        <Notice tone="danger" title={failure} action={{ label: t('common.retry'), onPress: refresh }} />
-      )}
+      {above}
     </>
   );
 
@@ -56,11 +69,11 @@ export function PagedList<Item extends { id: string }>({
       contentContainerClassName="grow gap-3 px-edge py-4"
       refreshing={refreshing}
       onRefresh={refresh}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-      ListHeaderComponent={header || failure ? top : null}
+      onEndReached={() => setWantsMore(query.hasNextPage)}
+      ListHeaderComponent={header || above ? top : null}
       ListHeaderComponentStyle={{ gap: 12 }}
       ListEmptyComponent={<Loadable query={query}>{() => empty}</Loadable>}
-      ListFooterComponent={query.isFetchingNextPage ? <Spinner color="muted" /> : null}
+      ListFooterComponent={wantsMore || query.isFetchingNextPage ? <Spinner color="muted" /> : below}
     />
   );
 }
