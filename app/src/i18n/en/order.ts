@@ -15,7 +15,7 @@ export const order = {
   price: 'Price',
   noDriver: {
     title: 'No driver took this order in time',
-    body: 'Retry offers it to drivers again. Cancelling is free.',
+    body: 'Ask drivers again, or cancel for free.',
   },
   cancel: {
     action: 'Cancel order',

@@ -1,5 +1,5 @@
 import { isActiveJob, type Order } from '@frostlane/core';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../../components/Header';
@@ -27,6 +27,13 @@ export function MapPage({ order, footer, children }: Props): ReactNode {
   const top = useOnline() ? safe.top : 0;
   const insets = useMemo(() => ({ top, bottom: SHEET_OVERLAP }), [top]);
   const share = MAP_SHARE[isActiveJob(order) ? 'live' : 'still'];
+
+  const sheet = useRef<ScrollView>(null);
+  // A new flag shows at the top of the sheet, and must not go unseen.
+  useEffect(() => {
+    if (order.flagged) sheet.current?.scrollTo({ y: 0, animated: false });
+  }, [order.flagged]);
+
   return (
     <View className="flex-1 bg-white" style={{ paddingTop: safe.top - top }}>
       <OfflineBanner />
@@ -42,7 +49,9 @@ export function MapPage({ order, footer, children }: Props): ReactNode {
         className="flex-1 rounded-t-sheet bg-white pt-3"
         style={[FLOATING, { paddingBottom: safe.bottom }]}
       >
-        <ScrollView contentContainerClassName="gap-3 px-edge pb-5 pt-1.5">{children}</ScrollView>
+        <ScrollView ref={sheet} contentContainerClassName="gap-3 px-edge pb-5 pt-1.5">
+          {children}
+        </ScrollView>
         {footer}
       </View>
     </View>

@@ -1,5 +1,5 @@
 import type { Order } from '@frostlane/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Header } from '../../../components/Header';
 import { Loadable } from '../../../components/Loadable';
@@ -37,30 +37,12 @@ function Status({ order }: { order: Order }): ReactNode {
   );
 }
 
-export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
-  const query = useOrderQuery({ id: route.params.id });
-  const order = query.currentData;
-  const failure = useOnline() && !query.isFetching && query.error?.message;
-
-  if (!order) {
-    return (
-      <Screen header={<Header back title={t('order.title')} />}>
-        <Loadable query={query}>{() => null}</Loadable>
-      </Screen>
-    );
-  }
-
+function Particulars({ order }: { order: Order }): ReactNode {
+  // These are most of the screen's work and come last on it, so the tap that opens it does not wait for them.
+  if (!useDeferredValue(true, false)) return null;
   const delivered = order.status === 'delivered';
   return (
-    <MapPage key={order.id} order={order} footer={<MainAction order={order} />}>
-      <Status order={order} />
-      {failure ? (
-        <Notice tone="danger" title={failure} action={{ label: t('common.retry'), onPress: query.refetch }} />
-      ) : null}
-      <Problems order={order} />
-      {delivered && <Rating order={order} />}
-      <DriverRow order={order} />
-      <Tiles order={order} />
+    <>
       {delivered && <ShareRecord id={order.id} />}
       <Timeline order={order} />
       {!delivered && order.readings.length > 0 && <ShareRecord id={order.id} />}
@@ -68,6 +50,42 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
       <RouteSection order={order} />
       <CargoSection order={order} />
       <PriceSection order={order} />
+    </>
+  );
+}
+
+interface PageProps {
+  order: Order;
+  /** Why the order shown may be out of date. */
+  failure?: string;
+  onRetry(): unknown;
+}
+
+const OrderPage = memo(function OrderPage({ order, failure, onRetry }: PageProps): ReactNode {
+  return (
+    <MapPage order={order} footer={<MainAction order={order} />}>
+      <Status order={order} />
+      {failure !== undefined && (
+        <Notice tone="danger" title={failure} action={{ label: t('common.retry'), onPress: onRetry }} />
+      )}
+      <Problems order={order} />
+      {order.status === 'delivered' && <Rating order={order} />}
+      <DriverRow order={order} />
+      <Tiles order={order} />
+      <Particulars order={order} />
     </MapPage>
+  );
+});
+
+export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
+  const query = useOrderQuery({ id: route.params.id });
+  const order = query.currentData;
+  const failure = useOnline() && !query.isFetching ? query.error?.message : undefined;
+  return order ? (
+    <OrderPage key={order.id} order={order} failure={failure} onRetry={query.refetch} />
+  ) : (
+    <Screen header={<Header back title={t('order.title')} />}>
+      <Loadable query={query}>{() => null}</Loadable>
+    </Screen>
   );
 }
