@@ -20,6 +20,19 @@ test('Current and Past are paged newest first, and a new order shifts no page', 
   expect(ids((await customer.call(orderRoutes.list, { list: 'past' })).items)).toEqual([cancelled.id]);
 });
 
+test('the live list holds an order only while its driver is on the way', async ({ carrier }) => {
+  const [customer, driver] = [await carrier.customer(), await carrier.driver()];
+  const live = async () => ids((await customer.call(orderRoutes.list, { list: 'live' })).items);
+  const tomorrow = await carrier.book(customer, { scheduledAt: '2047-03-06T12:00:00Z' });
+  await carrier.drive(driver, tomorrow, 'assigned');
+  const order = await carrier.book(customer);
+  expect(await live()).toEqual([]);
+  await carrier.drive(driver, order, 'assigned');
+  expect(await live()).toEqual([order.id]);
+  await carrier.drive(driver, order);
+  expect(await live()).toEqual([]);
+});
+
 test('search finds one’s own orders as people type', async ({ carrier }) => {
   const customer = await carrier.customer();
   const ham = await carrier.book(customer, { description: 'Jamón 100%_ ibérico', reference: 'PO-77' });
