@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { t } from '../i18n';
 import { useUser } from '../store/endpoints/account';
 import { Avatar } from './Avatar';
+import { Bell } from './Bell';
 import { Text } from './Text';
 
 /** The header of each role's first screen. */
@@ -22,6 +23,7 @@ export function Greeting(): ReactNode {
           </Text>
         )}
       </View>
+      <Bell />
     </View>
   );
 }

@@ -19,6 +19,8 @@ interface Props<Item> {
   renderItem(item: Item): ReactElement;
   empty: ReactElement;
   header?: ReactNode;
+  /** Leaves room at the end for a floating button. */
+  underButton?: boolean;
 }
 
 /** A list from an infinite query, with pull to refresh. It goes in a `fill` screen. */
@@ -27,6 +29,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  underButton,
 }: Props<Item>): ReactNode {
   const [refreshing, setRefreshing] = useState(false);
   const items = useMemo(() => query.currentData?.pages.flatMap((page) => page.items), [query.currentData]);
@@ -66,7 +69,7 @@ export function PagedList<Item extends { id: string }>({
       initialNumToRender={6}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow gap-3 px-edge py-4"
+      contentContainerClassName={`grow gap-3 px-edge pt-4 ${underButton ? 'pb-24' : 'pb-4'}`}
       refreshing={refreshing}
       onRefresh={refresh}
       onEndReached={() => setWantsMore(query.hasNextPage)}

@@ -4,6 +4,7 @@ import { followOrders } from '../features/live-orders';
 import { preloadOrders } from '../features/order-lists';
 import { useFeature } from '../features/session';
 import { AccountScreen } from '../screens/common/account/AccountScreen';
+import { SupportScreen } from '../screens/common/support/SupportScreen';
 import { BookingSteps } from '../screens/customer/booking/BookingSteps';
 import { OrderScreen } from '../screens/customer/order/OrderScreen';
 import { OrdersScreen } from '../screens/customer/orders/OrdersScreen';
@@ -12,6 +13,7 @@ import { PinPlaceScreen } from '../screens/customer/places/PinPlaceScreen';
 import { PlaceDetailsScreen } from '../screens/customer/places/PlaceDetailsScreen';
 import { SavedPlacesScreen } from '../screens/customer/places/SavedPlacesScreen';
 import { WalletScreen } from '../screens/customer/wallet/WalletScreen';
+import { COMMON_SCREENS } from './common-screens';
 import { HEADERLESS, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
 
@@ -20,6 +22,7 @@ function CustomerTabs(): ReactNode {
     <Tabs.Navigator screenOptions={HEADERLESS} tabBar={TabBar}>
       <Tabs.Screen name="NewOrder" component={BookingSteps} />
       <Tabs.Screen name="Orders" component={OrdersScreen} />
+      <Tabs.Screen name="Support" component={SupportScreen} />
       <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>
   );
@@ -38,6 +41,7 @@ export function CustomerRoutes(): ReactNode {
       <Stack.Screen name="FindPlace" component={FindPlaceScreen} />
       <Stack.Screen name="PinPlace" component={PinPlaceScreen} />
       <Stack.Screen name="PlaceDetails" component={PlaceDetailsScreen} />
+      {COMMON_SCREENS}
     </Stack.Navigator>
   );
 }

@@ -3,6 +3,7 @@ import { shareLocation } from '../features/location-sharing';
 import { useFeature } from '../features/session';
 import { runStageQueue } from '../features/stage-queue';
 import { AccountScreen } from '../screens/common/account/AccountScreen';
+import { SupportScreen } from '../screens/common/support/SupportScreen';
 import { ActiveJobScreen } from '../screens/driver/active-job/ActiveJobScreen';
 import { JobAlertScreen } from '../screens/driver/active-job/alerts/JobAlertScreen';
 import { useJobAlerts } from '../screens/driver/active-job/alerts/use-job-alerts';
@@ -14,6 +15,7 @@ import { useResumeJob } from '../screens/driver/active-job/use-resume-job';
 import { EarningsScreen } from '../screens/driver/earnings/EarningsScreen';
 import { JobsScreen } from '../screens/driver/jobs/JobsScreen';
 import { LocationPermissionScreen } from '../screens/driver/location/LocationPermissionScreen';
+import { COMMON_SCREENS } from './common-screens';
 import { HEADERLESS, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
 
@@ -36,6 +38,7 @@ export function DriverRoutes(): ReactNode {
     <Stack.Navigator screenOptions={HEADERLESS}>
       <Stack.Screen name="Tabs" component={DriverTabs} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />
+      <Stack.Screen name="Support" component={SupportScreen} />
       <Stack.Screen name="LocationPermission" component={LocationPermissionScreen} />
       <Stack.Screen name="Delivery" component={DeliveryScreen} />
       <Stack.Screen name="Delivered" component={DeliveredScreen} />
@@ -46,6 +49,7 @@ export function DriverRoutes(): ReactNode {
         component={JobAlertScreen}
         options={{ animation: 'fade', gestureEnabled: false }}
       />
+      {COMMON_SCREENS}
     </Stack.Navigator>
   );
 }

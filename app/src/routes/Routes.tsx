@@ -6,6 +6,7 @@ import { type ReactNode, useEffect } from 'react';
 import { Loadable } from '../components/Loadable';
 import { Screen } from '../components/Screen';
 import { useSession } from '../features/session';
+import { WithNotifications } from '../screens/common/notifications/WithNotifications';
 import { CodeScreen } from '../screens/common/sign-in/CodeScreen';
 import { ProfileSetupScreen } from '../screens/common/sign-in/ProfileSetupScreen';
 import { RoleScreen } from '../screens/common/sign-in/RoleScreen';
@@ -38,7 +39,9 @@ const HOMES: Partial<Record<NonNullable<User['role']>, ReactNode>> = {
 
 function SignedIn(): ReactNode {
   const me = useMeQuery();
-  if (me.data) return (me.data.role && HOMES[me.data.role]) ?? SET_UP;
+  const home = me.data?.role && HOMES[me.data.role];
+  if (home) return <WithNotifications>{home}</WithNotifications>;
+  if (me.data) return SET_UP;
   return (
     <Screen fill>
       <Loadable fill query={me}>

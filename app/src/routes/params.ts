@@ -21,7 +21,12 @@ export type StackParams = {
   ProfileSetup: { role: (typeof APP_ROLES)[number] };
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Inbox: undefined;
+  PushPermission: undefined;
   EditProfile: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
+  Ticket: { id: string };
   NewTicket: { orderId?: string; subject?: string } | undefined;
 
   Order: { id: string };
@@ -33,6 +38,7 @@ export type StackParams = {
   PlaceDetails: { end?: End; place: Place | Stop; editing?: SavedPlace };
 
   Earnings: undefined;
+  Support: undefined;
   LocationPermission: undefined;
   Delivery: { id: string };
   Delivered: { id: string; number: string; recipientName: string; fee: string | null; cash: string | null };

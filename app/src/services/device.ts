@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { PlayHaptic } from './haptics';
 import type { Locator } from './locator';
 import type { MapParts } from './map';
+import type { PushChannel } from './push';
 import type { Sharing } from './sharing';
 
 export interface TokenStore {
@@ -40,6 +41,7 @@ export interface Device {
   links: Links;
   location: Locator;
   map: MapParts;
+  push?: PushChannel;
   sharing: Sharing;
   playHaptic: PlayHaptic;
   /** Keeps the screen on until the returned function is called. */

@@ -4,6 +4,7 @@ import { defineRoutes } from './route';
 import { idSchema, instantSchema, moneySchema } from './shapes';
 
 export const ERASED_WITHIN_DAYS = 30;
+export const PINGS_KEPT_DAYS = 90;
 
 export const looseEndsSchema = z.object({
   /** An order or a job that is neither delivered nor cancelled. Deletion is refused while there is one. */

@@ -1,8 +1,8 @@
-import { DAY, HOUR } from '@frostlane/core';
+import { DAY, HOUR, PINGS_KEPT_DAYS } from '@frostlane/core';
 import { sql } from 'kysely';
 import type { RecurringHandler, RecurringJob } from '../jobs/recurring';
 
-const KEPT_MS = 90 * DAY;
+const KEPT_MS = PINGS_KEPT_DAYS * DAY;
 const AT_A_TIME = 50_000;
 
 export const DELETE_OLD_PINGS: RecurringJob = { name: 'delete_old_pings', everyMs: HOUR };

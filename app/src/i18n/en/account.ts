@@ -1,4 +1,36 @@
 export const account = {
   title: 'Account',
+  editProfile: 'Edit profile',
+  signsInWith: 'You sign in with {{address}}. Nothing here changes that.',
+  approvalAgain: 'A new plate or vehicle type needs our approval again. You can’t take jobs until then.',
+  standing: { approved: 'Approved', waiting: 'Waiting for approval', suspended: 'Suspended' },
+  money: {
+    Wallet: { title: 'Wallet', detail: 'Available' },
+    Earnings: { title: 'Earnings', detail: 'This week' },
+  },
+  savedPlaces: 'Saved places',
+  payment: {
+    title: 'Preferred payment',
+    body: 'New orders start with this. You can change it on any order.',
+    last: 'Same as your last order',
+    useLast: 'Same as my last order',
+  },
+  notificationsOn: 'Alerts as things happen',
+  notificationsOff: 'Silent. The bell still has them.',
+  push: {
+    unasked: { title: 'Alerts show only inside the app.', action: 'Allow' },
+    refused: { title: 'This phone blocks alerts outside the app.', action: 'Settings' },
+  },
   signOut: 'Sign out',
+  leaving: {
+    title: 'Sign out?',
+    body: 'To come back, ask for a code at {{address}}.',
+    waiting_one: '{{count}} update is waiting to send',
+    waiting_other: '{{count}} updates are waiting to send',
+    waitingDetail: 'Nothing is sent until you sign in again on this phone.',
+    job: 'The customer of {{number}} will stop seeing where you are.',
+    confirm: 'Yes, sign out',
+    anyway: 'Sign out anyway',
+    stay: 'Stay signed in',
+  },
 } as const;

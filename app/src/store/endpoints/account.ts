@@ -20,6 +20,7 @@ export const accountApi = accountQueries.injectEndpoints({
     sendCode: build.mutation(calling(authRoutes.start)),
     verifyCode: build.mutation(calling(authRoutes.verify)),
     saveProfile: build.mutation({ ...calling(userRoutes.saveProfile), onQueryStarted: keepUser }),
+    savePreferences: build.mutation({ ...calling(userRoutes.savePreferences), onQueryStarted: keepUser }),
   }),
 });
 
@@ -30,6 +31,7 @@ export const {
   useSendCodeMutation,
   useVerifyCodeMutation,
   useSaveProfileMutation,
+  useSavePreferencesMutation,
 } = accountApi;
 
 /** The signed-in user, for any screen behind sign-in. */

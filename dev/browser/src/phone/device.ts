@@ -3,6 +3,7 @@ import type { Device } from '@frostlane/app/src/services/device';
 import { DateInput } from './DateInput';
 import { simulatedLocator } from './gps/locator';
 import { browserMap } from './map';
+import { browserPush } from './push';
 import { browserSharing } from './sharing';
 import { phoneStorage, phoneTokenStore } from './storage';
 import { showSystemNote } from './system-note';
@@ -18,6 +19,7 @@ export function browserDevice(phone: string, apiUrl: string): Device {
     },
     location: simulatedLocator(phone, apiUrl),
     map: browserMap(apiUrl),
+    push: browserPush(phone),
     sharing: browserSharing,
     playHaptic: (haptic) => document.body.setAttribute('data-haptic', haptic),
     keepAwake() {

@@ -1,0 +1,28 @@
+export const support = {
+  title: 'Support',
+  none: 'How can we help?',
+  noneBody: {
+    customer: 'Ask about an order, a payment or your account. Our answer appears here.',
+    driver: 'Ask about a job, your earnings or your vehicle. Our answer appears here.',
+  },
+  newTicket: 'New ticket',
+  subject: 'Subject',
+  helpWith: 'Help with {{number}}',
+  message: 'Message',
+  messageHint: 'What happened, and what do you need?',
+  order: 'Order',
+  whichOrder: 'Which order?',
+  noOrder: 'Not about an order',
+  olderOrders: 'Show older orders',
+  trip: '{{from}} to {{to}}',
+  send: 'Send',
+  ticket: 'Ticket',
+  orderNumber: 'Order {{number}}',
+  you: 'You',
+  staff: 'Support',
+  answer: 'Your message',
+  next: {
+    open: 'We have your message, and will answer here.',
+    closed: 'This ticket is closed. Write again to reopen it.',
+  },
+} as const;

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Icon, type IconName } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  points: readonly string[];
+}
+
+export function Points({ icon, title, points }: Props): ReactNode {
+  return (
+    <Card tabIndex={0} className="gap-2">
+      <View className="flex-row items-center gap-2">
+        <Icon name={icon} size={22} />
+        <Text role="heading" variant="strong" className="flex-1">
+          {title}
+        </Text>
+      </View>
+      {points.map((point) => (
+        <View key={point} className="flex-row gap-2">
+          <View className="mx-2 mt-[7px] size-1.5 rounded-full bg-brand-deep" />
+          <Text variant="detail" color="slate" className="flex-1">
+            {point}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
