@@ -1,4 +1,11 @@
-import { metresBetween, type Place, toDistanceKm, toLngLat } from '@frostlane/core';
+import {
+  type LatLng,
+  metresBetween,
+  type Place,
+  type RoadRoute,
+  toDistanceKm,
+  toLngLat,
+} from '@frostlane/core';
 import type { Geo } from '@frostlane/server';
 
 const SPEED_KMH = 30;
@@ -9,6 +16,16 @@ export const FIXED_PLACES: Place[] = [
   { label: 'Café Brasilero', detail: 'Ituzaingó 1447', lat: -34.9056691, lng: -56.204693 },
 ].map((place) => ({ ...place, approximate: false }));
 
+export function straightRoute(from: LatLng, to: LatLng): RoadRoute {
+  const distanceKm = toDistanceKm(metresBetween(from, to));
+  return {
+    distanceKm,
+    durationMin: Math.ceil((distanceKm / SPEED_KMH) * 60),
+    line: [toLngLat(from), toLngLat(to)],
+    turns: [{ kind: 'arrive', street: null, point: 1 }],
+  };
+}
+
 /** Fixed suggestions and straight lines, for tests that are not about the map. */
 export const fixedGeo: Geo = {
   area: { name: 'Montevideo', southWest: { lat: -35, lng: -56.4 }, northEast: { lat: -34.7, lng: -56 } },
@@ -16,13 +33,5 @@ export const fixedGeo: Geo = {
   tile: () => undefined,
   search: () => FIXED_PLACES,
   reverse: (at) => ({ ...at, label: 'Dropped pin', detail: null, approximate: true }),
-  route(from, to) {
-    const distanceKm = toDistanceKm(metresBetween(from, to));
-    return {
-      distanceKm,
-      durationMin: Math.ceil((distanceKm / SPEED_KMH) * 60),
-      line: [toLngLat(from), toLngLat(to)],
-      turns: [{ kind: 'arrive', street: null, point: 1 }],
-    };
-  },
+  route: straightRoute,
 };
