@@ -7,7 +7,7 @@ import { View } from 'react-native';
 const FIRST_DELIVERY = [
   'Click Sample Bistro and Small van below.',
   'Customer: tap the first Book again card, then Confirm.',
-  'Driver: Accept, then the big button at each stop.',
+  'Driver: Accept, then the big button at each stop. At 200 km/h the trip takes under a minute.',
 ];
 
 export function Introduction(): ReactNode {
