@@ -28,6 +28,7 @@ test('acceptance check 6: the driver moves, and the next ping moves the customer
   const map = await openMap(await openPhone(customer), order);
   await map.showsVehicleAt(along(500));
 
+  await cab.tap('Active job', 'tab');
   await cab.gps({ position: along(700) });
   await cab.sees(new RegExp(formatDistance(routeLengthM(order.route) - 700)));
   carrier.clock.skip(PING_INTERVAL_MS);
