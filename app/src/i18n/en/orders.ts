@@ -12,7 +12,7 @@ export const orders = {
   unpaid: 'Unpaid',
   rated: 'Rated {{rating}} of 5',
   liveTo: 'To {{stop}}',
-  moreLive: '+{{more}} more',
+  moreLive: '+{{more}}\u00a0more',
   empty: {
     all: {
       title: 'No orders yet',

@@ -11,7 +11,7 @@ export function Tiles({ order }: { order: Order }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-3">
       <TemperatureTile order={order} className={TILE} />
-      <Card accessible tone="tile" className={TILE}>
+      <Card accessible tone="tile" className={`${TILE} basis-[136px]`}>
         <Text variant="detail" color="muted">
           {describePayment(order)}
         </Text>
