@@ -1,4 +1,4 @@
-import { DOCK, passSeconds } from './support/system';
+import { DOCK, passSeconds, setAppState, system } from './support/system';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as KeepAwake from 'expo-keep-awake';
@@ -84,6 +84,11 @@ test('a job runs on the phone’s own adapters, with no network', async () => {
   );
   await tap('Call');
   expect(screen.getByText(/can’t make calls. The number is \+598 99 123 456/)).toBeOnTheScreen();
+
+  system.permission = { granted: false, canAskAgain: false };
+  setAppState('active');
+  await act(() => passSeconds(1));
+  expect(screen.getByText('Location is off')).toBeOnTheScreen();
 
   for (const label of ['Arrived at drop-off', 'Delivered', 'Confirm delivery']) await tap(label);
   expect(screen.getByText('$19.89')).toBeOnTheScreen();

@@ -42,6 +42,7 @@ export const job = {
     headFor: 'Head for {{stop}}',
     away: '{{distance}} away',
     finding: 'Finding your position',
+    locationOff: 'Location is off',
     offRoute: 'Off the route',
     rerouting: 'Finding a new way',
     rejoin: 'Rejoin the line, or tap Navigate',

@@ -51,7 +51,7 @@ export function instructionFor(job: Order, way: Way, online: boolean): Instructi
       detail: describeTurn(turn, stop.label),
     };
   }
-  const title =
-    awayM === null ? t('job.way.finding') : t('job.way.away', { distance: formatDistance(awayM) });
+  const unplaced = t(way.locationOff ? 'job.way.locationOff' : 'job.way.finding');
+  const title = awayM === null ? unplaced : t('job.way.away', { distance: formatDistance(awayM) });
   return { icon: 'compass-outline', title, detail: t('job.way.headFor', { stop: stop.label }) };
 }
