@@ -1,9 +1,10 @@
+import { isOutage } from './db/faults';
 import { loadRegion } from './geo/region';
-import { smsGateway } from './messaging/sms';
 import { smtpMailer } from './messaging/mail';
+import { smsGateway } from './messaging/sms';
 import { buildServer } from './server';
 import { readSettings, settingsSchema } from './settings';
-import { runProgram, stopOnSignal } from './startup';
+import { runProgram, StartupError, stopOnSignal } from './startup';
 
 await runProgram(async () => {
   const settings = readSettings(settingsSchema, process.env);
@@ -14,7 +15,24 @@ await runProgram(async () => {
     mailer: smtpMailer(settings),
     sms: settings.SMS_URL ? smsGateway(settings.SMS_URL, settings.SMS_TOKEN) : undefined,
   });
-  stopOnSignal(server.close);
+
+  const { log } = server.services;
+  // Node would print every field of the error, which may hold a whole row.
+  process.on('uncaughtException', (error, origin) => {
+    // graphile-worker strikes a job off without awaiting the answer. If that fails, the job is freed later.
+    if (origin === 'unhandledRejection' && isOutage(error)) {
+      return log.warn({ err: error }, 'The job queue was interrupted');
+    }
+    log.fatal({ err: error }, 'Crashed');
+    process.exit(1);
+  });
+
+  stopOnSignal(async () => {
+    await server.close();
+    log.info('Stopped');
+  });
   await server.jobs.start();
-  await server.listen();
+  await server.listen().catch(({ message }: Error) => {
+    throw new StartupError(`Frostlane cannot listen at HOST and PORT: ${message}`);
+  });
 });

@@ -1,6 +1,7 @@
 import type { Clock } from '@frostlane/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Transaction } from 'kysely';
+import { isDeadlock } from './db/faults';
 import type { Db, Tables } from './db/tables';
 import type { Geo } from './geo/geo';
 import type { Mailer } from './messaging/mail';
@@ -40,7 +41,7 @@ export interface Work extends Context {
 
 export const contextOf = (services: Services): Context => ({ ...services, now: services.clock.now() });
 
-export async function transact<Result>(
+async function transactOnce<Result>(
   services: Services,
   run: (work: Work) => Promise<Result>,
 ): Promise<Result> {
@@ -50,4 +51,16 @@ export async function transact<Result>(
     .execute((db) => run({ ...contextOf(services), db, afterCommit: (effect) => effects.push(effect) }));
   for (const effect of effects) effect();
   return result;
+}
+
+/**
+ * Locks are taken in one order: account, driver, order, wallet. Statements that change many rows, such as
+ * marking an inbox read, can still cross, so a transaction that PostgreSQL gave up for that runs again.
+ */
+export function transact<Result>(services: Services, run: (work: Work) => Promise<Result>): Promise<Result> {
+  return transactOnce(services, run).catch((error: unknown) => {
+    if (!isDeadlock(error)) throw error;
+    services.log.warn({ err: error }, 'A transaction met a deadlock, and runs again');
+    return transactOnce(services, run);
+  });
 }

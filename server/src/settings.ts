@@ -13,8 +13,11 @@ const encryptedAddress = address(/^https?$/, 'https://app.example.com').refine((
   return url.protocol === 'https:' || isLoopback(url.hostname);
 }, 'must use https, unless it is a loopback address');
 
+const count = (usual: number) => z.coerce.number(`must be a count like ${usual}`).int().min(1).default(usual);
+
+/** A range of /0 would let any client name its own address. */
 const isNetwork = (text: string): boolean =>
-  z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(text).success;
+  !text.endsWith('/0') && z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(text).success;
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -38,14 +41,22 @@ export const settingsSchema = z.object({
     .refine(isTimeZone, 'must be a zone like Europe/Helsinki')
     .default('America/Montevideo'),
   PHONE_REGION: phoneRegionField.default('UY'),
-  SMS_URL: encryptedAddress.optional(),
+  SMS_URL: encryptedAddress
+    .refine((text) => !new URL(text).username, 'must hold no login: use SMS_TOKEN')
+    .optional(),
   SMS_TOKEN: z.string().optional(),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => list.split(/\s*,\s*/))
     .refine((list) => list.every(isNetwork), 'must be addresses or ranges like 127.0.0.1, 10.0.0.0/8')
     .optional(),
-  CODES_PER_CLIENT_HOUR: z.coerce.number('must be a count like 300').int().min(1).default(300),
+  CODES_PER_CLIENT_HOUR: count(300),
+  REQUESTS_PER_USER_MINUTE: count(6000),
+  METRICS_TOKEN: z
+    .string()
+    .regex(/^[!-~]{20,}$/, 'must be 20 characters or more, with no spaces')
+    .optional(),
+  LOG_LEVEL: z.enum(['info', 'warn', 'error'], 'must be info, warn or error').default('info'),
 });
 export type Settings = z.output<typeof settingsSchema>;
 

@@ -1,3 +1,8 @@
+import { SECOND } from '@frostlane/core';
+
+/** Within the 30 s that most supervisors allow before they kill. */
+const STOP_DEADLINE_MS = 25 * SECOND;
+
 /** A fault that whoever starts the program can fix. Its message says how. */
 export class StartupError extends Error {}
 
@@ -14,6 +19,7 @@ export function stopOnSignal(stop: () => Promise<void>): void {
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
+      setTimeout(() => process.exit(1), STOP_DEADLINE_MS);
       stopping ??= stop().then(() => process.exit(0));
     });
   }

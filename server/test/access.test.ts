@@ -14,6 +14,7 @@ const OPEN_TO_ALL = [
   'GET /office',
   'GET /office/*',
   'GET /office/assets/*',
+  'GET /openapi.json',
   'GET /operator',
   'OPTIONS *',
   'POST /auth/start',

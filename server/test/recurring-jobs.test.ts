@@ -1,16 +1,14 @@
 import { HOUR } from '@frostlane/core';
 import { expect } from 'vitest';
-import { openDatabase } from '../src/db/connect';
 import { createJobRunner } from '../src/jobs/runner';
 import { test } from './support/fixtures';
 
 test('a recurring job runs once a period however many processes know it, and again while it has more', async ({
   carrier,
 }) => {
-  const { pool } = await openDatabase(carrier.databaseUrl, console.error);
   const answers = [];
   let runs = 0;
-  const runners = [1, 2].map(() => createJobRunner(carrier.server.services, pool));
+  const runners = [1, 2].map(() => createJobRunner(carrier.server.services));
   for (const runner of runners) {
     runner.repeat({ name: 'count', everyMs: HOUR }, async () => (runs++, answers.pop()));
     await runner.scheduleRecurring();
@@ -27,5 +25,5 @@ test('a recurring job runs once a period however many processes know it, and aga
   answers.push('more');
   expect(await runsAfter(HOUR)).toBe(4);
   expect(await runsAfter(HOUR)).toBe(5);
-  await pool.end();
+  for (const runner of runners) await runner.stop();
 });

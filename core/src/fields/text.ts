@@ -17,7 +17,8 @@ export function freeText(maxLength: number, missing?: string): z.ZodString {
     .string(missing)
     .trim()
     .refine((value) => characterCount(value) <= maxLength, `Use ${maxLength} characters at most`)
-    .refine((value) => !UNSTORABLE.test(value), 'Remove the unprintable characters');
+    .refine((value) => !UNSTORABLE.test(value), 'Remove the unprintable characters')
+    .meta({ maxLength });
 }
 
 export function requiredText(maxLength: number, missing: string): z.ZodString {

@@ -1,7 +1,7 @@
 import { exec } from 'node:child_process';
 import { promisify } from 'node:util';
 
-const ROOT = new URL('../../../', import.meta.url);
+export const ROOT = new URL('../../../', import.meta.url);
 
 export async function buildWorkspace(workspace: 'office' | 'server'): Promise<void> {
   await promisify(exec)(`npm run build -w ${workspace}`, { cwd: ROOT });

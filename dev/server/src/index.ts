@@ -7,3 +7,4 @@ export * from './link';
 export * from './local-server';
 export * from './mailbox';
 export * from './sample/week';
+export * from './server-process';

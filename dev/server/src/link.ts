@@ -8,7 +8,7 @@ import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
  */
 export type LinkState = 'up' | 'cut' | 'dead' | 'deaf';
 
-/** One phone's connection to the server. */
+/** One phone's connection to the server, or the server's to its database. */
 export interface Link {
   url: string;
   state(): LinkState;
@@ -17,6 +17,7 @@ export interface Link {
 }
 
 export async function openLink(serverUrl: string, port: number = 0): Promise<Link> {
+  const target = new URL(serverUrl);
   const sockets = new Set<Socket>();
   let state: LinkState = 'up';
 
@@ -38,7 +39,7 @@ export async function openLink(serverUrl: string, port: number = 0): Promise<Lin
 
   const listener = createServer({ noDelay: true }, (phone) => {
     if (state === 'cut') return void phone.resetAndDestroy();
-    const server = connect({ port: Number(new URL(serverUrl).port), host: '127.0.0.1', noDelay: true });
+    const server = connect({ port: Number(target.port), host: target.hostname, noDelay: true });
     carry(phone, server, () => state !== 'dead');
     carry(server, phone, () => state === 'up');
   }).listen(port, '127.0.0.1');

@@ -1,9 +1,8 @@
 import { hash } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@frostlane/core';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
-import { Refusal } from '../http/problems';
+import { tooOften } from '../http/problems';
 import type { Context } from '../services';
 
 interface Limit {
@@ -35,14 +34,7 @@ async function count({ db, now }: Context, { of, most, perMs }: Limit): Promise<
     )
     .returning(['used', 'expiresAt'])
     .executeTakeFirstOrThrow();
-  if (used <= most) return;
-
-  const wait = formatDistanceStrict(expiresAt, now, { roundingMethod: 'ceil' });
-  throw new Refusal(429, {
-    code: 'too_many_codes',
-    message: `Too many codes were asked for. Try again in ${wait}`,
-    details: { retryAt: expiresAt.toISOString() },
-  });
+  if (used > most) throw tooOften('too_many_codes', 'Too many codes were asked for', now, expiresAt);
 }
 
 /** A refusal stops the counting, so impatient taps do not use up the whole day's codes. */

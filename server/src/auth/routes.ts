@@ -7,6 +7,7 @@ import { sendCode, spendCode } from './codes';
 import { limitCodes } from './limits';
 import { endSession, startSession } from './sessions';
 import { SWEEP_EXPIRED, sweepExpired } from './sweep';
+import { watchSockets } from './watch-sockets';
 
 const subjectOf = ({ email, phone }: Identity): string => email ?? phone ?? '';
 
@@ -34,4 +35,5 @@ export function serveAuth(api: Api): void {
   });
 
   api.repeat(SWEEP_EXPIRED, sweepExpired);
+  watchSockets(api);
 }

@@ -1,35 +1,33 @@
+import { SECOND } from '@frostlane/core';
 import { runMigrations } from 'graphile-worker';
-import { CamelCasePlugin, Kysely, Migrator, PostgresDialect } from 'kysely';
+import { Migrator } from 'kysely';
 import pg from 'pg';
 import { workerLogger } from '../jobs/logger';
 import { StartupError } from '../startup';
 import { migrations } from './migrations';
-import type { Db, Tables } from './tables';
+import { type Database, openPool } from './pool';
 
-const types = new pg.TypeOverrides();
-// A day has no time zone, so it stays text.
-types.setTypeParser(pg.types.builtins.DATE, String);
-types.setTypeParser(pg.types.builtins.INT8, Number);
-
-/** Connects, and brings the schema up to date. */
-export async function openDatabase(
-  connectionString: string,
-  onError: (error: Error) => void,
-): Promise<{ db: Db; pool: pg.Pool }> {
-  const pool = new pg.Pool({ connectionString, types, max: 12, connectionTimeoutMillis: 10_000 });
-  pool.on('error', onError);
-  // The pool hears only idle clients. One in use that loses its connection would crash the process.
-  pool.on('connect', (client) => client.on('error', onError));
-  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
+async function migrate({ db, pool }: Database, onError: (error: Error) => void): Promise<void> {
+  const turn = await pool.connect().catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(`The database at DATABASE_URL does not answer: ${error.message || error.code}`);
   });
+  try {
+    // Processes that start together take turns. The lock ends with its connection.
+    await turn.query(`select pg_advisory_lock(hashtext('migrations'))`);
+    const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+    const { error } = await migrator.migrateToLatest();
+    if (error) throw error;
+    await runMigrations({ pgPool: pool, logger: workerLogger(onError) });
+  } finally {
+    turn.release(true);
+  }
+}
 
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
-  await runMigrations({ pgPool: pool, logger: workerLogger((message) => onError(new Error(message))) });
-  return { db, pool };
+/** Brings the schema up to date, and opens the pool that serves requests. */
+export async function openDatabase(url: string, onError: (error: Error) => void): Promise<Database> {
+  const unhurried = openPool(url, { connections: 2, patienceMs: 0 }, onError);
+  await migrate(unhurried, onError).finally(() => unhurried.pool.end());
+  return openPool(url, { connections: 10, patienceMs: 10 * SECOND }, onError);
 }
 
 export function violates(error: unknown, constraint: string): boolean {

@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { AuthTables } from '../auth/tables';
 import type { DispatchTables } from '../dispatch/tables';
+import type { JobTables } from '../jobs/tables';
 import type { NotificationTables } from '../notifications/tables';
 import type { OfficeTables } from '../office/tables';
 import type { OrderTables } from '../orders/tables';
@@ -16,6 +17,7 @@ export interface Tables
   extends
     AuthTables,
     DispatchTables,
+    JobTables,
     NotificationTables,
     OfficeTables,
     OrderTables,

@@ -3,6 +3,7 @@ import type { Api } from '../http/api';
 import { lockOwnOrder } from '../orders/lock';
 import { moveOrder } from '../orders/move';
 import { viewOrder } from '../orders/view';
+import { requireRoomForTicket } from '../support/tickets';
 import { addReading } from '../temperature/readings';
 import { viewUser } from '../users/users';
 import { acceptOffer, declineOffer } from './accept';
@@ -53,9 +54,10 @@ function serveHeldJobs(api: Api): void {
     return {};
   });
 
-  api.write(dispatchRoutes.reportProblem, async (work, { caller, params, body }) =>
-    reportProblem(work, await lockHeldJob(work, params.id, caller), body.message),
-  );
+  api.write(dispatchRoutes.reportProblem, async (work, { caller, params, body }) => {
+    await requireRoomForTicket(work, caller.id);
+    return reportProblem(work, await lockHeldJob(work, params.id, caller), body.message);
+  });
 
   api.job(jobs.REMIND_OF_JOB, remindOfJob);
   api.job(jobs.RELEASE_UNSTARTED, releaseUnstarted);

@@ -6,6 +6,8 @@ import { bearerToken, type Caller, findCaller } from '../auth/sessions';
 import type { JobRunner } from '../jobs/runner';
 import { isStaffWrite, logAction } from '../office/log';
 import { type Context, contextOf, type Services, transact, type Work } from '../services';
+import { requestLimit } from './floods';
+import type { Served } from './openapi';
 import { forbidden, signedOut } from './problems';
 import { oncePerKey } from './request-keys';
 
@@ -56,17 +58,22 @@ export interface Api {
 
 export function createApi(app: FastifyInstance, services: Services, jobs: JobRunner): Api {
   app.decorateRequest('caller', null);
+  const countRequest = requestLimit(services);
+  // Whatever a handler logs then carries the request's id.
+  const servicesFor = ({ log }: FastifyRequest): Services => ({ ...services, log });
 
   async function admit(request: FastifyRequest, access: ApiRoute['access']): Promise<void> {
     if (access === 'public') return;
     const caller = await findCaller(contextOf(services), bearerToken(request.headers.authorization));
     if (!caller) throw signedOut();
-    if (access !== 'signed_in' && !access.some((role) => role === caller.role)) throw forbidden();
     request.caller = caller;
+    await countRequest(caller.id);
+    if (access !== 'signed_in' && !access.some((role) => role === caller.role)) throw forbidden();
   }
 
   function serve<Route extends ApiRoute>(
     { method, path, summary, access, params, query, body, response }: Route,
+    kind: Served['kind'],
     handler: (request: FastifyRequest & Call<Route>, reply: FastifyReply) => unknown,
   ): void {
     const inputs = Object.entries({ params, querystring: query, body }).filter(([, schema]) => schema);
@@ -74,6 +81,7 @@ export function createApi(app: FastifyInstance, services: Services, jobs: JobRun
       method,
       url: path,
       schema: { summary, ...Object.fromEntries(inputs), response: { 200: response } },
+      config: { served: { access, kind } },
       onRequest: (request) => admit(request, access),
       handler: async (request, reply) => handler(request as FastifyRequest & Call<Route>, reply),
     });
@@ -81,8 +89,8 @@ export function createApi(app: FastifyInstance, services: Services, jobs: JobRun
 
   function serveWrite<Route extends ApiRoute>(route: Route, handler: Handler<Work, Route, unknown>): void {
     if (isStaffWrite(route) && !route.logged) throw new Error(`${route.path} must say how it is logged`);
-    serve(route, (request) =>
-      transact(services, (work) =>
+    serve(route, 'write', (request) =>
+      transact(servicesFor(request), (work) =>
         oncePerKey(work, request, async () => {
           const result = await handler(work, request);
           await logAction(work, route, request, result);
@@ -92,9 +100,9 @@ export function createApi(app: FastifyInstance, services: Services, jobs: JobRun
     );
   }
 
-  const serveRead: typeof serve = (route, handler) => {
+  const serveRead: typeof serve = (route, kind, handler) => {
     if (isStaffWrite(route)) throw new Error(`${route.path} must be served as a write, so that it is logged`);
-    serve(route, handler);
+    serve(route, kind, handler);
   };
 
   return {
@@ -102,7 +110,8 @@ export function createApi(app: FastifyInstance, services: Services, jobs: JobRun
     services,
     job: jobs.handle,
     repeat: jobs.repeat,
-    answer: (route, handler) => serveRead(route, (request) => handler(contextOf(services), request)),
+    answer: (route, handler) =>
+      serveRead(route, 'answer', (request) => handler(contextOf(servicesFor(request)), request)),
     write: serveWrite,
     act: (route, handler) =>
       serveWrite(route, async (work, call) => {
@@ -110,8 +119,8 @@ export function createApi(app: FastifyInstance, services: Services, jobs: JobRun
         return {};
       }),
     download: (route, handler) =>
-      serveRead(route, async (request, reply) => {
-        const { fileName, type, content } = await handler(contextOf(services), request);
+      serveRead(route, 'download', async (request, reply) => {
+        const { fileName, type, content } = await handler(contextOf(servicesFor(request)), request);
         await transact(services, (work) => logAction(work, route, request));
         return reply
           .type(type)

@@ -1,25 +1,34 @@
+import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
-import { SERVER_TIME_HEADER } from '@frostlane/core';
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { SECOND, SERVER_TIME_HEADER } from '@frostlane/core';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Surroundings } from '../services';
-import { answerError } from './errors';
+import { answerError, MAX_BODY_KB } from './errors';
+import { addHeaders } from './headers';
+import { describeError, RequestLog } from './log';
 import { notFound } from './problems';
 
 export interface HttpOptions {
   /** Web pages elsewhere that may call the API. None may, unless named here. */
   allowedOrigins?: (string | RegExp)[];
-  logger?: FastifyServerOptions['logger'];
 }
+
+const STOP_GRACE_MS = 5 * SECOND;
 
 export async function createHttpApp(
   { clock, settings }: Surroundings,
-  { allowedOrigins, logger = true }: HttpOptions,
+  { allowedOrigins }: HttpOptions,
 ): Promise<FastifyInstance> {
   const app = Fastify({
-    logger,
+    logger: { level: settings.LOG_LEVEL, serializers: { err: describeError } },
+    logController: new RequestLog(),
+    genReqId: () => randomUUID(),
     trustProxy: settings.TRUSTED_PROXIES,
-    bodyLimit: 128 * 1024,
+    bodyLimit: MAX_BODY_KB * 1024,
+    requestTimeout: 60 * SECOND,
+    connectionTimeout: 75 * SECOND,
+    return503OnClosing: false,
     frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -32,15 +41,13 @@ export async function createHttpApp(
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
     parseJson(request, text || '{}', done),
   );
-  app.addHook('preValidation', async (request) => {
-    request.body ??= {};
-  });
-
-  app.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
+  // A body that no schema checks must reach nothing, such as the log of staff actions.
+  app.addHook('preValidation', (request, _reply, done) => {
+    request.body = request.routeOptions.schema?.body ? (request.body ?? {}) : {};
     done();
   });
 
+  await addHeaders(app, clock);
   if (allowedOrigins) {
     await app.register(cors, {
       origin: allowedOrigins,
@@ -50,4 +57,13 @@ export async function createHttpApp(
     });
   }
   return app;
+}
+
+/** Lets requests under way finish. A client that has stalled gets only a moment. */
+export async function closeHttpApp(app: FastifyInstance): Promise<void> {
+  const finished = setInterval(() => app.server.closeIdleConnections(), 50);
+  const stalled = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
+  await app.close();
+  clearInterval(finished);
+  clearTimeout(stalled);
 }

@@ -1,10 +1,12 @@
-import type { Problem } from '@frostlane/core';
+import { type Problem, SECOND } from '@frostlane/core';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 /** An answer of "no", in words that the user can be shown. Throwing it undoes the request's work. */
 export class Refusal extends Error {
   constructor(
     readonly status: number,
     readonly problem: Problem,
+    readonly retryAfterSeconds?: number,
   ) {
     super(problem.message);
   }
@@ -25,3 +27,9 @@ export const notFound = (what: string): Refusal =>
 
 export const conflict = (code: string, message: string, details?: Problem['details']): Refusal =>
   new Refusal(409, { code, message, details });
+
+export function tooOften(code: string, what: string, now: Date, retryAt: Date): Refusal {
+  const message = `${what}. Try again in ${formatDistanceStrict(retryAt, now, { roundingMethod: 'ceil' })}`;
+  const details = { retryAt: retryAt.toISOString() };
+  return new Refusal(429, { code, message, details }, Math.ceil((+retryAt - +now) / SECOND));
+}

@@ -3,6 +3,8 @@ import type { FastifyRequest } from 'fastify';
 import type { Work } from '../services';
 import { conflict, invalid } from './problems';
 
+export const REQUEST_KEY = /^[ -~]{1,200}$/;
+
 /**
  * Runs a write once for each Idempotency-Key, and gives a repeat the first result. The key is stored in
  * the write's own transaction, so a repeat waits for a first try that is still under way.
@@ -14,7 +16,7 @@ export async function oncePerKey(
 ): Promise<unknown> {
   const key = headers['idempotency-key'];
   if (key === undefined || !caller) return write();
-  if (typeof key !== 'string' || !/^[ -~]{1,200}$/.test(key)) {
+  if (typeof key !== 'string' || !REQUEST_KEY.test(key)) {
     throw invalid('Idempotency-Key', 'Use 1 to 200 printable ASCII characters');
   }
 

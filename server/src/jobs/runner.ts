@@ -1,14 +1,19 @@
-import { run, type Runner, runOnce, type TaskList } from 'graphile-worker';
+import { MINUTE } from '@frostlane/core';
+import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
-import type pg from 'pg';
+import { openPool } from '../db/pool';
 import { type Services, transact, type Work } from '../services';
+import { claimJob, FORGET_FINISHED_JOBS, forgetFinishedJobs } from './exactly-once';
 import { type Job, schedule } from './job';
 import { workerLogger } from './logger';
 import { type RecurringHandler, type RecurringJob, scheduleNextTurn, turnOf } from './recurring';
+import { JOBS_AT_ONCE, type Queue, startWorkers } from './workers';
+
+type Handler<Payload> = (work: Work, payload: Payload) => Promise<void>;
 
 export interface JobRunner {
-  /** The handler runs in one transaction. If it throws, it is tried again with growing pauses. */
-  handle<Payload>(job: Job<Payload>, handler: (work: Work, payload: Payload) => Promise<void>): void;
+  /** The handler runs in one transaction, which commits once. If it throws, it is tried again with growing pauses. */
+  handle<Payload>(job: Job<Payload>, handler: Handler<Payload>): void;
   repeat(job: RecurringJob, handler: RecurringHandler): void;
   /** Makes sure that each recurring job has a next turn. */
   scheduleRecurring(): Promise<void>;
@@ -19,36 +24,55 @@ export interface JobRunner {
   stop(): Promise<void>;
 }
 
-export function createJobRunner(services: Services, pgPool: pg.Pool): JobRunner {
-  const taskList: TaskList = {};
-  const logger = workerLogger((message) => services.log.error(message));
-  const options = { pgPool, taskList, logger, noHandleSignals: true };
+/** Jobs have connections of their own, so that they and requests can't starve each other. Two serve the queue itself. */
+const POOL_LIMITS = { connections: JOBS_AT_ONCE + 2, patienceMs: 5 * MINUTE };
+
+export function createJobRunner(shared: Services): JobRunner {
+  const warn = (error: Error): void => shared.log.warn({ err: error }, 'The job queue was interrupted');
+  const { db, pool } = openPool(shared.settings.DATABASE_URL, POOL_LIMITS, warn);
+  const services = { ...shared, db };
+  const queue: Queue = { pgPool: pool, taskList: {}, logger: workerLogger(warn), noHandleSignals: true };
   const recurring: RecurringJob[] = [];
-  let runner: Runner | undefined;
+  let stopWorkers: (() => Promise<void>) | undefined;
+
+  function register<Payload>(job: Job<Payload>, handler: Handler<Payload>, first?: Handler<Payload>): void {
+    queue.taskList[job.name] = async (stored, { job: queued }) => {
+      const log = services.log.child({ job: job.name, jobId: queued.id });
+      try {
+        const payload = job.payload.parse(stored);
+        if (first) await transact(services, (work) => first(work, payload));
+        await transact({ ...services, log }, async (work) => {
+          if (await claimJob(work, queued)) await handler(work, payload);
+        });
+      } catch (error) {
+        log.error({ err: error, attempt: queued.attempts }, 'Job failed');
+        throw error;
+      }
+    };
+  }
+
+  function repeat(job: RecurringJob, handler: RecurringHandler): void {
+    recurring.push(job);
+    register(
+      turnOf(job),
+      async (work, turn) => {
+        if ((await handler(work)) === 'more') await schedule(work, turnOf(job), turn);
+      },
+      // On its own, so that a turn that fails does not end the series.
+      (work, { period }) => scheduleNextTurn(work, job, period),
+    );
+  }
+  repeat(FORGET_FINISHED_JOBS, forgetFinishedJobs);
 
   return {
-    handle(job, handler) {
-      taskList[job.name] = (payload) =>
-        transact(services, (work) => handler(work, job.payload.parse(payload)));
-    },
-    repeat(job, handler) {
-      const turn = turnOf(job);
-      recurring.push(job);
-      taskList[job.name] = async (payload) => {
-        const { period } = turn.payload.parse(payload);
-        // On its own, so that a turn that fails does not end the series.
-        await transact(services, (work) => scheduleNextTurn(work, job, period));
-        await transact(services, async (work) => {
-          if ((await handler(work)) === 'more') await schedule(work, turn, { period });
-        });
-      };
-    },
+    handle: register,
+    repeat,
     scheduleRecurring: () =>
-      transact(services, async (work) => {
+      transact(shared, async (work) => {
         for (const job of recurring) await scheduleNextTurn(work, job);
       }),
     async start() {
-      runner = await run({ ...options, concurrency: 3, parsedCronItems: [] });
+      stopWorkers = await startWorkers(services, queue);
     },
     async runDue() {
       await sql`
@@ -56,9 +80,13 @@ export function createJobRunner(services: Services, pgPool: pg.Pool): JobRunner 
           array(select id from graphile_worker.jobs where run_at <= ${services.clock.now()}),
           run_at => now()
         )
-      `.execute(services.db);
-      await runOnce(options);
+      `.execute(db);
+      await runOnce(queue);
     },
-    stop: async () => runner?.stop(),
+    async stop() {
+      await stopWorkers?.();
+      stopWorkers = undefined;
+      if (!pool.ending) await pool.end();
+    },
   };
 }

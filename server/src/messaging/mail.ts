@@ -9,6 +9,12 @@ export interface Mailer {
 // The app waits 15 s for an answer, and should hear ours first.
 const TIMEOUT_MS = 10 * SECOND;
 
+/** A mail server's reply may quote any part of the letter, so only its number is passed on. */
+function withoutReply(error: Error & { responseCode?: number; command?: string }): never {
+  const { responseCode, command } = error;
+  throw responseCode ? new Error(`The mail server answered ${responseCode} to ${command}`) : error;
+}
+
 export function smtpMailer({ SMTP_URL, MAIL_FROM }: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
   const url = new URL(SMTP_URL);
   if (!isLoopback(url.hostname)) url.searchParams.set('requireTLS', 'true');
@@ -16,5 +22,5 @@ export function smtpMailer({ SMTP_URL, MAIL_FROM }: Pick<Settings, 'SMTP_URL' | 
     url.searchParams.set(wait, String(TIMEOUT_MS));
   }
   const transport = createTransport(url.href, { from: MAIL_FROM });
-  return { send: async (mail) => void (await transport.sendMail(mail)) };
+  return { send: async (mail) => void (await transport.sendMail(mail).catch(withoutReply)) };
 }

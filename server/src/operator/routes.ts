@@ -2,8 +2,11 @@ import { operatorRoutes } from '@frostlane/core';
 import { sql } from 'kysely';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/problems';
+import { serveMetrics } from './metrics';
 
 export function serveOperator(api: Api): void {
+  serveMetrics(api);
+
   api.answer(operatorRoutes.health, async ({ db }) => {
     await sql`select 1`.execute(db).catch(() => {
       throw new Refusal(503, { code: 'not_ready', message: 'The database does not answer' });

@@ -3,7 +3,7 @@ import { newestFirst } from '../db/page';
 import type { Api } from '../http/api';
 import { notFound } from '../http/problems';
 import { lockOwnOrder } from '../orders/lock';
-import { openTicket, replyAsUser } from './tickets';
+import { openTicket, replyAsUser, requireRoomForTicket } from './tickets';
 import { selectTickets, toTicket, viewThread } from './view';
 
 export function serveSupport(api: Api): void {
@@ -18,6 +18,7 @@ export function serveSupport(api: Api): void {
   });
 
   api.write(supportRoutes.open, async (work, { caller, body }) => {
+    await requireRoomForTicket(work, caller.id);
     if (body.orderId) await lockOwnOrder(work, body.orderId, caller);
     return openTicket(work, caller.id, body);
   });

@@ -3,10 +3,13 @@ import { conflict, notFound } from '../http/problems';
 import { notify } from '../notifications/notify';
 import { announce, STAFF } from '../realtime/announce';
 import type { Work } from '../services';
+import { lockAccount } from '../users/users';
 import { previewOf, viewThread } from './view';
 
 /** A thread is sent whole, so it has an end. */
 const MAX_MESSAGES = 200;
+/** So that one user can't bury the others in the staff's queue. */
+const MAX_OPEN_TICKETS = 50;
 
 async function addMessage(work: Work, ticketId: string, body: string, fromStaff: boolean): Promise<Thread> {
   await work.db.insertInto('ticketMessages').values({ ticketId, fromStaff, body, at: work.now }).execute();
@@ -27,6 +30,21 @@ async function setStatus({ db, now }: Work, id: string, status: TicketStatus): P
     .where('id', '=', id)
     .returning('userId')
     .executeTakeFirstOrThrow(() => notFound('ticket'));
+}
+
+/** For a ticket that a user asks for. It locks the account, so it comes before any other lock. */
+export async function requireRoomForTicket(work: Work, userId: string): Promise<void> {
+  await lockAccount(work, userId);
+  const open = await work.db
+    .selectFrom('tickets')
+    .where((ticket) => ticket.and({ userId, status: 'open' }))
+    .execute();
+  if (open.length >= MAX_OPEN_TICKETS) {
+    throw conflict(
+      'too_many_tickets',
+      `You have ${open.length} tickets waiting for an answer. Write on one of those`,
+    );
+  }
 }
 
 export async function openTicket(

@@ -50,4 +50,11 @@ create table temp_readings (
   unique (order_id, phone_time, value_c)
 );
 create index on temp_readings (order_id, at, serial);
+
+create function refuse_reading_change() returns trigger language plpgsql as $$
+begin
+  raise exception 'Temperature readings are append-only';
+end $$;
+create trigger append_only before update or delete or truncate on temp_readings
+  execute function refuse_reading_change();
 `;

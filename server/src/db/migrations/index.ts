@@ -7,6 +7,7 @@ import { payments } from './005-payments';
 import { messages } from './006-messages';
 import { places } from './007-places';
 import { office } from './008-office';
+import { jobs } from './009-jobs';
 
 const running = (script: string): Migration => ({
   up: async (db) => void (await sql.raw(script).execute(db)),
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   '006-messages': running(messages),
   '007-places': running(places),
   '008-office': running(office),
+  '009-jobs': running(jobs),
 };
