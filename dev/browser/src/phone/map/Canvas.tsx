@@ -35,7 +35,7 @@ export function Canvas(props: MapCanvasProps & { styleUrl: string }): ReactNode 
     opened.on('error', ({ error }) => console.warn(error.message));
     opened.on('style.load', () => setMap(opened));
     // After the lines and markers, whose clean-up runs later and still needs the map.
-    return () => queueMicrotask(() => opened.remove());
+    return () => void setTimeout(() => opened.remove());
   }, [interactive]);
 
   useEffect(() => {
