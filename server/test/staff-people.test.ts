@@ -24,6 +24,8 @@ test('staff suspend and reinstate a driver, correct a licence, and read earnings
   const { id } = driver;
   const newcomer = await carrier.driver({ approved: false, plate: 'NEW 77' });
   const listed = (filter) => idsIn(carrier, staffDriverRoutes.list, filter);
+  const checkedEarlier = { id: newcomer.id, plate: 'OLD 11' };
+  expect(await outcome(admin.call(staffDriverRoutes.approve, checkedEarlier))).toBe('vehicle_changed');
   expect(await listed({ list: 'to_approve' })).toEqual([newcomer.id]);
   expect(await listed({ q: 'new-77' })).toEqual([newcomer.id]);
   expect(await listed({ list: 'online' })).toEqual([id]);

@@ -5,6 +5,8 @@ import type { Read } from '../store/use-read';
 import { Button } from './Button';
 import { Failed, PageSkeleton } from './states';
 
+const LONG_TITLE = 48;
+
 interface PageProps {
   title: string;
   /** Where Back leads when the page was opened by its address. */
@@ -29,7 +31,9 @@ export function Page({ title, parent, chips, actions, fills, children }: PagePro
           {parent && (
             <Button round tone="quiet" icon={mdiChevronLeft} label="Back" onClick={() => goBack(parent)} />
           )}
-          <h1 className={`text-display font-semibold ${parent ? 'mx-1.5' : ''}`}>
+          <h1
+            className={`font-semibold ${title.length > LONG_TITLE ? 'text-title' : 'text-display'} ${parent ? 'mx-1.5' : ''}`}
+          >
             <bdi>{title}</bdi>
           </h1>
           {chips}

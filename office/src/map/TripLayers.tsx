@@ -20,6 +20,21 @@ import { useSpelling } from '../shell/context';
 import { useRead } from '../store/use-read';
 import { MapLines, MapMarker } from './layers';
 
+const PINS = [
+  {
+    stop: 'pickup',
+    label: 'Pickup',
+    icon: mdiPackageVariantClosed,
+    look: 'rounded-full border-[3px] border-ink bg-white',
+  },
+  {
+    stop: 'dropoff',
+    label: 'Drop-off',
+    icon: mdiFlagCheckered,
+    look: 'rounded-[10px] border-2 border-white bg-ink text-white',
+  },
+] as const;
+
 /** An order's stops, its priced route dotted, the track that was driven, and the way still ahead. */
 export function TripLayers({ order }: { order: Order }): ReactNode {
   const { id, route, leg } = order;
@@ -42,24 +57,13 @@ export function TripLayers({ order }: { order: Order }): ReactNode {
       <MapLines dotted color="muted" lines={route ? [route.line] : []} />
       <MapLines color={active ? 'input-line' : 'ink'} lines={track.data?.lines ?? []} />
       <MapLines color="ink" lines={ahead} />
-      <MapMarker at={order.pickup} level={2}>
-        <div
-          role="img"
-          aria-label="Pickup"
-          className="grid size-8 place-items-center rounded-full border-[3px] border-ink bg-white shadow-md"
-        >
-          <Icon path={mdiPackageVariantClosed} size={16} />
-        </div>
-      </MapMarker>
-      <MapMarker at={order.dropoff} level={2}>
-        <div
-          role="img"
-          aria-label="Drop-off"
-          className="grid size-8 place-items-center rounded-[10px] border-2 border-white bg-ink text-white shadow-md"
-        >
-          <Icon path={mdiFlagCheckered} size={16} />
-        </div>
-      </MapMarker>
+      {PINS.map(({ stop, label, icon, look }) => (
+        <MapMarker key={stop} at={order[stop]} level={2}>
+          <div role="img" aria-label={label} className={`grid size-8 place-items-center shadow-md ${look}`}>
+            <Icon path={icon} size={16} />
+          </div>
+        </MapMarker>
+      ))}
     </>
   );
 }

@@ -1,5 +1,6 @@
-import { staffDriverRoutes, type VehicleLimits } from '@frostlane/core';
+import { type Approval, staffDriverRoutes } from '@frostlane/core';
 import type { Api } from '../http/api';
+import { conflict } from '../http/problems';
 import { notify } from '../notifications/notify';
 import { announce } from '../realtime/announce';
 import type { Work } from '../services';
@@ -16,14 +17,18 @@ function announceDriver(work: Work, id: string): void {
 const tellDriver = (work: Work, id: string, title: string, body = 'Go online to see jobs.'): Promise<void> =>
   notify(work, [id], { kind: 'account', title, body });
 
-async function approveVehicle(work: Work, id: string, limits: Partial<VehicleLimits>): Promise<void> {
-  const { vehicleType, approved } = await lockDriver(work, id);
+async function approveVehicle(work: Work, id: string, approval: Approval): Promise<void> {
+  const driver = await lockDriver(work, id);
+  const { plate = driver.plate, vehicleType = driver.vehicleType, ...limits } = approval;
+  if (plate !== driver.plate || vehicleType !== driver.vehicleType) {
+    throw conflict('vehicle_changed', 'The driver has just changed their vehicle. Check the new one first');
+  }
   await work.db
     .updateTable('vehicles')
     .set({ ...(await limitsOfType(work, vehicleType)), ...limits, approved: true })
     .where('driverId', '=', id)
     .execute();
-  if (!approved) await tellDriver(work, id, 'Your vehicle is approved');
+  if (!driver.approved) await tellDriver(work, id, 'Your vehicle is approved');
   announceDriver(work, id);
 }
 

@@ -6,14 +6,16 @@ import {
   type PageQuery,
   spellPlate,
 } from '@frostlane/core';
-import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, expressionBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Caller } from '../auth/sessions';
 import { numbersInCursor, toPage } from '../db/page';
 import type { Tables } from '../db/tables';
 import type { Context } from '../services';
+import { lastReadingColumn } from '../temperature/view';
+import { lastPingColumn } from '../tracking/view';
 import { matchesPerson, partyColumn } from '../users/people';
 import { matchesSearch } from './search';
-import { selectSummaries, toSummary } from './view';
+import { toSummary } from './view';
 
 type Condition = Expression<SqlBool>;
 
@@ -27,50 +29,64 @@ const LISTS: Record<NonNullable<OrderFilter['list']>, Condition> = {
   unpaid: isUnpaidDelivery,
 };
 
-const FEW_PEOPLE = 200;
+const FEW_PEOPLE = 50;
 
-async function matchesAnything({ db }: Context, typed: string): Promise<Condition> {
+async function waysToMatch({ db }: Context, typed: string): Promise<Condition[]> {
   const matching = db.selectFrom('users').select('id').where(matchesPerson(typed));
-  const found = await matching.limit(FEW_PEOPLE + 1).execute();
-  // Only ids that are spelt out can use an index. With many, any stretch of orders soon fills a page.
-  const people = found.length > FEW_PEOPLE ? matching : found.map(({ id }) => id);
-  return order.or([
-    matchesSearch(typed),
-    order('vehiclePlate', '=', spellPlate(typed)),
-    ...(found.length > 0 ? [order('customerId', 'in', people), order('driverId', 'in', people)] : []),
-  ]);
+  const found = await matching
+    .select('role')
+    .limit(FEW_PEOPLE + 1)
+    .execute();
+  // With many people, any stretch of orders soon fills a page.
+  const byPeople =
+    found.length > FEW_PEOPLE
+      ? [order('customerId', 'in', matching).or('driverId', 'in', matching)]
+      : found.map(({ id, role }) => order(role === 'driver' ? 'driverId' : 'customerId', '=', id));
+  return [matchesSearch(typed), order('vehiclePlate', '=', spellPlate(typed)), ...byPeople];
 }
 
-export async function passesFilter(
+/** Selects one page and one order more, latest pickup first. The caller chooses the columns. */
+export type SelectPage = (page: PageQuery) => SelectQueryBuilder<Tables, 'orders', object>;
+
+export async function filterOrders(
   context: Context,
   { q, list, from, to, ...exact }: OrderFilter,
-): Promise<Condition> {
+): Promise<SelectPage> {
   const zone = context.settings.TIME_ZONE;
   const conditions: Condition[] = [order.and(exact)];
-  if (q) conditions.push(await matchesAnything(context, q));
   if (list) conditions.push(LISTS[list]);
   if (from) conditions.push(order('scheduledAt', '>=', boundsOfDay(zone, from).start));
   if (to) conditions.push(order('scheduledAt', '<', boundsOfDay(zone, to).end));
-  return order.and(conditions);
+  const ways = q && (await waysToMatch(context, q));
+
+  return ({ cursor, limit }) => {
+    const [last] = numbersInCursor(cursor, 1);
+    const earlier = sql<SqlBool>`
+      (scheduled_at, orders.serial) < (select scheduled_at, serial from orders where serial = ${last})`;
+    const page = context.db
+      .selectFrom('orders')
+      .orderBy('scheduledAt', 'desc')
+      .orderBy('orders.serial', 'desc')
+      .limit(limit + 1);
+    const filtered = page.where(order.and(cursor ? [...conditions, earlier] : conditions));
+    if (!ways) return filtered;
+
+    // A page for each way, from its own index. Joined by "or", a rare match would read every order.
+    const pages = ways.map((way) => filtered.select('orders.serial').where(way));
+    return page.where('orders.serial', '=', sql<number>`any(array(${sql.join(pages, sql` union `)}))`);
+  };
 }
 
-/** Latest pickup first. */
-export async function pageOfOrders(
-  { db }: Context,
-  filter: Condition,
-  { cursor, limit }: PageQuery,
+export async function listAllOrders(
+  context: Context,
+  { cursor, limit, ...filter }: OrderFilter & PageQuery,
   viewer: Caller,
 ): Promise<Page<ListedOrder>> {
-  const [last] = numbersInCursor(cursor, 1);
-  const earlier = sql<SqlBool>`
-    (scheduled_at, serial) < (select scheduled_at, serial from orders where serial = ${last})`;
-  const rows = await selectSummaries(db)
+  const selectPage = await filterOrders(context, filter);
+  const rows = await selectPage({ cursor, limit })
+    .selectAll()
+    .select([lastReadingColumn, lastPingColumn])
     .select([partyColumn('customerId').$notNull().as('customer'), partyColumn('driverId').as('driver')])
-    .where(filter)
-    .$if(last !== undefined, (orders) => orders.where(earlier))
-    .orderBy('scheduledAt', 'desc')
-    .orderBy('serial', 'desc')
-    .limit(limit + 1)
     .execute();
   return toPage(rows, limit, (row) => ({
     ...toSummary(row, viewer),

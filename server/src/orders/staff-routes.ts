@@ -7,16 +7,14 @@ import { closeAlert } from '../temperature/open-alerts';
 import { ordersCsv } from './csv';
 import { lockOrder } from './lock';
 import { moveOrder } from './move';
-import { pageOfOrders, passesFilter } from './staff-list';
+import { listAllOrders } from './staff-list';
 import { viewOrderAsStaff } from './staff-view';
 import { trackOf } from './track';
 
 export function serveStaffOrders(api: Api): void {
   const routes = staffOrderRoutes;
-  api.answer(routes.list, async (context, { caller, query: { cursor, limit, ...filter } }) =>
-    pageOfOrders(context, await passesFilter(context, filter), { cursor, limit }, caller),
-  );
-  api.download(routes.csv, (context, { caller, query }) => ordersCsv(context, query, caller));
+  api.answer(routes.list, (context, { caller, query }) => listAllOrders(context, query, caller));
+  api.download(routes.csv, (context, { query }) => ordersCsv(context, query));
   api.answer(routes.get, (context, { caller, params }) => viewOrderAsStaff(context, params.id, caller));
   api.answer(routes.track, async (context, { params }) => ({ lines: await trackOf(context, params.id) }));
   api.answer(routes.fittingDrivers, async (context, { params }) => ({

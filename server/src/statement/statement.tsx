@@ -28,15 +28,15 @@ export async function monthlyStatement(
   const figures = await readMonth(context, customerId, month);
   const { unpaid, unpaidBefore } = figures.deliveries;
   const { TIME_ZONE, CURRENCY } = context.settings;
-  const inZone = { in: tz(TIME_ZONE) };
+  const calendar = new Intl.DateTimeFormat('en-GB', { timeZone: TIME_ZONE, day: 'numeric', month: 'short' });
   const spelling: Spelling = {
     money: (amount) => formatMoney(amount, CURRENCY),
-    day: (at) => format(at, 'd MMM', inZone),
+    day: (at) => calendar.format(new Date(at)),
   };
 
   return printablePage({
     title: `Statement ${customer.transferReference} ${format(parseISO(month), 'MMMM yyyy')}`,
-    subtitle: `Issued on ${format(context.now, 'd MMMM yyyy', inZone)}`,
+    subtitle: `Issued on ${format(context.now, 'd MMMM yyyy', { in: tz(TIME_ZONE) })}`,
     style: STYLE,
     body: (
       <>

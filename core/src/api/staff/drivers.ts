@@ -4,7 +4,7 @@ import { earningsQuery, earningsSchema, pastJobsQuery } from '../earnings';
 import { orderSummarySchema } from '../order-shapes';
 import { defineRoutes } from '../route';
 import { idParams, pageOf } from '../shapes';
-import { driverStateSchema, userSchema } from '../users';
+import { driverProfileInput, driverStateSchema, userSchema } from '../users';
 import { peopleQuery, personSchema, reasonInput, staffAction, staffRead } from './shapes';
 
 export const vehicleLimitsInput = z.object({
@@ -12,6 +12,12 @@ export const vehicleLimitsInput = z.object({
   maxPallets: palletsField,
   minTempC: temperatureField,
 });
+
+/** `plate` and `vehicleType` are those that staff checked. The driver may have changed them since. */
+const approvalInput = vehicleLimitsInput
+  .extend(driverProfileInput.pick({ plate: true, vehicleType: true }).shape)
+  .partial();
+export type Approval = z.output<typeof approvalInput>;
 
 const driversQuery = peopleQuery.extend({
   /** `licence` is those whose licence has expired or is about to. */
@@ -59,7 +65,7 @@ export const staffDriverRoutes = defineRoutes({
     path: '/staff/drivers/:id/approve',
     summary: "Approve a driver. Limits that are left out are those of the vehicle's type",
     logged: { as: 'Approved a vehicle', user: 'id' },
-    body: vehicleLimitsInput.partial(),
+    body: approvalInput,
     response: userSchema,
   },
   suspend: {

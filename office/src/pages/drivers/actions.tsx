@@ -5,7 +5,7 @@ import { Field } from '../../components/form';
 import { LimitFields } from '../../components/vehicles';
 
 export function DriverActions({ id, driver }: { id: string; driver: DriverState }): ReactNode {
-  const { plate, approved, suspended, licenceExpiry, maxWeightKg, maxPallets, minTempC } = driver;
+  const { plate, approved, suspended, licenceExpiry } = driver;
   const approval = approved
     ? {
         label: 'Change limits',
@@ -53,7 +53,7 @@ export function DriverActions({ id, driver }: { id: string; driver: DriverState 
       <Action
         {...approval}
         route={staffDriverRoutes.approve}
-        start={{ id, maxWeightKg, maxPallets, minTempC }}
+        start={{ id, ...driver }}
         tone={approved ? 'plain' : 'primary'}
         effect="The driver is offered only loads that are within these limits."
       >

@@ -11,7 +11,7 @@ import { MovementsTable } from './MovementsTable';
 
 export function MoneyPage(): ReactNode {
   const { money } = useSpelling();
-  const totals = useRead(staffMoneyRoutes.totals, undefined, { follows: ['wallet'] }).data;
+  const totals = useRead(staffMoneyRoutes.totals, undefined, { follows: ['wallet', 'order'] }).data;
   return (
     <Page title="Money">
       <Figures

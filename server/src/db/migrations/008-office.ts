@@ -38,7 +38,7 @@ create index on orders (driver_id, scheduled_at, serial);
 create index on orders (scheduled_at, serial) where finished_at is null;
 create index on orders (scheduled_at, serial) where flagged;
 create index on orders (scheduled_at, serial) where status = 'delivered' and payment_status = 'unpaid';
-create index on orders (vehicle_plate);
+create index on orders (vehicle_plate, scheduled_at, serial);
 
 -- Today's figures, and monthly statements.
 create index on orders (finished_at) where status = 'delivered';
