@@ -2,9 +2,9 @@ import { notificationRoutes, toRequest } from '@frostlane/core';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import type { Storage } from '../../services/device';
+import { useUser } from '../../store/endpoints/account';
 import { onForeground } from '../connection';
 import { type Feature, type Session, useSession } from '../session';
-import { useUser } from '../../store/endpoints/account';
 import { type PushAccess, pushChanged, selectPush } from './slice';
 
 const storageKey = (userId: string): string => `push/${userId}`;

@@ -13,7 +13,6 @@ export const account = {
     title: 'Preferred payment',
     body: 'New orders start with this. You can change it on any order.',
     last: 'Same as your last order',
-    useLast: 'Same as my last order',
   },
   notificationsOn: 'Alerts as things happen',
   notificationsOff: 'Silent. The bell still has them.',

@@ -2,10 +2,15 @@ export const deletion = {
   title: 'Delete account',
   blocked: {
     customer: {
-      title: '{{number}} is still active. It must be delivered or cancelled first.',
+      title: '{{number}} is still active',
+      detail: 'You can delete your account once it is delivered or cancelled.',
       open: 'Open order',
     },
-    driver: { title: '{{number}} is still yours. Finish it or hand it back first.', open: 'Open job' },
+    driver: {
+      title: '{{number}} is still yours',
+      detail: 'You can delete your account once you finish it or hand it back.',
+      open: 'Open job',
+    },
   },
   balance: '{{amount}} is still in your wallet',
   unpaid_one: 'You owe {{amount}} for {{count}} delivery',

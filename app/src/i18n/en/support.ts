@@ -23,6 +23,6 @@ export const support = {
   answer: 'Your message',
   next: {
     open: 'We have your message, and will answer here.',
-    closed: 'This ticket is closed. Write again to reopen it.',
+    closed: 'It’s closed. Write again to reopen it.',
   },
 } as const;

@@ -1,6 +1,7 @@
 import type { PaymentMethod } from '@frostlane/core';
 import { type ReactNode, useState } from 'react';
-import { Button } from '../../../components/Button';
+import { OptionCard, OptionMark } from '../../../components/form/OptionCard';
+import { Icon } from '../../../components/Icon';
 import { NeedsConnection } from '../../../components/NeedsConnection';
 import { FailureNotice } from '../../../components/Notice';
 import { PaymentMethodPicker } from '../../../components/order/PaymentMethodPicker';
@@ -26,14 +27,17 @@ function PaymentSheet({ onClose }: { onClose(): void }): ReactNode {
       <FailureNotice error={error} />
       <NeedsConnection />
       <PaymentMethodPicker value={shown.preferredPayment} onChange={choose} />
-      <Button
-        kind="outline"
-        size="small"
-        icon="history"
-        label={t('account.payment.useLast')}
-        disabled={!online}
+      <OptionCard
+        chosen={!shown.preferredPayment}
         onPress={() => choose(null)}
-      />
+        className="flex-row items-center gap-3"
+      >
+        <Icon name="history" />
+        <Text variant="strong" className="flex-1">
+          {t('account.payment.last')}
+        </Text>
+        <OptionMark chosen={!shown.preferredPayment} />
+      </OptionCard>
     </Sheet>
   );
 }

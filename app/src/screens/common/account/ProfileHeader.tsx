@@ -20,7 +20,7 @@ export function ProfileHeader(): ReactNode {
   const { name, phone, businessName, driver } = useUser();
   return (
     <View className="items-center pb-1">
-      <View className="mb-2 px-7">
+      <View className="mb-2 px-9">
         <Avatar large name={name} />
         <View className="absolute bottom-0 right-0">
           <RoundButton

@@ -4,7 +4,7 @@ import {
   followNotifications,
   keepPushRegistered,
   useArrivals,
-  useLatestNotifications,
+  useRecentArrivals,
 } from '../../../features/notifications';
 import { useDevice, useFeature } from '../../../features/session';
 import { useRootNavigation } from '../../../routes/root-navigation';
@@ -14,11 +14,11 @@ import { useOpenNotification } from './use-open-notification';
 
 function useOpenedPush(): void {
   const { push } = useDevice();
-  const latest = useLatestNotifications();
+  const recent = useRecentArrivals();
   const open = useOpenNotification();
   const { openScreen } = useRootNavigation();
   const onMessage = useEffectEvent(({ title, body }: PushMessage) => {
-    const notification = latest?.find((each) => each.title === title && each.body === body);
+    const notification = recent.findLast((each) => each.title === title && each.body === body);
     if (notification) open(notification);
     else openScreen('Inbox');
   });

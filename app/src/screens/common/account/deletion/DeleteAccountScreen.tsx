@@ -11,12 +11,13 @@ import { t } from '../../../../i18n';
 import { useUser } from '../../../../store/endpoints/account';
 import { useLooseEndsQuery } from '../../../../store/endpoints/deletion';
 import { Points } from '../Points';
-import { BlockingOrder, MoneyToSettle } from './loose-ends';
+import { BlockedDialog, BlockedNotice, MoneyToSettle } from './loose-ends';
 import { useDeleteAccount } from './use-delete-account';
 
 function LastQuestion({ onClose }: { onClose(): void }): ReactNode {
   const { confirm, deleting, failure } = useDeleteAccount();
   const { orderId, orderNumber } = failure?.details ?? {};
+  if (orderId && orderNumber) return <BlockedDialog id={orderId} number={orderNumber} onClose={onClose} />;
   return (
     <Dialog
       icon="trash-can-outline"
@@ -25,11 +26,7 @@ function LastQuestion({ onClose }: { onClose(): void }): ReactNode {
       confirm={{ kind: 'danger', label: t('deletion.confirm'), busy: deleting, onPress: confirm }}
       dismiss={{ label: t('deletion.keep'), onPress: onClose }}
     >
-      {orderId && orderNumber ? (
-        <BlockingOrder id={orderId} number={orderNumber} />
-      ) : (
-        <FailureNotice error={failure} />
-      )}
+      <FailureNotice error={failure} />
     </Dialog>
   );
 }
@@ -55,7 +52,7 @@ export function DeleteAccountScreen(): ReactNode {
       <Loadable query={looseEnds}>
         {(ends) => (
           <>
-            {ends.blockingOrder ? <BlockingOrder {...ends.blockingOrder} /> : <MoneyToSettle {...ends} />}
+            {ends.blockingOrder ? <BlockedNotice {...ends.blockingOrder} /> : <MoneyToSettle {...ends} />}
             <Points
               icon="eraser"
               title={t('deletion.goes.title', { days: ERASED_WITHIN_DAYS })}

@@ -1,18 +1,44 @@
 import { compareMoney, ERASED_WITHIN_DAYS, formatMoney, type LooseEnds } from '@frostlane/core';
 import type { ReactNode } from 'react';
+import { Button, type ButtonProps } from '../../../../components/Button';
+import { Dialog } from '../../../../components/Dialog';
 import { Notice } from '../../../../components/Notice';
 import { t } from '../../../../i18n';
 import { useUser } from '../../../../store/endpoints/account';
 import { useOpenOrder } from '../../notifications/use-open-notification';
 
-export function BlockingOrder({ id, number }: { id: string; number: string }): ReactNode {
+type BlockingOrder = NonNullable<LooseEnds['blockingOrder']>;
+
+function useBlock({ id, number }: BlockingOrder): { title: string; detail: string; open: ButtonProps } {
   const openOrder = useOpenOrder();
-  const role = useUser().driver ? 'driver' : 'customer';
+  const words = `deletion.blocked.${useUser().driver ? 'driver' : 'customer'}` as const;
+  return {
+    title: t(`${words}.title`, { number }),
+    detail: t(`${words}.detail`),
+    open: { label: t(`${words}.open`), onPress: () => openOrder(id) },
+  };
+}
+
+export function BlockedNotice(order: BlockingOrder): ReactNode {
+  const { open, ...words } = useBlock(order);
   return (
-    <Notice
-      tone="danger"
-      title={t(`deletion.blocked.${role}.title`, { number })}
-      action={{ label: t(`deletion.blocked.${role}.open`), onPress: () => openOrder(id) }}
+    <>
+      <Notice tone="danger" {...words} />
+      <Button kind="outline" size="small" {...open} />
+    </>
+  );
+}
+
+/** For an order that was made after the page had looked for one. */
+export function BlockedDialog({ onClose, ...order }: BlockingOrder & { onClose(): void }): ReactNode {
+  const { title, detail, open } = useBlock(order);
+  return (
+    <Dialog
+      icon="truck-alert-outline"
+      title={title}
+      body={detail}
+      confirm={open}
+      dismiss={{ label: t('common.close'), onPress: onClose }}
     />
   );
 }
