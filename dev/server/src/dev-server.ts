@@ -13,7 +13,9 @@ export function explainBusyPort(error: NodeJS.ErrnoException & { port?: number }
 }
 
 /** The server on the development database, with its sample data and its timers running. */
-export async function startDevServer(): Promise<{ server: LocalServer; mailbox: Mailbox; port: number }> {
+export async function startDevServer(
+  host: string = '127.0.0.1',
+): Promise<{ server: LocalServer; mailbox: Mailbox; port: number }> {
   await ensureDevDatabase();
   const { PORT } = readSettings(settingsSchema.pick({ PORT: true }), process.env);
   const mailbox = await openMailbox();
@@ -21,9 +23,11 @@ export async function startDevServer(): Promise<{ server: LocalServer; mailbox: 
   await Promise.all([addSampleWeek(parts), buildWorkspace('office')]);
 
   const clock = { now: () => new Date() };
-  const server = await startLocalServer({ ...parts, clock, settings: { PORT: String(PORT) } }).catch(
-    explainBusyPort,
-  );
+  const server = await startLocalServer({
+    ...parts,
+    clock,
+    settings: { HOST: host, PORT: String(PORT) },
+  }).catch(explainBusyPort);
   await server.jobs.start();
   return { server, mailbox, port: PORT };
 }

@@ -1,3 +1,4 @@
+import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -16,4 +17,17 @@ export function expoCommand(
     [EXPO_CLI, ...args],
     { cwd: project, env: { ...process.env, ...STAY_LOCAL, ...settings } },
   ];
+}
+
+/** Runs `expo start` for as long as this process lives. If it fails, so does this process. */
+export function startBundler(
+  project: string,
+  args: string[],
+  settings: NodeJS.ProcessEnv,
+  output: 'ignore' | 'inherit' = 'ignore',
+): void {
+  const [node, command, options] = expoCommand(project, ['start', ...args], settings);
+  const bundler = spawn(node, command, { ...options, stdio: ['ignore', output, 'inherit'] });
+  process.on('exit', () => bundler.kill());
+  bundler.on('exit', (code) => code && process.exit(code));
 }

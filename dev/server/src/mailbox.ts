@@ -18,6 +18,7 @@ export interface Mailbox {
   sms: Sms;
   /** Oldest first. */
   letters: Letter[];
+  onLetter?(letter: Letter): void;
   /** While true, e-mail and texts are refused. */
   down: boolean;
   /** The newest sign-in code sent to an address. */
@@ -28,7 +29,9 @@ export interface Mailbox {
 export async function openMailbox(): Promise<Mailbox> {
   function receive(letter: Omit<Letter, 'at'>): void {
     if (mailbox.down) throw new Error('The mailbox is down');
-    mailbox.letters.push({ ...letter, at: new Date().toISOString() });
+    const stamped = { ...letter, at: new Date().toISOString() };
+    mailbox.letters.push(stamped);
+    mailbox.onLetter?.(stamped);
   }
 
   const smtp = new SMTPServer({

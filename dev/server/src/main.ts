@@ -1,10 +1,9 @@
-import { spawn } from 'node:child_process';
 import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { runProgram, stopOnSignal } from '@frostlane/server';
 import { openDesk } from './desk/desk';
 import { explainBusyPort, startDevServer } from './dev-server';
-import { expoCommand } from './expo';
+import { startBundler } from './expo';
 
 const BROWSER_PROJECT = fileURLToPath(new URL('../../browser', import.meta.url));
 
@@ -22,12 +21,7 @@ await runProgram(async () => {
 
   console.log('Building the app. The first time takes about a minute.');
   const pagePort = String(port + 4);
-  const [node, args, options] = expoCommand(BROWSER_PROJECT, ['start', '--localhost', '--port', pagePort], {
-    EXPO_PUBLIC_DESK_URL: desk.url,
-  });
-  const bundler = spawn(node, args, { ...options, stdio: ['ignore', 'ignore', 'inherit'] });
-  process.on('exit', () => bundler.kill());
-  bundler.on('exit', (code) => code && process.exit(code));
+  startBundler(BROWSER_PROJECT, ['--localhost', '--port', pagePort], { EXPO_PUBLIC_DESK_URL: desk.url });
   stopOnSignal(async () => void (await Promise.all([desk.close(), server.close()])));
 
   await warmUp(`http://localhost:${pagePort}`);
