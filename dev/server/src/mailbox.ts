@@ -46,6 +46,8 @@ export async function openMailbox(): Promise<Mailbox> {
         .then(() => done(), done);
     },
   });
+  // A sender that dies in mid-letter is no fault of the mailbox.
+  smtp.on('error', () => {});
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
