@@ -6,6 +6,9 @@ import { buildServer } from './server';
 import { readSettings, settingsSchema } from './settings';
 import { runProgram, StartupError, stopOnSignal } from './startup';
 
+// The query builder's frames alone fill the usual ten.
+Error.stackTraceLimit = 25;
+
 await runProgram(async () => {
   const settings = readSettings(settingsSchema, process.env);
   const server = await buildServer({

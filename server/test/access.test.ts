@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as core from '@frostlane/core';
 import { expect } from 'vitest';
 import { COLD_STORE } from './support/carrier';
+import { DECLARED } from './support/declared-routes';
 import { jobAt, timeIn } from './support/driving';
 import { test } from './support/fixtures';
 
@@ -24,13 +25,6 @@ const OPEN_TO_ALL = [
 const OPEN_TO_ANY_ACCOUNT =
   /^(GET \/geo\/\w+|\w+ \/vehicles\/\w+|\w+ \/me|POST \/me\/(deletion|device)|POST \/auth\/sign-out)$/;
 const FOR_ADMINS = /^(POST|PUT|DELETE) \/staff\/(members|tariffs|terms)/;
-
-const DECLARED = new Map(
-  Object.entries(core)
-    .filter(([name]) => name.endsWith('Routes'))
-    .flatMap(([, routes]) => Object.values(routes))
-    .map((route) => [`${route.method} ${route.path}`, route]),
-);
 
 const asGet = (name) => name.replace(/^HEAD/, 'GET');
 const guarded = ({ server }) => server.routes.filter((name) => !OPEN_TO_ALL.includes(asGet(name)));

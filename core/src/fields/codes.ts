@@ -29,7 +29,7 @@ export const formatOrderNumber = (serial: number): string => `FL-${serial}`;
 
 /** The serial in "10482", "fl-10482" or "#FL 10482". */
 export function parseOrderNumber(typed: string): number | undefined {
-  const digits = /^#?\s*(?:fl)?[\s\p{Pd}]*(\d{1,9})$/iu.exec(tidy(typed))?.[1];
+  const digits = /^#?(?:\s*fl)?[\s\p{Pd}]*(\d{1,9})$/iu.exec(tidy(typed))?.[1];
   return digits ? Number(digits) : undefined;
 }
 

@@ -7,9 +7,9 @@ import { tooOften } from './problems';
 
 // These limits protect one process, so each process counts for itself.
 
-export const MOST_SOCKETS = 50;
+const MOST_SOCKETS = 50;
 /** Ten times the allowance of pings, past which a phone is only told `too_often`. */
-export const MOST_MESSAGES = { points: 2000, duration: 10 };
+const MOST_MESSAGES = { points: 2000, duration: 10 };
 
 export function requestLimit({ settings, clock }: Services): (userId: string) => Promise<unknown> {
   const requests = new RateLimiterMemory({ points: settings.REQUESTS_PER_USER_MINUTE, duration: 60 });

@@ -12,11 +12,12 @@ export type LoggedError = { type: string; message: string; stack: string; [field
  */
 export function describeError(thrown: unknown): LoggedError {
   const error: NodeJS.ErrnoException = thrown instanceof Error ? thrown : new Error(String(thrown));
+  const frames = new Set(error.stack?.replace(error.message, '').match(/(?<=^ +)at .*/gm));
   return {
     type: error.constructor.name,
     code: error.code,
     message: error.message.slice(0, 500).replace(PERSONAL, '…'),
-    stack: (error.stack?.replace(error.message, '').match(/(?<=^ +)at .*/gm) ?? []).join('\n'),
+    stack: [...frames].filter((frame, depth) => depth === 0 || !frame.includes('node_modules')).join('\n'),
     ...(error instanceof pg.DatabaseError && { table: error.table, constraint: error.constraint }),
     ...(error.cause !== undefined && { cause: describeError(error.cause) }),
   };
