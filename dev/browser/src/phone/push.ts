@@ -25,7 +25,9 @@ export function browserPush(phone: string): PushChannel {
     },
     async show(title, body) {
       const note = showSystemNote(`The phone notifies: ${title}. ${body}`);
-      note.style.pointerEvents = 'auto';
+      // It takes taps, so it keeps clear of the screen's main action.
+      Object.assign(note.style, { pointerEvents: 'auto', bottom: '180px' });
+      for (const earlier of shown) earlier.hidden = true;
       note.addEventListener('click', () => {
         note.remove();
         open?.({ title, body });
