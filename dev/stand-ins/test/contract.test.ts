@@ -157,6 +157,12 @@ describe.each([
   test('deletes an account once no order is active', async () => {
     const { email, book, call } = await parties.customer();
     const { id, number } = await book();
+    expect(await call(deletionRoutes.looseEnds)).toEqual({
+      blockingOrder: { id, number },
+      walletBalance: '0.00',
+      openInvoices: { count: 0, total: '0.00' },
+      currency: 'USD',
+    });
     const details = { orderId: id, orderNumber: number };
     await refused(call(deletionRoutes.request), { status: 409, code: 'order_active', details });
     await call(orderRoutes.cancel, { id });

@@ -1,6 +1,16 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { authRoutes, deletionRoutes, isFinished, notificationRoutes, userRoutes } from '@frostlane/core';
-import { TARIFFS } from './catalogue';
+import {
+  authRoutes,
+  deletionRoutes,
+  isFinished,
+  type LooseEnds,
+  notificationRoutes,
+  paymentActions,
+  sumMoney,
+  userRoutes,
+} from '@frostlane/core';
+import { CURRENCY, TARIFFS } from './catalogue';
+import { balanceOf } from './order-changes';
 import { type Account, now, ordersOf, type Records } from './records';
 import { invalid, refuse } from './refusals';
 import type { Serve } from './router';
@@ -23,6 +33,17 @@ function addAccount({ accounts }: Records, authSubject: string): Account {
   };
   accounts.unshift(account);
   return account;
+}
+
+function looseEndsOf(records: Records, account: Account): LooseEnds {
+  const orders = ordersOf(records, account);
+  const owed = orders.filter((order) => !account.driver && paymentActions(order).includes('settle'));
+  return {
+    blockingOrder: orders.find(({ status }) => !isFinished(status)) ?? null,
+    walletBalance: account.driver ? '0.00' : balanceOf(records, account).available,
+    openInvoices: { count: owed.length, total: sumMoney(owed.map(({ priceQuote }) => priceQuote)) },
+    currency: CURRENCY,
+  };
 }
 
 export function serveAccounts(serve: Serve, records: Records): void {
@@ -57,8 +78,10 @@ export function serveAccounts(serve: Serve, records: Records): void {
 
   serve(notificationRoutes.registerDevice, () => ({}));
 
+  serve(deletionRoutes.looseEnds, (_, caller) => looseEndsOf(records, caller));
+
   serve(deletionRoutes.request, (_, caller) => {
-    const active = ordersOf(records, caller).find(({ status }) => !isFinished(status));
+    const active = looseEndsOf(records, caller).blockingOrder;
     if (active) refuse(409, 'order_active', { details: { orderId: active.id, orderNumber: active.number } });
     Object.assign(caller, { authSubject: null, tokens: [] });
     return { deletionRequestedAt: now() };
