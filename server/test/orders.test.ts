@@ -1,4 +1,4 @@
-import { orderRoutes } from '@frostlane/core';
+import { DAY, orderRoutes } from '@frostlane/core';
 import { expect } from 'vitest';
 import { COLD_STORE, MARKET } from './support/carrier';
 import { test } from './support/fixtures';
@@ -109,4 +109,23 @@ test('Book again offers each trip once, as it was last booked', async ({ carrier
   const { items, lastPaymentMethod } = await customer.call(orderRoutes.repeats);
   expect([ids(items), lastPaymentMethod]).toEqual([ids([latest, frozen, back]), 'invoice']);
   expect(await carrier.book(customer, items[0])).toMatchObject({ ...kept, reference: null });
+});
+
+test('a search pages through months of orders, latest pickup first, and misses none', async ({ carrier }) => {
+  const customer = await carrier.customer();
+  const wanted = [];
+  for (const daysAgo of [-13, 0, 6, 13, 14, 40, 62, 63, 400]) {
+    const { id } = await carrier.book(customer, { reference: daysAgo < 40 ? 'PO-7781' : 'PO-7781/old' });
+    const scheduledAt = new Date(+carrier.clock.now() - daysAgo * DAY);
+    await carrier.db.updateTable('orders').set({ scheduledAt }).where('id', '=', id).execute();
+    wanted.push(id);
+  }
+  await carrier.book(customer, { reference: 'XO-7781' });
+
+  async function search(q, limit, cursor = undefined) {
+    const { items, next } = await customer.call(orderRoutes.list, { q, limit, cursor });
+    return [...ids(items), ...(next ? await search(q, limit, next) : [])];
+  }
+  for (const limit of [1, 2, 4, 30]) expect(await search('po-7781', limit)).toEqual(wanted);
+  expect(await search('7781/old', 2)).toEqual(wanted.slice(5));
 });

@@ -49,7 +49,13 @@ export function listDrivers(
   if (list === 'online' || list === 'suspended') drivers = drivers.where(list, '=', true);
   if (q) {
     const hasPlate = hasEachWord(sql`fold_text(plate)`, spellPlate(q) || q);
-    drivers = drivers.where(({ or }) => or([matchesPerson(q), hasPlate]));
+    const byName = context.db
+      .selectFrom('users')
+      .select('id')
+      .where('role', '=', 'driver')
+      .where(matchesPerson(q));
+    const byPlate = context.db.selectFrom('vehicles').select('driverId as id').where(hasPlate);
+    drivers = drivers.where('users.id', 'in', byName.union(byPlate));
   }
   return newestFirst(drivers, 'users.serial', page, toDriver);
 }

@@ -6,11 +6,12 @@ import { toPage } from '../db/page';
 import type { Download } from '../http/api';
 import type { Context } from '../services';
 import { partyColumn } from '../users/people';
-import { filterOrders, type SelectPage } from './staff-list';
+import type { PageOfOrders } from './search';
+import { filterOrders } from './staff-list';
 
 const ORDERS_AT_A_TIME = 250;
 
-const selectCells = (orders: ReturnType<SelectPage>) =>
+const selectCells = (orders: PageOfOrders) =>
   orders
     .select(['serial', 'status', 'createdAt', 'scheduledAt', 'finishedAt', 'reference', 'distanceKm'])
     .select(['description', 'tempClass', 'weightKg', 'pallets', 'flagged', 'vehicleType', 'vehiclePlate'])
@@ -69,7 +70,7 @@ export async function ordersCsv(context: Context, filter: OrderFilter): Promise<
     yield toCsv([Object.keys(columns)], true);
     let cursor: string | undefined;
     do {
-      const orders = await selectCells(selectPage({ cursor, limit: ORDERS_AT_A_TIME })).execute();
+      const orders = await selectCells(await selectPage({ cursor, limit: ORDERS_AT_A_TIME })).execute();
       const page = toPage(orders, ORDERS_AT_A_TIME, (order) => cells.map((cell) => cell(order)));
       yield toCsv(page.items);
       cursor = page.next ?? undefined;

@@ -1,34 +1,46 @@
 import type { OrderListQuery, OrderSummary, Page } from '@frostlane/core';
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import type { Caller } from '../auth/sessions';
-import { newestFirst } from '../db/page';
+import { newestFirst, toPage } from '../db/page';
+import type { Tables } from '../db/tables';
 import type { Context } from '../services';
-import { matchesSearch } from './search';
-import { withLatestPing } from '../tracking/view';
-import { selectSummaries, toSummary } from './view';
+import { lastReadingColumn } from '../temperature/view';
+import { lastPingColumn, withLatestPing } from '../tracking/view';
+import { latestPickupFirst, searchOrders } from './search';
+import { selectSummaries, type SummaryRow, toSummary } from './view';
 
-const ownerColumn = ({ role }: Caller): 'driverId' | 'customerId' =>
-  role === 'driver' ? 'driverId' : 'customerId';
-
-export function listOrders(
-  { db, fleet }: Context,
-  caller: Caller,
-  query: OrderListQuery,
-): Promise<Page<OrderSummary>> {
-  let own = selectSummaries(db).where(ownerColumn(caller), '=', caller.id);
-  if (query.list) own = own.where('finishedAt', query.list === 'past' ? 'is not' : 'is', null);
-  if (query.list === 'live') own = own.where('startedAt', 'is not', null);
-  if (query.q) own = own.where(matchesSearch(query.q));
-  return newestFirst(own, 'orders.serial', query, (row) => toSummary(withLatestPing(fleet, row), caller));
+function isInOwnList({ id, role }: Caller, list: OrderListQuery['list']): Expression<SqlBool> {
+  const order = expressionBuilder<Tables, 'orders'>();
+  const conditions = [order(role === 'driver' ? 'driverId' : 'customerId', '=', id)];
+  if (list) conditions.push(order('finishedAt', list === 'past' ? 'is not' : 'is', null));
+  if (list === 'live') conditions.push(order('startedAt', 'is not', null));
+  return order.and(conditions);
 }
 
-export async function countOrders(
-  { db }: Context,
+export async function listOrders(
+  context: Context,
   caller: Caller,
-): Promise<{ current: number; past: number }> {
-  const { all, past } = await db
+  { list, q, ...paging }: OrderListQuery,
+): Promise<Page<OrderSummary>> {
+  const own = isInOwnList(caller, list);
+  const toItem = (row: SummaryRow): OrderSummary => toSummary(withLatestPing(context.fleet, row), caller);
+  if (!q) return newestFirst(selectSummaries(context.db).where(own), 'orders.serial', paging, toItem);
+
+  const { limit } = paging;
+  const found = await searchOrders(context, latestPickupFirst(context, paging).where(own), q, limit);
+  const rows = await latestPickupFirst(context, { limit })
+    .selectAll()
+    .select([lastReadingColumn, lastPingColumn])
+    .where('serial', '=', sql<number>`any(${found})`)
+    .execute();
+  return toPage(rows, limit, toItem);
+}
+
+export function countOrders({ db }: Context, caller: Caller): Promise<{ current: number; past: number }> {
+  const past = db.selectFrom('pastOrderCounts').select('count').where('userId', '=', caller.id);
+  return db
     .selectFrom('orders')
-    .select(({ fn }) => [fn.countAll<number>().as('all'), fn.count<number>('finishedAt').as('past')])
-    .where(ownerColumn(caller), '=', caller.id)
+    .select([sql<number>`count(*)`.as('current'), sql<number>`coalesce(${past}, 0)`.as('past')])
+    .where(isInOwnList(caller, 'current'))
     .executeTakeFirstOrThrow();
-  return { current: all - past, past };
 }

@@ -6,15 +6,15 @@ import {
   type PageQuery,
   spellPlate,
 } from '@frostlane/core';
-import { type Expression, expressionBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import type { Caller } from '../auth/sessions';
-import { numbersInCursor, toPage } from '../db/page';
+import { toPage } from '../db/page';
 import type { Tables } from '../db/tables';
 import type { Context } from '../services';
 import { lastReadingColumn } from '../temperature/view';
 import { lastPingColumn } from '../tracking/view';
 import { matchesPerson, partyColumn } from '../users/people';
-import { matchesSearch } from './search';
+import { latestPickupFirst, type PageOfOrders, searchOrders } from './search';
 import { toSummary } from './view';
 
 type Condition = Expression<SqlBool>;
@@ -31,6 +31,7 @@ const LISTS: Record<NonNullable<OrderFilter['list']>, Condition> = {
 
 const FEW_PEOPLE = 50;
 
+/** Besides by an order's own text. */
 async function waysToMatch({ db }: Context, typed: string): Promise<Condition[]> {
   const matching = db.selectFrom('users').select('id').where(matchesPerson(typed));
   const found = await matching
@@ -42,11 +43,11 @@ async function waysToMatch({ db }: Context, typed: string): Promise<Condition[]>
     found.length > FEW_PEOPLE
       ? [order('customerId', 'in', matching).or('driverId', 'in', matching)]
       : found.map(({ id, role }) => order(role === 'driver' ? 'driverId' : 'customerId', '=', id));
-  return [matchesSearch(typed), order('vehiclePlate', '=', spellPlate(typed)), ...byPeople];
+  return [order('vehiclePlate', '=', spellPlate(typed)), ...byPeople];
 }
 
 /** Selects one page and one order more, latest pickup first. The caller chooses the columns. */
-export type SelectPage = (page: PageQuery) => SelectQueryBuilder<Tables, 'orders', object>;
+type SelectPage = (page: PageQuery) => Promise<PageOfOrders>;
 
 export async function filterOrders(
   context: Context,
@@ -57,23 +58,19 @@ export async function filterOrders(
   if (list) conditions.push(LISTS[list]);
   if (from) conditions.push(order('scheduledAt', '>=', boundsOfDay(zone, from).start));
   if (to) conditions.push(order('scheduledAt', '<', boundsOfDay(zone, to).end));
-  const ways = q && (await waysToMatch(context, q));
+  const ways = q ? await waysToMatch(context, q) : [];
 
-  return ({ cursor, limit }) => {
-    const [last] = numbersInCursor(cursor, 1);
-    const earlier = sql<SqlBool>`
-      (scheduled_at, orders.serial) < (select scheduled_at, serial from orders where serial = ${last})`;
-    const page = context.db
-      .selectFrom('orders')
-      .orderBy('scheduledAt', 'desc')
-      .orderBy('orders.serial', 'desc')
-      .limit(limit + 1);
-    const filtered = page.where(order.and(cursor ? [...conditions, earlier] : conditions));
-    if (!ways) return filtered;
+  return async ({ cursor, limit }) => {
+    const filtered = latestPickupFirst(context, { cursor, limit }).where(order.and(conditions));
+    if (!q) return filtered;
 
     // A page for each way, from its own index. Joined by "or", a rare match would read every order.
-    const pages = ways.map((way) => filtered.select('orders.serial').where(way));
-    return page.where('orders.serial', '=', sql<number>`any(array(${sql.join(pages, sql` union `)}))`);
+    const pages = sql.join(
+      ways.map((way) => filtered.select('orders.serial').where(way)),
+      sql` union `,
+    );
+    const found = sql<number>`any(array(${pages}) || ${await searchOrders(context, filtered, q, limit)}::bigint[])`;
+    return latestPickupFirst(context, { limit }).where('orders.serial', '=', found);
   };
 }
 
@@ -83,7 +80,8 @@ export async function listAllOrders(
   viewer: Caller,
 ): Promise<Page<ListedOrder>> {
   const selectPage = await filterOrders(context, filter);
-  const rows = await selectPage({ cursor, limit })
+  const page = await selectPage({ cursor, limit });
+  const rows = await page
     .selectAll()
     .select([lastReadingColumn, lastPingColumn])
     .select([partyColumn('customerId').$notNull().as('customer'), partyColumn('driverId').as('driver')])

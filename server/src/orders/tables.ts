@@ -49,6 +49,8 @@ export interface OrderTables {
     updatedAt: Date;
     finishedAt: Date | null;
   };
+  /** Kept by a trigger on `orders`. */
+  pastOrderCounts: { userId: string; count: number };
   orderRoutes: { orderId: string; route: RoadRoute };
   statusEvents: {
     id: Generated<string>;

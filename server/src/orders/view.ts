@@ -20,7 +20,7 @@ import { maySee } from './lock';
 export const selectSummaries = (db: Db) =>
   db.selectFrom('orders').selectAll('orders').select([lastReadingColumn, lastPingColumn]);
 
-type SummaryRow = InferResult<ReturnType<typeof selectSummaries>>[number];
+export type SummaryRow = InferResult<ReturnType<typeof selectSummaries>>[number];
 
 const withoutContact = (stop: Stop): Stop => ({ ...stop, contactName: null, contactPhone: null, note: null });
 

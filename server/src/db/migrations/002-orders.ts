@@ -56,6 +56,28 @@ create index on orders (customer_id, serial) where finished_at is null;
 create index on orders (driver_id, serial) where finished_at is null;
 create index on orders (vehicle_type, serial) where status = 'requested';
 
+-- Counting a long history each time the app opens would take ever longer.
+create table past_order_counts (
+  user_id uuid primary key,
+  count integer not null
+);
+create function count_past_order() returns trigger language plpgsql as $$
+begin
+  insert into past_order_counts
+  select party, sum(change)
+  from (values
+    (new.customer_id, new.finished_at, 1), (new.driver_id, new.finished_at, 1),
+    (old.customer_id, old.finished_at, -1), (old.driver_id, old.finished_at, -1)
+  ) as changes (party, finished_at, change)
+  where party is not null and finished_at is not null
+  group by party order by party
+  on conflict (user_id) do update set count = past_order_counts.count + excluded.count;
+  return null;
+end $$;
+-- Deferred to the commit, so that a count is locked after all else.
+create constraint trigger counted after insert or delete or update of customer_id, driver_id, finished_at on orders
+  initially deferred for each row execute function count_past_order();
+
 create table order_routes (
   order_id uuid primary key references orders,
   route json not null

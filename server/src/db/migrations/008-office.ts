@@ -21,9 +21,11 @@ create table open_alerts (
 );
 create index on open_alerts (at);
 
--- A trusted extension: the database's owner may create it.
+-- Trusted extensions: the database's owner may create them.
 create extension if not exists pg_trgm;
-create index on orders using gin (search_text gin_trgm_ops);
+create extension if not exists btree_gin;
+create index on orders using gin (search_text gin_trgm_ops, customer_id, date_bin('7 days', scheduled_at, 'epoch'));
+create index on vehicles using gin (fold_text(plate) gin_trgm_ops);
 create index on users using gin (
   fold_text(name || ' ' || coalesce(business_name, '') || ' ' || coalesce(auth_subject, '') || ' ' || phone)
   gin_trgm_ops
@@ -39,6 +41,12 @@ create index on orders (scheduled_at, serial) where finished_at is null;
 create index on orders (scheduled_at, serial) where flagged;
 create index on orders (scheduled_at, serial) where status = 'delivered' and payment_status = 'unpaid';
 create index on orders (vehicle_plate, scheduled_at, serial);
+-- Two filters together, of which one is seldom passed.
+create index on orders (status, scheduled_at, serial) where flagged;
+create index on orders (customer_id, scheduled_at, serial) where flagged;
+create index on orders (driver_id, scheduled_at, serial) where flagged;
+create index on orders (customer_id, scheduled_at, serial) where status = 'cancelled';
+create index on orders (driver_id, scheduled_at, serial) where status = 'cancelled';
 
 -- Today's figures, and monthly statements.
 create index on orders (finished_at) where status = 'delivered';
