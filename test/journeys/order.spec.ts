@@ -77,8 +77,9 @@ test('acceptance check 11: a load is flagged, delivered, rated under Past, and i
   await phone.tap('Close');
 
   await phone.tap('Cancel order');
-  await phone.sees('Ask support to cancel?');
-  await phone.tap('Keep order');
+  await phone.tap('Write to support');
+  await expect(phone.field('Subject')).toHaveValue(`Please cancel order ${order.number}`);
+  await phone.tap('Back');
   await phone.tap('Back');
 
   await phone.tap('Orders');
