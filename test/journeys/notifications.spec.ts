@@ -105,6 +105,7 @@ test('what was missed while away arrives on return, once, and the toggle only si
   await phone.tap('New order', 'tab');
   await job.stage({ status: 'delivered', recipientName: 'Goods inwards', cashCollected: true });
   await seesUnread(phone, 8);
+  await expect(phone.control(/^Open notification/)).toHaveCount(0);
   await phone.look('bell');
   expect(phone.banners).toEqual([TOO_WARM, 'Your load has arrived']);
   expect(phone.notified).toEqual([TOO_WARM, 'Your load is on its way', 'Your load has arrived']);
