@@ -14,7 +14,7 @@ test('acceptance check 9: 9 °C on a chilled load flags the order and alerts the
   const job = await jobAt(carrier, 'in_transit');
   const customerSocket = await carrier.listen(job.customer);
   const phone = await openPhone(job.driver, { gps: PARKED });
-  await tapEach(phone, 'Active job', 'Log now', 'Save reading');
+  await tapEach(phone, 'Log now', 'Save reading');
   await phone.sees('Enter the temperature in °C, like −18.5');
   await tapEach(phone, '3', 'Decimal point', '2');
   await phone.sees('In range · chilled is 0 to 5 °C');

@@ -11,7 +11,6 @@ import { DeliveredScreen } from '../screens/driver/active-job/delivery/Delivered
 import { DeliveryScreen } from '../screens/driver/active-job/delivery/DeliveryScreen';
 import { HandBackScreen } from '../screens/driver/active-job/trouble/HandBackScreen';
 import { ProblemScreen } from '../screens/driver/active-job/trouble/ProblemScreen';
-import { useResumeJob } from '../screens/driver/active-job/use-resume-job';
 import { EarningsScreen } from '../screens/driver/earnings/EarningsScreen';
 import { JobsScreen } from '../screens/driver/jobs/JobsScreen';
 import { LocationPermissionScreen } from '../screens/driver/location/LocationPermissionScreen';
@@ -21,7 +20,6 @@ import { TabBar } from './TabBar';
 
 function DriverTabs(): ReactNode {
   useJobAlerts();
-  useResumeJob();
   return (
     <Tabs.Navigator screenOptions={HEADERLESS} tabBar={TabBar}>
       <Tabs.Screen name="Jobs" component={JobsScreen} />

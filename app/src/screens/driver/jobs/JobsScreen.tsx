@@ -13,6 +13,7 @@ import { NoOffers } from './NoOffers';
 import { OfferCard } from './OfferCard';
 import { OnlineCard } from './OnlineCard';
 import { type JobActions, useJobActions } from './use-job-actions';
+import { useResumeJob } from './use-resume-job';
 import { useSettledPlaces } from './use-settled-places';
 import { LicenceWarning, LocationWarning } from './warnings';
 
@@ -40,6 +41,7 @@ export function JobsScreen(): ReactNode {
   const isSettled = useSettledPlaces(ids);
   const here = useOwnPosition(MINUTE);
   const actions = useJobActions();
+  useResumeJob();
   if (!driver) return null;
 
   return (
