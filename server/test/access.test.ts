@@ -18,6 +18,7 @@ const OPEN_TO_ALL = [
   'GET /openapi.json',
   'GET /operator',
   'OPTIONS *',
+  'POST /auth/revoke',
   'POST /auth/start',
   'POST /auth/verify',
 ];

@@ -107,3 +107,24 @@ test('a session that the server has ended signs out, and leaves nothing behind',
   await phone.sees('Welcome');
   expect(await stored()).not.toMatch(new RegExp(`${order.number}|${customer.token}`));
 });
+
+test('signing out offline drops the token, and ends its session on reconnecting', async ({
+  carrier,
+  openPhone,
+}) => {
+  const customer = await carrier.customer();
+  const phone = await openPhone(customer);
+  const refusal = () => customer.call(userRoutes.me).catch(({ status }) => status);
+  await phone.tap('Account');
+  phone.link.set('cut');
+  await phone.tap('Sign out');
+  await phone.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await phone.sees('Welcome');
+  expect(await phone.evaluate(() => JSON.stringify(localStorage))).not.toContain(customer.token);
+
+  await phone.reload();
+  await phone.sees('Welcome');
+  expect(await refusal()).not.toBe(401);
+  phone.link.set('up');
+  await expect.poll(refusal).toBe(401);
+});

@@ -35,4 +35,12 @@ export const authRoutes = defineRoutes({
     access: 'signed_in',
     response: doneSchema,
   },
+  revoke: {
+    method: 'POST',
+    path: '/auth/revoke',
+    summary: 'End a session by the SHA-256 of its token, for a phone that signed out while offline',
+    access: 'public',
+    body: z.object({ tokenHash: z.string().regex(/^[\da-f]{64}$/) }),
+    response: doneSchema,
+  },
 });

@@ -34,6 +34,11 @@ export function serveAuth(api: Api): void {
     return {};
   });
 
+  api.answer(authRoutes.revoke, async (context, { body }) => {
+    await transact(context, (work) => endSession(work, body.tokenHash));
+    return {};
+  });
+
   api.repeat(SWEEP_EXPIRED, sweepExpired);
   watchSockets(api);
 }

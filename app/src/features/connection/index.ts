@@ -1,3 +1,4 @@
+export { withBackoff } from './backoff';
 export { onForeground } from './phone-events';
 export { refreshOnMessages } from './refresh-on-messages';
 export { connectionChanged, selectOnline, useOnline } from './slice';

@@ -7,6 +7,7 @@ import { type AppSocket, createSocket } from '../../services/socket';
 import { forgetCache, keepCacheStored, loadCache } from '../../store/kept-cache';
 import { type AppStore, createStore } from '../../store/store';
 import { connectionChanged, refreshOnMessages, stayConnected } from '../connection';
+import { rememberSignOut, reportSignOuts } from './sign-outs';
 
 /** All that belongs to one token, or to nobody being signed in. The next person gets a new one. */
 export interface Session {
@@ -17,7 +18,7 @@ export interface Session {
   store: AppStore;
   clock: ServerClock;
   signIn(token: string): void;
-  /** Tells the server too. */
+  /** Tells the server too: now, or once it can be reached. */
   signOut(): void;
   /** For a token that the server no longer knows. */
   end(): void;
@@ -29,7 +30,7 @@ export async function openSession(device: Device, onReplaced: () => void): Promi
   const token = await device.tokenStore.read();
   const clock = createServerClock();
   const send = withRequestKeys(createHttp(device.apiUrl, token, clock.set));
-  const stops: (() => void)[] = [];
+  const stops = [reportSignOuts(device.storage, send)];
   let closed = false;
 
   const http: Http = async (request) => {
@@ -41,7 +42,7 @@ export async function openSession(device: Device, onReplaced: () => void): Promi
   };
   const store = createStore(http, token ? await loadCache(device.storage) : {});
 
-  function replaceToken(save: () => Promise<void>): void {
+  function replaceToken(save: () => Promise<unknown>): void {
     if (closed) return;
     session.close();
     void Promise.allSettled([forgetCache(device.storage), save()]).then(onReplaced);
@@ -57,7 +58,9 @@ export async function openSession(device: Device, onReplaced: () => void): Promi
     signIn: (newToken) => replaceToken(() => device.tokenStore.write(newToken)),
     signOut() {
       void send(toRequest(authRoutes.signOut, undefined));
-      session.end();
+      replaceToken(() =>
+        Promise.allSettled([device.tokenStore.clear(), token && rememberSignOut(device.storage, token)]),
+      );
     },
     end: () => replaceToken(() => device.tokenStore.clear()),
     close() {
