@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   boundsOfDay,
+  dayIn,
   fitSignature,
   HOUR,
   jobsOverlap,
@@ -48,6 +49,8 @@ test.each([
 ])('in %s, %s starts at %s and lasts %d hours', (zone, day, startsAt, hours) => {
   const { start, end } = boundsOfDay(zone, day);
   expect([start, (end - start) / HOUR]).toEqual([new Date(startsAt), hours]);
+  const onThatDay = [start - 1, +start, end - 1, +end].map((at) => dayIn(zone, new Date(at)) === day);
+  expect(onThatDay).toEqual([false, true, true, false]);
 });
 
 test('a signature keeps its shape and its dots', () => {

@@ -1,6 +1,5 @@
 import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
 import type { PaymentMethod, PaymentStatus } from '../kinds';
@@ -18,9 +17,15 @@ const TURNAROUND_MS = 30 * MINUTE;
 
 export const LICENCE_WARNING_DAYS = 30;
 
-/** The calendar day in a time zone, as 2027-01-31. */
+const NUMERIC_DAY = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** The calendar day in a time zone, as 2027-01-31. Phones call it, and on Hermes @date-fns/tz needs polyfills. */
 export function dayIn(timeZone: string, instant: Date): string {
-  return format(instant, 'yyyy-MM-dd', { in: tz(timeZone) });
+  const inZone = dayFormats.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { ...NUMERIC_DAY, timeZone });
+  dayFormats.set(timeZone, inZone);
+  const [month, day, year] = inZone.format(instant).split('/');
+  return `${year}-${month}-${day}`;
 }
 
 /** The first instant of a calendar day in a time zone, and the first of the day after. */
