@@ -1,4 +1,5 @@
 import { secureApiUrl } from '../src/device/settings';
+import { createSocket } from '../src/services/socket';
 
 test.each([
   ['https://api.example.com', 'https://api.example.com'],
@@ -20,4 +21,9 @@ test.each([
   'http://localhost:80@example.com',
 ])('the release refuses the address %j', (setting) => {
   expect(() => secureApiUrl(setting)).toThrow(/^EXPO_PUBLIC_API_URL must be/);
+});
+
+test('the socket follows an address that has a path', () => {
+  const { nsp, io } = createSocket('https://example.com/frostlane', 'token');
+  expect([io.uri, io.opts.path, nsp]).toEqual(['https://example.com', '/frostlane/socket.io', '/']);
 });

@@ -7,7 +7,10 @@ export const RETRY_MS = { first: SECOND / 2, longest: 10 * SECOND };
 
 /** The app's one socket. Once told to connect, it keeps trying for ever, with backoff and jitter. */
 export function createSocket(apiUrl: string, token: string | null): AppSocket {
-  return io(apiUrl, {
+  // Socket.IO would take a path in the address for a namespace.
+  const { origin, pathname } = new URL(`${apiUrl}/socket.io`);
+  return io(origin, {
+    path: pathname,
     transports: ['websocket'],
     autoConnect: false,
     forceNew: true,

@@ -35,9 +35,23 @@ function firstPageOnly(data: unknown): unknown {
   return pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : data;
 }
 
-function snapshot(cache: Cache): Pick<Cache, 'queries' | 'provided'> {
+/** Left whole, the index of tags would gain an entry for every order that the phone has ever shown. */
+function tagsOf(queries: object, { tags, keys }: Cache['provided']): object {
+  const narrow = (byId: Record<string, string[]>): object =>
+    Object.fromEntries(
+      Object.entries(byId)
+        .map(([id, holders]) => [id, holders.filter((key) => key in queries)] as const)
+        .filter(([, holders]) => holders.length > 0),
+    );
+  return {
+    tags: Object.fromEntries(Object.entries(tags).map(([type, byId]) => [type, narrow(byId)])),
+    keys: Object.fromEntries(Object.entries(keys).filter(([key]) => key in queries)),
+  };
+}
+
+function snapshot(cache: Cache): Record<'queries' | 'provided', object> {
   const counts = new Map<string | undefined, number>();
-  const queries = Object.entries(cache.queries)
+  const entries = Object.entries(cache.queries)
     .filter(([key]) => isKept(cache, key))
     .sort(([, a], [, b]) => (b?.fulfilledTimeStamp ?? 0) - (a?.fulfilledTimeStamp ?? 0))
     .filter(([, entry]) => {
@@ -49,7 +63,8 @@ function snapshot(cache: Cache): Pick<Cache, 'queries' | 'provided'> {
       key,
       { ...entry, data: firstPageOnly(entry?.data), status: QueryStatus.fulfilled, error: undefined },
     ]);
-  return { queries: Object.fromEntries(queries), provided: cache.provided };
+  const queries = Object.fromEntries(entries);
+  return { queries, provided: tagsOf(queries, cache.provided) };
 }
 
 export async function loadCache(storage: Storage): Promise<Partial<WithCache>> {
