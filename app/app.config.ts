@@ -66,6 +66,19 @@ export function phoneConfig(): ExpoConfig {
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       ['expo-splash-screen', { image: icon('splash'), imageWidth: 140, backgroundColor: colors.brand }],
       [
+        // Android's dialogs would otherwise be its stock teal.
+        '@react-native-community/datetimepicker',
+        {
+          android: {
+            datePicker: { colorAccent: { light: colors.ink } },
+            timePicker: {
+              headerBackground: { light: colors.ink },
+              numbersSelectorColor: { light: colors.ink },
+            },
+          },
+        },
+      ],
+      [
         'expo-location',
         {
           // Updates that start on screen go on in the background with the "while using" permission alone.

@@ -5,6 +5,7 @@ import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -26,6 +27,7 @@ export function App({ device }: { device: Device }): ReactNode {
   if (!fontsLoaded && !fontError) return null;
   return (
     <SafeAreaProvider>
+      <StatusBar style="dark" />
       <ErrorBoundary storage={device.storage}>
         <SessionProvider device={device}>
           <Routes />

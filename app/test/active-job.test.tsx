@@ -9,6 +9,7 @@ import { SessionProvider, useSession } from '../src/features/session';
 import { Routes } from '../src/routes/Routes';
 import { accountApi } from '../src/store/endpoints/account';
 import { orderReceived } from '../src/store/endpoints/orders';
+import { spoken } from './support/speech';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(() => Promise.reject(new Error('No app for that'))) }));
 jest.mock('expo-keep-awake', () => ({
@@ -70,7 +71,8 @@ test('a job runs on the phone’s own adapters, with no network', async () => {
   await act(() => passSeconds(1));
   const me = accountApi.util.upsertQueryEntries([{ endpointName: 'me', value: DRIVER }]);
   await act(async () => app.store.dispatch(me));
-  await tap('Active job');
+  await act(() => passSeconds(1));
+  // As after a sign-in, the phone has nothing stored, and opens the job when the server tells of it.
   await act(async () => app.store.dispatch(orderReceived(JOB)));
   await act(() => passSeconds(1));
   expect(KeepAwake.activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
@@ -93,6 +95,7 @@ test('a job runs on the phone’s own adapters, with no network', async () => {
   for (const label of ['Arrived at drop-off', 'Delivered', 'Confirm delivery']) await tap(label);
   expect(screen.getByText('$19.89')).toBeOnTheScreen();
   expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+  expect(spoken()).toContain('Order FL-10482: At drop-off');
   expect(Haptics.notificationAsync.mock.calls).toEqual([['success'], ['success']]);
   expect(KeepAwake.deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });

@@ -1,12 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, FlatList, Text } from 'react-native';
+import { FlatList, Text } from 'react-native';
 import { Provider } from 'react-redux';
 import { HEADERLESS, Stack } from '../src/routes/navigators';
 import { OrderScreen } from '../src/screens/customer/order/OrderScreen';
 import { OrdersScreen } from '../src/screens/customer/orders/OrdersScreen';
 import { orderReceived } from '../src/store/endpoints/orders';
 import { createStore } from '../src/store/store';
+import { spoken } from './support/speech';
 
 let mockSession;
 jest.mock('../src/features/session/SessionProvider', () => ({
@@ -103,7 +104,8 @@ test('a new status is spoken, and Cancel then goes to support with the order', a
   screen.getByText('Cancel this order?');
 
   await settle(() => mockSession.store.dispatch(orderReceived({ ...order, status: 'at_pickup' })));
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Order FL-10001: At pickup');
+  expect(spoken()).toContain('Order FL-10001: At pickup');
+  await act(() => jest.advanceTimersByTimeAsync(500));
   await press('Write to support');
   screen.getByText('one: Please cancel order FL-10001');
 });

@@ -1,4 +1,4 @@
-import { DOCK, passSeconds, system } from './support/system';
+import { DOCK, passSeconds, setAppState, system } from './support/system';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
@@ -26,6 +26,18 @@ test('the splash stays until the first screen is drawn', async () => {
   system.locked = false;
   await screen.findByText('Welcome', {}, { timeout: 5000 });
   expect(SplashScreen.hide).toHaveBeenCalled();
+});
+
+test('a token that can’t be read is kept in the background, and given up once the user is waiting', async () => {
+  system.locked = true;
+  setAppState('background');
+  render(<App device={device} />);
+  for (let second = 0; second < 15; second++) await act(() => passSeconds(1));
+  expect(system.token).toBe('token');
+
+  setAppState('active');
+  for (let second = 0; second < 11; second++) await act(() => passSeconds(1));
+  expect(system.token).toBeNull();
 });
 
 test('the token can be read on a locked screen, and stays on this phone', async () => {
@@ -107,6 +119,12 @@ describe('the date picker', () => {
     fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, steps.at(-1));
     fireEvent.press(screen.getByText('Done'));
   }
+
+  // The next sheet waits for this one to fade.
+  afterEach(() => {
+    screen.unmount();
+    jest.runOnlyPendingTimers();
+  });
 
   test('gives a day', () => {
     const { onPick } = open('date');

@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { roadClosed } from '../assets/art/road-closed';
 import { t } from '../i18n';
 import type { Storage } from '../services/device';
@@ -22,7 +22,7 @@ export class ErrorBoundary extends Component<{ storage: Storage; children: React
   override render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
     return (
-      <View className="flex-1 bg-white">
+      <ScrollView className="bg-white" contentContainerClassName="grow py-12">
         <EmptyState
           art={<Art svg={roadClosed} width={160} />}
           title={t('common.crashed')}
@@ -30,7 +30,7 @@ export class ErrorBoundary extends Component<{ storage: Storage; children: React
           action={{ label: t('common.restart'), onPress: this.restart }}
         />
         <HideSplash />
-      </View>
+      </ScrollView>
     );
   }
 }

@@ -24,7 +24,8 @@ interface Props {
 /** A message that sits in the page until its cause is gone. */
 export function Notice({ tone, title, detail, icon, action }: Props): ReactNode {
   const look = TONES[tone];
-  useAnnouncement(tone === 'danger' ? title : undefined);
+  // On a phone, neither role makes a screen reader speak.
+  useAnnouncement(title);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

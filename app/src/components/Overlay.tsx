@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, use, useCallback, useSyncExternalStore } from 'react';
-import { Modal } from 'react-native';
+import { type ReactNode, use, useCallback, useEffect, useSyncExternalStore } from 'react';
+import { Keyboard, Modal, View } from 'react-native';
+import { useModalTurn } from './use-modal-turn';
 
 /** Unlike `useIsFocused`, this also works outside any screen. */
 function useInFront(): boolean {
@@ -21,11 +22,20 @@ interface Props {
   children: ReactNode;
 }
 
-/** The modal under a sheet or a dialog. It steps aside while another screen covers its own, or it would hide that one. */
+/**
+ * The modal under a sheet or a dialog. It steps aside while another screen covers its own, or it would hide
+ * that one. On iOS they take turns, so never put one inside another.
+ */
 export function Overlay({ title, onClose, children }: Props): ReactNode {
+  const visible = useModalTurn(useInFront());
+  // While a field has the focus, a scroll view spends the first tap on closing the keyboard.
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
+
   return (
     <Modal
-      visible={useInFront()}
+      visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -33,7 +43,9 @@ export function Overlay({ title, onClose, children }: Props): ReactNode {
       aria-label={title}
       onRequestClose={onClose}
     >
-      {children}
+      <View collapsable={false} className="flex-1" onAccessibilityEscape={onClose}>
+        {children}
+      </View>
     </Modal>
   );
 }

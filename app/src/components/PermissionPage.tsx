@@ -1,10 +1,11 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
+import { LightStatusBar } from './LightStatusBar';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 interface Props {
   icon: IconName;
@@ -21,9 +22,10 @@ interface Props {
 export function PermissionPage({ icon, title, note, action, dismiss, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const roomy = useWindowDimensions().height > 760;
+  useAnnouncement(note);
   return (
     <View className="flex-1 bg-night" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-3 px-6 py-4">
         <View
           className={`items-center justify-center self-center rounded-full bg-brand/10 ${roomy ? 'size-[150px]' : 'size-20'}`}

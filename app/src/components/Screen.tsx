@@ -19,12 +19,11 @@ interface Props {
 export function Screen({ header, footer, fill, offlineDetail, scrollRef, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottom = aboveTabBar ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-white">
-      <View
-        className="flex-1"
-        style={{ paddingTop: insets.top, paddingBottom: aboveTabBar ? 0 : insets.bottom }}
-      >
+    // The keyboard covers the home bar, so the room kept for that goes under it.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} className="flex-1 bg-white">
+      <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: bottom }}>
         <OfflineBanner detail={offlineDetail} />
         {header}
         {fill ? (

@@ -4,5 +4,6 @@ import { ActivityIndicator } from 'react-native';
 import { t } from '../i18n';
 
 export function Spinner({ color = 'ink' }: { color?: ColorName }): ReactNode {
-  return <ActivityIndicator aria-label={t('common.loading')} color={colors[color]} />;
+  // Unlike View, it does not understand `aria-label` on a phone.
+  return <ActivityIndicator accessible accessibilityLabel={t('common.loading')} color={colors[color]} />;
 }

@@ -17,6 +17,9 @@ import { COMMON_SCREENS } from './common-screens';
 import { HEADERLESS, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
 
+/** From iOS 26 on, a swipe anywhere goes back, and would take a drag away from the map. */
+const WITH_MAP = { fullScreenGestureEnabled: false };
+
 function CustomerTabs(): ReactNode {
   return (
     <Tabs.Navigator screenOptions={HEADERLESS} tabBar={TabBar}>
@@ -35,11 +38,11 @@ export function CustomerRoutes(): ReactNode {
   return (
     <Stack.Navigator screenOptions={HEADERLESS}>
       <Stack.Screen name="Tabs" component={CustomerTabs} />
-      <Stack.Screen name="Order" component={OrderScreen} />
+      <Stack.Screen name="Order" component={OrderScreen} options={WITH_MAP} />
       <Stack.Screen name="Wallet" component={WalletScreen} />
       <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
       <Stack.Screen name="FindPlace" component={FindPlaceScreen} />
-      <Stack.Screen name="PinPlace" component={PinPlaceScreen} />
+      <Stack.Screen name="PinPlace" component={PinPlaceScreen} options={WITH_MAP} />
       <Stack.Screen name="PlaceDetails" component={PlaceDetailsScreen} />
       {COMMON_SCREENS}
     </Stack.Navigator>

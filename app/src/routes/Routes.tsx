@@ -1,7 +1,6 @@
 import { setHomeRegion, type User } from '@frostlane/core';
 import { colors } from '@frostlane/core/theme';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { Loadable } from '../components/Loadable';
 import { Screen } from '../components/Screen';
@@ -60,7 +59,6 @@ export function Routes(): ReactNode {
 
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <StatusBar style="dark" />
       {signedIn ? <SignedIn /> : SIGN_IN}
     </NavigationContainer>
   );

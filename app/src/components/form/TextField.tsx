@@ -19,6 +19,8 @@ export function TextField<Values extends FieldValues, Output>(props: Props<Value
   return (
     <Field label={label} error={fieldState.error?.message} className={className}>
       <Input
+        // iOS brings a multi-line field out from under the keyboard only if it grows instead of scrolling.
+        scrollEnabled={!input.multiline}
         {...input}
         label={label}
         ref={field.ref}

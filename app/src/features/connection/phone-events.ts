@@ -6,7 +6,8 @@ const JUMP_MS = 5 * SECOND;
 
 /** `wasAway` is false when the app was only covered for a moment, as by a system dialog on iOS. */
 export function onForeground(listener: (wasAway: boolean) => void): () => void {
-  let away = false;
+  // iOS can start the app in the background, to hand it a fix.
+  let away = AppState.currentState === 'background';
   const subscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') listener(away);
     if (state !== 'inactive') away = state === 'background';

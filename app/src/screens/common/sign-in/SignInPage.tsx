@@ -60,7 +60,11 @@ export function SignInPage({ title, detail, brand, back, footer, children }: Pro
   const insets = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-night">
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      className="flex-1 bg-night"
+    >
       <View className="flex-1 bg-brand" style={{ paddingTop: insets.top }}>
         {brand && !keyboardOpen ? <Brand /> : <SlimTop back={back} />}
         <View className="flex-1 overflow-hidden rounded-t-sheet bg-night">

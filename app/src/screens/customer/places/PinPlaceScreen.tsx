@@ -7,6 +7,7 @@ import { Header } from '../../../components/Header';
 import { PinMap } from '../../../components/map/PinMap';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
+import { useAnnouncement } from '../../../components/use-announcement';
 import { useStops } from '../../../features/booking';
 import { useRetryWhenOnline } from '../../../features/connection';
 import { t } from '../../../i18n';
@@ -25,10 +26,11 @@ export function PinPlaceScreen({ route }: ScreenProps<'PinPlace'>): ReactNode {
   const place = lookUp.currentData;
   const failure = lookUp.isError ? lookUp.error : undefined;
   const retry = { label: t('common.retry'), onPress: lookUp.refetch };
+  useAnnouncement(place?.label);
 
   const footer = (
     <>
-      <View aria-live="polite" className="min-h-[72px] justify-center">
+      <View className="min-h-[72px] justify-center">
         {failure?.message ? (
           <Notice
             tone="danger"

@@ -3,8 +3,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Screen } from '../../../components/Screen';
+import { useAnnouncement } from '../../../components/use-announcement';
 import { SharingStatus } from '../../../features/location-sharing';
 import { useDevice } from '../../../features/session';
+import { t } from '../../../i18n';
 import { JobActions } from './JobActions';
 import { NextStage } from './NextStage';
 import { StopHeading } from './StopHeading';
@@ -20,6 +22,7 @@ export function JobUnderWay({ job }: { job: Order }): ReactNode {
   const [logging, setLogging] = useState(false);
   const log = (): void => setLogging(true);
   useFocusEffect(useDevice().keepAwake);
+  useAnnouncement(t('order.statusNow', { number: job.number, status: t(`words.status.${job.status}`) }));
 
   const footer = (
     <>

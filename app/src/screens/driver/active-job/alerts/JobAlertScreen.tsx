@@ -1,11 +1,11 @@
 import { isLoaded } from '@frostlane/core';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { Icon } from '../../../../components/Icon';
+import { LightStatusBar } from '../../../../components/LightStatusBar';
 import { RouteStops } from '../../../../components/order/RouteStops';
 import { Text } from '../../../../components/Text';
 import { useAnnouncement } from '../../../../components/use-announcement';
@@ -54,7 +54,7 @@ function AlertPage({ alert }: { alert: JobAlert }): ReactNode {
 
   return (
     <View className="flex-1 bg-danger" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-3 px-edge py-6">
         <View className="size-24 items-center justify-center self-center rounded-full bg-white">
           <Icon name={job ? 'hand-back-left' : 'cloud-alert'} size={52} color="danger" />

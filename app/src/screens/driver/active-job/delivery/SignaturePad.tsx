@@ -60,6 +60,7 @@ export function SignaturePad({ value, onChange }: SignatureProps): ReactNode {
 
   return (
     <View
+      accessible
       role="img"
       aria-label={t('job.delivery.pad')}
       className="aspect-[2/1] w-full touch-none select-none justify-end rounded-card bg-tile"
