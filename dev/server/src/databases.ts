@@ -7,6 +7,9 @@ export const DEV_DATABASE_URL =
 
 const MAKE_ROLE = `sudo -u postgres psql -c "CREATE ROLE frostlane LOGIN CREATEDB PASSWORD 'frostlane'"`;
 
+/** A server that was installed with no locale set would make them in ASCII. */
+const IN_UTF8 = `template template0 encoding 'UTF8'`;
+
 function addressOf(database: string): string {
   const url = new URL(DEV_DATABASE_URL);
   url.pathname = database;
@@ -48,13 +51,13 @@ export async function ensureDevDatabase(): Promise<void> {
   const name = decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1));
   await onServer(async (client) => {
     const known = await client.query('select from pg_database where datname = $1', [name]);
-    if (known.rowCount === 0) await client.query(`create database ${pg.escapeIdentifier(name)}`);
+    if (known.rowCount === 0) await client.query(`create database ${pg.escapeIdentifier(name)} ${IN_UTF8}`);
   });
 }
 
 export async function createThrowawayDatabase(): Promise<{ url: string; drop(): Promise<void> }> {
   const name = `frostlane_test_${randomUUID().replaceAll('-', '')}`;
-  await onServer((client) => client.query(`create database ${name}`));
+  await onServer((client) => client.query(`create database ${name} ${IN_UTF8}`));
   return {
     url: addressOf(name),
     drop: () =>

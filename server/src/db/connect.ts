@@ -12,6 +12,12 @@ async function migrate({ db, pool }: Database, onError: (error: Error) => void):
     throw new StartupError(`The database at DATABASE_URL does not answer: ${error.message || error.code}`);
   });
   try {
+    const { rows } = await turn.query<{ server_encoding: string }>('show server_encoding');
+    if (rows[0]?.server_encoding !== 'UTF8') {
+      throw new StartupError(
+        'The database at DATABASE_URL must be UTF-8: createdb --encoding=UTF8 --template=template0',
+      );
+    }
     // Processes that start together take turns. The lock ends with its connection.
     await turn.query(`select pg_advisory_lock(hashtext('migrations'))`);
     const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
