@@ -5,14 +5,12 @@ import { hasEachWord } from '../db/search';
 import type { Tables } from '../db/tables';
 import type { Context } from '../services';
 
-const WEEK = 7 * DAY;
+const PERIOD_MS = 28 * DAY;
 /** Spelt as the search index has it. */
-const pickupWeek = sql<Date>`date_bin('7 days', scheduled_at, 'epoch')`;
-/** How far back a search goes in each step, before it takes all the rest at once. */
-const WEEKS_BACK = [1, 8];
+const pickupPeriod = sql<Date>`date_bin('28 days', scheduled_at, 'epoch')`;
 
-const weekOf = (time: Date): number => Math.floor(+time / WEEK);
-const startOf = (week: number): Date => new Date(week * WEEK);
+const periodOf = (time: Date): number => Math.floor(+time / PERIOD_MS);
+const startOf = (period: number): Date => new Date(period * PERIOD_MS);
 
 export type PageOfOrders = SelectQueryBuilder<Tables, 'orders', object>;
 
@@ -38,31 +36,29 @@ function matches(typed: string): Expression<SqlBool> {
 
 /**
  * The serials of enough orders to fill the page, whose number is the text or whose reference, places and
- * cargo have each word. The text index keeps no order, so recent weeks are asked first: otherwise every
+ * cargo have each word. The text index keeps no order, so recent periods are asked first: otherwise every
  * match there has ever been would be read and sorted.
  */
 export async function searchOrders(
-  { now }: Context,
+  { db, now }: Context,
   page: PageOfOrders,
   typed: string,
   limit: number,
 ): Promise<number[]> {
   const latest = await page.select('scheduledAt').limit(1).executeTakeFirst();
   if (!latest) return [];
-  const latestWeek = weekOf(latest.scheduledAt);
-  const found: { serial: number }[] = [];
-  let unread = page.select('orders.serial').where(matches(typed));
-  let end = latestWeek + 1;
+  const last = periodOf(latest.scheduledAt);
+  const first = Math.min(last, periodOf(now)) - 1;
+  const starts = Array.from({ length: last - first + 1 }, (_, back) => startOf(last - back));
+  const matching = page.select(['orders.serial', 'scheduledAt']).where(matches(typed));
 
-  for (const back of WEEKS_BACK) {
-    const first = Math.min(latestWeek, weekOf(now)) - back;
-    const weeks = Array.from({ length: end - first }, (_, index) => startOf(first + index));
-    const step = unread.where(pickupWeek, 'in', weeks).where('scheduledAt', '>=', startOf(first));
-    found.push(...(await step.execute()));
-    unread = unread.where('scheduledAt', '<', startOf(first));
-    end = first;
-    if (found.length === 0 || found.length > limit) break;
-  }
-  if (found.length <= limit) found.push(...(await unread.execute()));
-  return found.map(({ serial }) => serial);
+  const inPeriod = matching.where(pickupPeriod, '=', sql.ref<Date>('start')).clearOrderBy().clearLimit();
+  // "offset 0" keeps the planner from merging the periods into one scan.
+  const { rows } = await sql<{ serial: number }>`
+    select serial from unnest(${starts}::timestamptz[]) with ordinality as periods (start, place),
+      lateral ${inPeriod.offset(sql.lit(0))} as found
+    order by place, scheduled_at desc, serial desc limit ${limit + 1}
+  `.execute(db);
+  const older = matching.where('scheduledAt', '<', startOf(first));
+  return [...rows, ...(rows.length > limit ? [] : await older.execute())].map(({ serial }) => serial);
 }

@@ -24,7 +24,9 @@ create index on open_alerts (at);
 -- Trusted extensions: the database's owner may create them.
 create extension if not exists pg_trgm;
 create extension if not exists btree_gin;
-create index on orders using gin (search_text gin_trgm_ops, customer_id, date_bin('7 days', scheduled_at, 'epoch'));
+-- Every search reads the whole pending list, so that is kept short.
+create index on orders using gin (search_text gin_trgm_ops, customer_id, date_bin('28 days', scheduled_at, 'epoch'))
+  with (gin_pending_list_limit = 64);
 create index on vehicles using gin (fold_text(plate) gin_trgm_ops);
 create index on users using gin (
   fold_text(name || ' ' || coalesce(business_name, '') || ' ' || coalesce(auth_subject, '') || ' ' || phone)
