@@ -66,10 +66,12 @@ export async function filterOrders(
 
     // A page for each way, from its own index. Joined by "or", a rare match would read every order.
     const pages = sql.join(
-      ways.map((way) => filtered.select('orders.serial').where(way)),
+      ways.map((way) => filtered.select(['orders.serial', 'scheduledAt']).where(way)),
       sql` union `,
     );
-    const found = sql<number>`any(array(${pages}) || ${await searchOrders(context, filtered, q, limit)}::bigint[])`;
+    const latest = sql`select serial from (${pages}) as pages order by scheduled_at desc, serial desc`;
+    const byText = await searchOrders(context, filtered, q, limit);
+    const found = sql<number>`any(array(${latest} limit ${limit + 1}) || ${byText}::bigint[])`;
     return latestPickupFirst(context, { limit }).where('orders.serial', '=', found);
   };
 }
