@@ -9,7 +9,7 @@ import { tooOften } from './problems';
 
 const MOST_SOCKETS = 50;
 /** Ten times the allowance of pings, past which a phone is only told `too_often`. */
-const MOST_MESSAGES = { points: 2000, duration: 10 };
+const MOST_MESSAGES = { count: 2000, inMs: 10 * SECOND };
 
 export function requestLimit({ settings, clock }: Services): (userId: string) => Promise<unknown> {
   const requests = new RateLimiterMemory({ points: settings.REQUESTS_PER_USER_MINUTE, duration: 60 });
@@ -28,10 +28,13 @@ export function limitSockets(sockets: Sockets): void {
   });
 
   // Counted below Socket.IO, where handshakes and messages of any name or shape pass too.
-  const messages = new RateLimiterMemory(MOST_MESSAGES);
-  let links = 0;
+  // A rate limiter's promise for each message would cost a twenty-fifth of a ping.
   sockets.engine.on('connection', (link: Socket['conn']) => {
-    const key = ++links;
-    link.on('message', () => void messages.consume(key).catch(() => link.close(true)));
+    let [count, endsAt] = [0, 0];
+    link.on('message', () => {
+      const time = performance.now();
+      if (time >= endsAt) [count, endsAt] = [0, time + MOST_MESSAGES.inMs];
+      if (++count > MOST_MESSAGES.count) link.close(true);
+    });
   });
 }

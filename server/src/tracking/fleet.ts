@@ -1,4 +1,4 @@
-import type { LatLng, Trail } from '@frostlane/core';
+import type { LatLng, Position, Trail } from '@frostlane/core';
 import { LRUCache } from 'lru-cache';
 import { STAFF } from '../realtime/announce';
 import { tellProcesses } from '../realtime/listener';
@@ -32,6 +32,7 @@ export async function forgetJob(work: Work, orderId: string): Promise<void> {
 
 export function openFleet(services: Omit<Services, 'fleet'>): Fleet {
   const { db, sockets, peers } = services;
+  const here = sockets.of('/');
   const jobs = cacheActiveJobs(db);
   const sightings = new LRUCache<string, Sighting>({ max: MOST_VEHICLES });
   const store = openPingStore(services);
@@ -41,12 +42,18 @@ export function openFleet(services: Omit<Services, 'fleet'>): Fleet {
     return sighting?.driverId === driverId ? sighting : undefined;
   }
 
+  /** A broadcast costs more to set up than it saves, in a room of one socket or none. */
+  function emitPing(room: string, position: Position): void {
+    here.adapter.rooms.get(room)?.forEach((id) => here.sockets.get(id)?.emit('ping', position));
+  }
+
   function relay(sighting: Sighting): void {
     const { position, customerId, driverId } = sighting;
     // A ping through another process can be overtaken by the next one through this.
     if (position.at < (lastSighting(position.orderId, driverId)?.position.at ?? '')) return;
     sightings.set(position.orderId, sighting);
-    sockets.local.to([customerId, STAFF]).emit('ping', position);
+    emitPing(customerId, position);
+    emitPing(STAFF, position);
   }
 
   peers.heard
