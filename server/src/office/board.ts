@@ -53,7 +53,7 @@ export async function viewBoard(context: Context): Promise<Board> {
   const soonestFirst = orders.orderBy('scheduledAt').limit(MOST_PROBLEMS);
   const [figures, vehicles, alerts, tickets, unassigned, notStarted] = await Promise.all([
     todaysFigures(context),
-    orders.where('startedAt', 'is not', null).where('finishedAt', 'is', null).execute(),
+    orders.where('startedAt', 'is not', null).where('finishedAt', 'is', null).orderBy('startedAt').execute(),
     orders
       .innerJoin('openAlerts as alert', 'alert.orderId', 'orders.id')
       .select(['alert.valueC', 'alert.at'])

@@ -15,27 +15,31 @@ import { useRead } from '../../store/use-read';
 const CROWD = 30;
 const TRIP_CARD_HEIGHT = 110;
 
-function ChosenTrip({ order, onClose }: { order: Order; onClose(): void }): ReactNode {
+interface ChosenProps {
+  vehicle: BoardOrder;
+  /** Missing until it has loaded. */
+  trip?: Order;
+  onClose(): void;
+}
+
+function ChosenTrip({ vehicle, trip, onClose }: ChosenProps): ReactNode {
   return (
     <section
-      aria-label={order.number}
+      aria-label={vehicle.number}
       className={`${CARD} absolute left-3 right-16 top-3 z-10 flex max-w-[460px] flex-col gap-2 px-4 py-3`}
     >
       <div className="flex items-center gap-2">
         <div className="flex-1 font-semibold">
-          <Lines
-            first={order.number}
-            second={order.driver && `${order.driver.plate} · ${order.driver.name}`}
-          />
+          <Lines first={vehicle.number} second={`${vehicle.plate} · ${vehicle.driverName}`} />
         </div>
-        <LinkButton to={`/orders/${order.id}`} label="Open order" />
+        <LinkButton to={`/orders/${vehicle.id}`} label="Open order" />
         <Button round tone="quiet" icon={mdiClose} label="Close" onClick={onClose} />
       </div>
       <div className="flex flex-wrap gap-1.5">
-        <OrderChips order={order} />
-        <FreshnessChip order={order} />
+        <OrderChips order={vehicle} />
+        {trip && <FreshnessChip order={trip} />}
       </div>
-      <TripLayers order={order} />
+      {trip && <TripLayers order={trip} />}
     </section>
   );
 }
@@ -59,7 +63,7 @@ export function FleetMap({ vehicles }: { vehicles: BoardOrder[] }): ReactNode {
       points={points}
       coveredAtTop={trip ? TRIP_CARD_HEIGHT : 0}
     >
-      {trip && <ChosenTrip key={trip.id} order={trip} onClose={() => choose('')} />}
+      {chosen && <ChosenTrip key={id} vehicle={chosen} trip={trip} onClose={() => choose('')} />}
       {vehicles.length === 0 && (
         <p className={`${CARD} absolute left-3 top-3 z-10 px-4 py-2.5 text-label font-medium`}>
           No vehicle is on a job right now
