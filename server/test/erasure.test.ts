@@ -92,8 +92,8 @@ async function liveTwoLives(carrier) {
   await admin.call(staffDriverRoutes.suspend, { id: driver.id, reason: 'Qdriv was rude' });
 
   for (const [user, own, aboutOther] of [
-    [customer, 'Qcust', 'Qdriv name (QDR 7777, +59892800001)'],
-    [driver, 'Qdriv', 'Qcust recipient at Qcust dropoff label (+59891700003)'],
+    [customer, 'Qcust', 'Qdriv name (QDR 7777, +59892800001), or just Qdriv'],
+    [driver, 'Qdriv', 'Qcust recipient at Qcust dropoff label (+59891700003), or just Qcust'],
   ]) {
     await user.call(notificationRoutes.registerDevice, { token: `${own}-token`, platform: 'android' });
     const { id } = await user.call(supportRoutes.open, {
@@ -181,3 +181,21 @@ test.for([
     ]);
   },
 );
+
+test('what staff type about an account that is already erased goes too', async ({ carrier }) => {
+  const customer = await carrier.customer({ wallet: '100' });
+  const order = await carrier.drive(await carrier.driver(), await carrier.book(customer, TRIP));
+  await customer.call(deletionRoutes.request);
+  await carrier.advance(30 * DAY);
+
+  for (const [route, args] of [
+    [staffOrderRoutes.refund, { id: order.id }],
+    [staffCustomerRoutes.debit, { id: customer.id, amount: '100' }],
+  ]) {
+    await keyed(carrier.admin).call(route, { ...args, reason: 'Qcust rang' });
+    const before = await totals(carrier);
+    await carrier.advance(0);
+    expect(await columnsHolding(carrier, DETAILS.customer)).toEqual([]);
+    expect(await totals(carrier)).toEqual(before);
+  }
+});

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { redact } from '../src/deletion/redact';
+import { namesIn, redact } from '../src/deletion/redact';
 
 const details = ['Al', 'Al Fresco (Café)', '+59899123456', 'STP 4821', 'Пекарня', '.*', '', null];
 
@@ -16,4 +16,9 @@ test.for([
 test('details of the longest allowed length are found', () => {
   const long = Array.from({ length: 11 }, (_, index) => `${'abcdefghi'.repeat(22)}${index}`);
   expect(redact(`From ${long[10]} — on time`, long)).toBe('From [removed] — on time');
+});
+
+test('a first or last name alone is found, and initials and particles are left', () => {
+  const said = 'Ines left a van. Ms Dijk, or Inés A. van Dijk';
+  expect(redact(said, namesIn('Inés A. van Dijk'))).toBe('[removed] left a van. Ms [removed], or [removed]');
 });

@@ -2,7 +2,7 @@ import type { Selectable } from 'kysely';
 import type { Work } from '../services';
 import type { UserTables } from '../users/tables';
 import { ERASED_BODY, ordersOf } from './erase-orders';
-import { redact } from './redact';
+import { namesIn, redact } from './redact';
 
 /**
  * The other party's tickets about a shared order are theirs to keep, so only the deleted user's details
@@ -27,10 +27,10 @@ export async function eraseMentions({ db }: Work, user: Selectable<UserTables['u
       user.role === 'driver'
         ? [order.driverId === user.id ? order.vehiclePlate : order.formerPlate]
         : [
-            order.recipientName,
-            ...stops.flatMap((stop) => [stop.label, stop.contactName, stop.contactPhone]),
+            ...namesIn(order.recipientName),
+            ...stops.flatMap((stop) => [stop.label, ...namesIn(stop.contactName), stop.contactPhone]),
           ];
-    const details = [user.name, user.businessName, user.phone, user.authSubject, ...onOrder];
+    const details = [...namesIn(user.name), user.businessName, user.phone, user.authSubject, ...onOrder];
 
     await db
       .updateTable('tickets')

@@ -1,6 +1,6 @@
 import { idParams } from '@frostlane/core';
 import { sql } from 'kysely';
-import type { Job } from '../jobs/job';
+import { type Job, schedule } from '../jobs/job';
 import type { Work } from '../services';
 import { eraseMentions } from './erase-mentions';
 import { eraseCustomerFromOrders, eraseDriverFromOrders, ordersOf } from './erase-orders';
@@ -55,13 +55,12 @@ export async function eraseAccount(work: Work, { id }: { id: string }): Promise<
     .selectAll()
     .where('id', '=', id)
     .where('deletionRequestedAt', 'is not', null)
-    .where('erasedAt', 'is', null)
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (!user) return;
 
   // First, while the details to look for are still there.
-  const ticketIds = await eraseMentions(work, user);
+  const ticketIds = user.erasedAt ? [] : await eraseMentions(work, user);
   if (user.role === 'customer') await eraseCustomerFromOrders(work, id);
   if (user.role === 'driver') await eraseDriverFromOrders(work, id);
   await eraseFromLog(work, id, ticketIds);
@@ -70,7 +69,22 @@ export async function eraseAccount(work: Work, { id }: { id: string }): Promise<
   await work.db
     .updateTable('users')
     .set({ name: 'Deleted account', authSubject: null, phone: '', businessName: null, businessType: null })
-    .set({ preferredPayment: null, creditLimit: null, erasedAt: work.now })
+    .set({ preferredPayment: null, creditLimit: null, erasedAt: user.erasedAt ?? work.now })
     .where('id', '=', id)
     .execute();
+}
+
+/** Call it after storing typed text about a user or an order, such as the reason for a late payout. */
+export async function eraseAgain(work: Work, about: { userId?: string; orderId?: string }): Promise<void> {
+  const concerned = sql<string>`(
+    select ${about.userId}::uuid
+    union select unnest(array[customer_id, driver_id]) from orders where id = ${about.orderId}
+  )`;
+  const erased = await work.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', concerned)
+    .where('erasedAt', 'is not', null)
+    .execute();
+  for (const user of erased) await schedule(work, ERASE_ACCOUNT, user);
 }

@@ -15,6 +15,14 @@ function spellingsOf(detail: string): string[] {
   return (national ? [detail, national, `0${national}`] : [detail]).map(bare);
 }
 
+/** A person's name, and each part that they may be called by: not an initial, nor a particle such as "de". */
+export function namesIn(fullName: string | null): string[] {
+  if (!fullName) return [];
+  const parts = fullName.match(WORDS) ?? [];
+  const particles = parts.slice(1, -1).filter((part) => /^\p{Ll}{1,3}$/u.test(part));
+  return [fullName, ...parts.filter((part) => part.length > 1 && !particles.includes(part))];
+}
+
 /** Cuts known details out of free text, however spaced. Only whole words match: "Al" leaves "Also" alone. */
 export function redact(text: string, details: (string | null)[]): string {
   const spellings = details.flatMap((detail) => (detail ? spellingsOf(detail) : []));

@@ -8,6 +8,7 @@ import {
 } from '@frostlane/core';
 import type { FastifyRequest } from 'fastify';
 import { newestFirst } from '../db/page';
+import { eraseAgain } from '../deletion/erase';
 import { announce, STAFF } from '../realtime/announce';
 import type { Context, Work } from '../services';
 import { partyColumn } from '../users/people';
@@ -29,19 +30,13 @@ export async function logAction(
   const known: Record<string, string> = { ...(result as object), ...entered };
   const idOf = (field?: string): string | undefined => field && known[field];
   const details = Object.entries(entered).filter(([field]) => !Object.values(about).includes(field));
+  const concerned = { userId: idOf(about.user), orderId: idOf(about.order), ticketId: idOf(about.ticket) };
 
   await work.db
     .insertInto('staffActions')
-    .values({
-      staffId: caller.id,
-      action,
-      userId: idOf(about.user),
-      orderId: idOf(about.order),
-      ticketId: idOf(about.ticket),
-      details: Object.fromEntries(details),
-      at: work.now,
-    })
+    .values({ staffId: caller.id, action, ...concerned, details: Object.fromEntries(details), at: work.now })
     .execute();
+  await eraseAgain(work, concerned);
   announce(work, [STAFF], 'changed', { record: 'me' });
 }
 
