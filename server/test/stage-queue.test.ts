@@ -138,3 +138,25 @@ test('a job that staff finish is told to the driver, unless they had delivered i
     expect(phone.record).toMatchObject({ waiting: [], held: [], alerts });
   }
 });
+
+test.for([
+  ['reading', { valueC: 3 }, [{ valueC: 3 }]],
+  ['stage', ARRIVED, [ARRIVED, LOADED]],
+])(
+  'a %s on which the server keeps failing is kept, and holds up only what needs it',
+  async ([, failing, held], { carrier }) => {
+    const { job, phone } = await inABasement(carrier);
+    await phone.tap({ valueC: 3 }, ARRIVED, LOADED, { valueC: 9 });
+    const fault = { error: { code: 'server_error', message: 'Try again', status: 500 } };
+    phone.network = async (deliver, { body }) =>
+      body.status === failing.status && body.valueC === failing.valueC ? fault : deliver();
+
+    for (let tries = 0; tries < 3; tries++) await phone.queue.send();
+    expect(phone.record.waiting.map(({ report }) => report)).toEqual(held);
+    expect((await job.view()).flagged).toBe(true);
+
+    await phone.reconnect();
+    expect(phone.record).toMatchObject({ waiting: [], alerts: [] });
+    expect(await job.view()).toMatchObject({ status: 'in_transit', readings: [{}, {}] });
+  },
+);
