@@ -10,8 +10,9 @@ import {
 } from '@frostlane/core';
 import { expect } from 'vitest';
 import { assignDriver, listFittingDrivers } from '../src/dispatch/assign';
-import { findSignature, finishDelivery } from '../src/dispatch/delivery';
+import { finishDelivery } from '../src/dispatch/delivery';
 import { listLateReports } from '../src/dispatch/late-reports';
+import { findSignature } from '../src/dispatch/signatures';
 import { lockOrder } from '../src/orders/lock';
 import { moveOrder } from '../src/orders/move';
 import { asStaff, jobAt, noticesOf, outcome, ticketsOf, timeIn, timeline } from './support/driving';
@@ -133,7 +134,7 @@ test('a job cancelled while its driver was offline keeps their reports, and can 
   expect(await job.customer.call(paymentRoutes.wallet)).toMatchObject({ available: '479.20', held: '0.00' });
 });
 
-test('staff finish a job for a dead phone, and hear if its queue later disputes the cash', async ({
+test('staff finish a job for a dead phone, whose queue later signs it and disputes the cash', async ({
   carrier,
   office,
 }) => {
@@ -145,7 +146,8 @@ test('staff finish a job for a dead phone, and hear if its queue later disputes 
   expect(await sendWholeJob(job)).toEqual(['ok']);
   const order = await job.view();
   expect(timeline(order)).toEqual(['requested', 'assigned', 'at_pickup', 'in_transit', 'delivered']);
-  expect(order).toMatchObject({ recipientName: 'Dock office', paymentStatus: 'unpaid' });
+  expect(order).toMatchObject({ recipientName: PROOF.recipientName, paymentStatus: 'unpaid' });
+  expect(await office.read(findSignature, job)).toEqual(signature);
   expect((await ticketsOf(job.driver)).map(({ subject }) => subject)).toEqual([
     'Check the cash for FL-10001',
     'Cash not received for FL-10001',

@@ -1,7 +1,7 @@
 import { DAY, dispatchRoutes, MINUTE, orderRoutes, SECOND, STAGES } from '@frostlane/core';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { findSignature } from '../src/dispatch/delivery';
+import { findSignature } from '../src/dispatch/signatures';
 import { asStaff, jobAt, noticesOf, outcome, ticketsOf, timeIn, timeline } from './support/driving';
 import { test } from './support/fixtures';
 
@@ -59,9 +59,8 @@ test('a delivery takes a recipient, a word on the cash, and a signature made of 
 }) => {
   const job = await jobAt(carrier, 'at_dropoff');
   const faults = [
-    ['recipientName', { recipientName: undefined }],
-    ['recipientName', { recipientName: ' \u200b ' }],
-    ['cashCollected', { cashCollected: undefined }],
+    ['recipientName', { recipientName: 'x'.repeat(101) }],
+    ['cashCollected', { cashCollected: 'yes' }],
     ['signature', { signature: '<svg><path d="M0 0"/></svg>' }],
     ['signature.0.0.0', { signature: [[['"/>', 1]]] }],
     ['signature.0.0.1', { signature: [[[1, 301]]] }],

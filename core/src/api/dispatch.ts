@@ -9,29 +9,24 @@ import { ticketSchema } from './support';
 import { userSchema } from './users';
 
 /** When the driver did it, and when this try was sent, both by the phone's clock. */
-const queuedInput = z.object({ at: instantField, sentAt: instantField.optional() });
+const queuedInput = z.object({ at: instantField, sentAt: instantField.nullish() });
 export type PhoneStamp = z.output<typeof queuedInput>;
 
-const NO_RECIPIENT = 'Enter the name of who received the load';
-
+/** What the app and the back office ask for. */
 export const deliveryInput = z.object({
-  recipientName: requiredText(100, NO_RECIPIENT),
+  recipientName: requiredText(100, 'Enter the name of who received the load'),
   /** A cash order must say. False is "Cash not received". */
   cashCollected: z.boolean('Give true or false').optional(),
 });
 export type Delivery = z.output<typeof deliveryInput>;
 
-export const stageInput = queuedInput
-  .extend({
-    ...deliveryInput.shape,
-    status: z.enum(STAGES, `Use one of ${STAGES.join(', ')}`),
-    recipientName: optionalText(100),
-    signature: signatureSchema.nullish(),
-  })
-  .refine((stage) => stage.status !== 'delivered' || deliveryInput.safeParse(stage).success, {
-    path: ['recipientName'],
-    message: NO_RECIPIENT,
-  });
+/** The load has changed hands already, so a delivery that says less than the app would is still recorded. */
+export const stageInput = queuedInput.extend({
+  status: z.enum(STAGES, `Use one of ${STAGES.join(', ')}`),
+  recipientName: optionalText(100),
+  cashCollected: deliveryInput.shape.cashCollected.nullable(),
+  signature: signatureSchema.nullish(),
+});
 export type StageReport = z.output<typeof stageInput>;
 
 export const readingInput = queuedInput.extend({ valueC: temperatureField });

@@ -18,6 +18,7 @@ export type Stop = z.infer<typeof stopSchema>;
 
 export const statusEventSchema = z.object({
   id: idSchema,
+  orderId: idSchema,
   status: z.enum(ORDER_STATUSES),
   at: instantSchema,
   /** Later than `at` when the phone had no signal. */
@@ -27,7 +28,12 @@ export const statusEventSchema = z.object({
 });
 export type StatusEvent = z.infer<typeof statusEventSchema>;
 
-export const readingSchema = z.object({ id: idSchema, valueC: z.number(), at: instantSchema });
+export const readingSchema = z.object({
+  id: idSchema,
+  orderId: idSchema,
+  valueC: z.number(),
+  at: instantSchema,
+});
 export type Reading = z.infer<typeof readingSchema>;
 
 export const orderSummarySchema = z.object({

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { amountOrZeroField, freeText, instantField, optionalText, phoneField, requiredText } from '../fields';
+import {
+  amountOrZeroField,
+  choiceField,
+  freeText,
+  instantField,
+  optionalText,
+  phoneField,
+  requiredText,
+} from '../fields';
 import { APP_ROLES, PAYMENT_METHODS, ROLES, VEHICLE_TYPES } from '../kinds';
 import { latLngSchema } from './geo';
 import { orderSchema, orderSummarySchema } from './order-shapes';
@@ -32,8 +40,8 @@ const bookingInput = cargoInput
   .extend({
     pickup: stopInput,
     dropoff: stopInput,
-    vehicleType: z.enum(VEHICLE_TYPES, 'Choose a vehicle'),
-    paymentMethod: z.enum(PAYMENT_METHODS, 'Choose how to pay'),
+    vehicleType: choiceField(VEHICLE_TYPES, 'Choose a vehicle'),
+    paymentMethod: choiceField(PAYMENT_METHODS, 'Choose how to pay'),
     /** The price that the customer saw. */
     priceQuote: amountOrZeroField,
   })

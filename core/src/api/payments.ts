@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { choiceField } from '../fields';
 import { LEDGER_KINDS, PAYMENT_METHODS, PAYMENT_STATUSES } from '../kinds';
 import { orderSchema, orderSummarySchema } from './order-shapes';
 import { defineRoutes } from './route';
@@ -72,7 +73,7 @@ export const paymentRoutes = defineRoutes({
     summary: 'Pay from the wallet or, after the wallet refused, name another method',
     access: ['customer'],
     params: idParams,
-    body: z.object({ paymentMethod: z.enum(PAYMENT_METHODS, 'Choose how to pay').default('wallet') }),
+    body: z.object({ paymentMethod: choiceField(PAYMENT_METHODS, 'Choose how to pay').default('wallet') }),
     response: paymentAttemptSchema,
   },
 });

@@ -20,7 +20,7 @@ export const pingInput = latLngSchema.extend({
   /** When the fix was taken. */
   at: instantField,
   /** From the same clock as `at`, so that the server can tell how wrong that clock is. */
-  sentAt: instantField.optional(),
+  sentAt: instantField.nullish(),
 });
 export type PingInput = z.input<typeof pingInput>;
 export type Ping = z.output<typeof pingInput>;

@@ -1,23 +1,38 @@
 import { z } from 'zod';
-import { dayField, optionalText, phoneField, plateField, requiredText } from '../fields';
-import { APP_ROLES, BUSINESS_TYPES, PAYMENT_METHODS, ROLES, VEHICLE_TYPES } from '../kinds';
+import { choiceField, expiryField, optionalText, phoneField, plateField, requiredText } from '../fields';
+import {
+  APP_ROLES,
+  BUSINESS_TYPES,
+  type BusinessType,
+  PAYMENT_METHODS,
+  ROLES,
+  VEHICLE_TYPES,
+} from '../kinds';
 import { defineRoutes } from './route';
 import { idSchema, instantSchema } from './shapes';
 import { vehicleLimitsSchema } from './vehicles';
+
+/** Either half of a type that names two trades. */
+const TRADES = new Map<string, BusinessType>([
+  ['restaurant', 'restaurant_cafe'],
+  ['cafe', 'restaurant_cafe'],
+  ['factory', 'factory_warehouse'],
+  ['warehouse', 'factory_warehouse'],
+]);
 
 const person = z.object({
   name: requiredText(100, 'Enter your name'),
   phone: phoneField,
   businessName: optionalText(120),
-  businessType: z.enum(BUSINESS_TYPES, 'Choose a business type').nullish(),
+  businessType: choiceField(BUSINESS_TYPES, 'Choose a business type', TRADES).nullish(),
 });
 
 export const customerProfileInput = person.extend({ role: z.literal('customer') });
 export const driverProfileInput = person.extend({
   role: z.literal('driver'),
   plate: plateField,
-  vehicleType: z.enum(VEHICLE_TYPES, 'Choose your vehicle type'),
-  licenceExpiry: dayField('Pick the day your licence expires'),
+  vehicleType: choiceField(VEHICLE_TYPES, 'Choose your vehicle type'),
+  licenceExpiry: expiryField('Pick the day your licence expires'),
 });
 export const profileInput = z.discriminatedUnion(
   'role',
@@ -29,7 +44,7 @@ export type DriverProfile = z.output<typeof driverProfileInput>;
 
 export const preferencesInput = z.object({
   notificationsOn: z.boolean('Use true or false').optional(),
-  preferredPayment: z.enum(PAYMENT_METHODS, 'Choose wallet, cash or invoice').nullish(),
+  preferredPayment: choiceField(PAYMENT_METHODS, 'Choose wallet, cash or invoice').nullish(),
 });
 export type Preferences = z.output<typeof preferencesInput>;
 
@@ -56,7 +71,10 @@ export const userSchema = z.object({
   preferredPayment: z.enum(PAYMENT_METHODS).nullable(),
   notificationsOn: z.boolean(),
   driver: driverStateSchema.nullable(),
+  // Also where a profile takes them, so that a driver's answer can be edited and saved back.
+  ...driverStateSchema.pick({ plate: true, vehicleType: true, licenceExpiry: true }).partial().shape,
   createdAt: instantSchema,
+  deletionRequestedAt: instantSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { palletsField, weightField } from '../fields';
+import { choiceField, palletsField, weightField } from '../fields';
 import { TEMP_CLASSES, VEHICLE_TYPES } from '../kinds';
 import { type LatLng, metresBetween } from '../tracking/geometry';
 import { latLngSchema } from './geo';
@@ -23,7 +23,7 @@ export const stopsApartCheck = z.refine<Stops>(stopsAreApart, {
 });
 
 export const loadInput = z.object({
-  tempClass: z.enum(TEMP_CLASSES, 'Choose frozen or chilled'),
+  tempClass: choiceField(TEMP_CLASSES, 'Choose frozen or chilled'),
   weightKg: weightField,
   pallets: palletsField,
 });

@@ -4,8 +4,20 @@ import { z } from 'zod';
 const hasPlausibleYear = (iso: string): boolean => iso >= '1969' && iso < '2200';
 
 const INSTANT_HINT = 'Use an ISO 8601 time, like 2027-01-31T09:30:00Z';
-export const instantField = z.iso
-  .datetime({ offset: true, error: INSTANT_HINT })
+/** Databases put a space before the time, and many libraries leave the colon out of the offset. */
+const respell = (time: string): string => time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
+export const instantField = z
+  .string(INSTANT_HINT)
+  .overwrite(respell)
+  .check(z.iso.datetime({ offset: true, error: INSTANT_HINT }))
   .refine(hasPlausibleYear, INSTANT_HINT);
 
 export const dayField = (missing: string) => z.iso.date(missing).refine(hasPlausibleYear, missing);
+
+/** Also takes a time, and keeps its day as written, whatever its zone. */
+export const expiryField = (missing: string): z.ZodType<string, string> =>
+  z.preprocess(
+    (given: string) => instantField.safeParse(given).data?.slice(0, 10) ?? given,
+    dayField(missing),
+  );

@@ -1,3 +1,4 @@
+export * from './choices';
 export * from './codes';
 export * from './contact';
 export * from './dates';

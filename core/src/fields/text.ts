@@ -29,4 +29,4 @@ export function requiredText(maxLength: number, missing: string): z.ZodString {
 export const optionalText = (maxLength: number) =>
   freeText(maxLength)
     .nullish()
-    .transform((value) => value || null);
+    .transform((value) => (value && tidy(value) ? value : null));

@@ -30,7 +30,7 @@ export interface Trail {
   doubted?: Run;
 }
 
-export function toFix(ping: LatLng & { at: string; sentAt?: string }, now: Date): Fix {
+export function toFix(ping: LatLng & { at: string; sentAt?: string | null }, now: Date): Fix {
   const at = Math.min(onServerClock(ping, now).getTime(), now.getTime());
   return { lat: ping.lat, lng: ping.lng, at, phoneAt: Date.parse(ping.at) };
 }

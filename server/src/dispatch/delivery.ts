@@ -3,15 +3,15 @@ import {
   type Delivery,
   formatMoney,
   formatOrderNumber,
-  type Signature,
   type StageReport,
 } from '@frostlane/core';
 import type { Caller } from '../auth/sessions';
 import { conflict, invalid } from '../http/problems';
 import { type LockedOrder, lockOrder } from '../orders/lock';
 import { type Move, moveOrder } from '../orders/move';
-import type { Context, Work } from '../services';
+import type { Work } from '../services';
 import { openTicket } from '../support/tickets';
+import { storeSignature } from './signatures';
 
 type Proof = Pick<StageReport, 'recipientName' | 'cashCollected' | 'signature'>;
 
@@ -29,19 +29,13 @@ export async function deliver(
     changes: { ...move.changes, recipientName, ...(cashDue && cashCollected && { paymentStatus: 'paid' }) },
   });
   if (cashDue) await recordCash(work, order, cashCollected);
-  if (signature?.length) {
-    await work.db
-      .insertInto('signatures')
-      .values({ orderId: order.id, strokes: JSON.stringify(signature) })
-      .execute();
-  }
+  await storeSignature(work, order.id, signature);
   return order;
 }
 
-async function recordCash(work: Work, order: LockedOrder, collected?: boolean): Promise<void> {
+/** Silence is never taken for payment. */
+async function recordCash(work: Work, order: LockedOrder, collected?: boolean | null): Promise<void> {
   const price = formatMoney(order.priceQuote, order.currency);
-  if (collected === undefined)
-    throw invalid('cashCollected', `Say whether the ${price} in cash was collected`);
   await work.db
     .insertInto('cashReceipts')
     .values({ orderId: order.id, amount: collected ? order.priceQuote : null })
@@ -49,7 +43,7 @@ async function recordCash(work: Work, order: LockedOrder, collected?: boolean): 
   if (collected || !order.driverId) return;
   await openTicket(work, order.driverId, {
     subject: `Cash not received for ${formatOrderNumber(order.serial)}`,
-    message: `The load was delivered, but the ${price} due in cash was not paid.`,
+    message: `The load was delivered, but the ${price} due in cash was not ${collected === false ? 'paid' : 'confirmed'}.`,
     orderId: order.id,
   });
 }
@@ -77,6 +71,10 @@ export async function finishDelivery(
   const order = await lockOrder(work, orderId);
   const report = await selectLastLoadedReport(work, order).executeTakeFirst();
   if (!order.startedAt && !report) throw conflict('not_started', 'No driver has set off with this order');
+  if (collectsCash(order) && delivery.cashCollected === undefined) {
+    const price = formatMoney(order.priceQuote, order.currency);
+    throw invalid('cashCollected', `Say whether the ${price} in cash was collected`);
+  }
 
   const changes =
     report && report.driverId !== order.driverId
@@ -89,13 +87,4 @@ export async function finishDelivery(
   const at = report?.status === 'delivered' ? report.at : work.now;
   const move = { by: staff, at, note: note ?? 'Recorded by staff', changes };
   return deliver(work, order, { ...delivery, signature: report?.signature }, move);
-}
-
-export async function findSignature({ db }: Context, orderId: string): Promise<Signature | null> {
-  const row = await db
-    .selectFrom('signatures')
-    .select('strokes')
-    .where('orderId', '=', orderId)
-    .executeTakeFirst();
-  return row?.strokes ?? null;
 }

@@ -1,8 +1,11 @@
 import { formatMoney, formatOrderNumber, type LateReport, type StageReport } from '@frostlane/core';
+import { eraseAgain } from '../deletion/erase';
+import { amendOrder } from '../orders/lock';
 import { announce, STAFF } from '../realtime/announce';
 import type { Context, Work } from '../services';
 import { openTicket } from '../support/tickets';
 import type { HeldJob } from './held-job';
+import { storeSignature } from './signatures';
 
 /** Stores a stage that can no longer move the order, and tells staff of anything that they must settle. */
 export async function keepLateReport(work: Work, job: HeldJob, report: StageReport, at: Date): Promise<void> {
@@ -31,9 +34,18 @@ export async function keepLateReport(work: Work, job: HeldJob, report: StageRepo
     .executeTakeFirst();
   if (!stored) return;
 
+  await eraseAgain(work, { orderId });
   announce(work, [STAFF], 'changed', { record: 'order', id: orderId });
   if (job.lost && status !== 'at_pickup') await raiseStrayCargo(work, job);
-  if (!job.lost && status === 'delivered') await raiseCashMismatch(work, job, cashCollected);
+  if (job.lost || status !== 'delivered') return;
+  await signRecord(work, job, report);
+  await raiseCashMismatch(work, job, cashCollected ?? undefined);
+}
+
+/** Staff had no signature when they finished this delivery. It goes under the name of whoever signed. */
+async function signRecord(work: Work, { order }: HeldJob, report: StageReport): Promise<void> {
+  if (!(await storeSignature(work, order.id, report.signature))) return;
+  await amendOrder(work, order, { recipientName: report.recipientName ?? order.recipientName });
 }
 
 async function raiseStrayCargo(work: Work, { order, driver }: HeldJob): Promise<void> {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
 import { SECOND, SERVER_TIME_HEADER } from '@frostlane/core';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { errorCodes, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Surroundings } from '../services';
 import { answerError, MAX_BODY_KB } from './errors';
@@ -36,10 +36,13 @@ export async function createHttpApp(
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(notFound('address')));
 
-  // Many clients declare JSON on a POST that has nothing to say.
+  // Many clients declare JSON, or a form, on a POST that has nothing to say.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
     parseJson(request, text || '{}', done),
+  );
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, text, done) =>
+    done(text ? new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE() : null, {}),
   );
   // A body that no schema checks must reach nothing, such as the log of staff actions.
   app.addHook('preValidation', (request, _reply, done) => {

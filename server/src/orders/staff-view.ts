@@ -1,6 +1,6 @@
 import type { StaffOrder } from '@frostlane/core';
 import type { Caller } from '../auth/sessions';
-import { findSignature } from '../dispatch/delivery';
+import { findSignature } from '../dispatch/signatures';
 import { listLateReports } from '../dispatch/late-reports';
 import type { Context } from '../services';
 import { hasOpenAlert } from '../temperature/open-alerts';

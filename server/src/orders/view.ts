@@ -69,7 +69,7 @@ export async function viewOrder({ db, fleet }: Context, id: string, viewer: Call
       jsonArrayFrom(
         order
           .selectFrom('statusEvents as event')
-          .select(['event.id', 'event.status', 'at', 'receivedAt', 'byUserId', 'note'])
+          .select(['event.id', 'event.orderId', 'event.status', 'at', 'receivedAt', 'byUserId', 'note'])
           .whereRef('event.orderId', '=', 'orders.id')
           .orderBy('event.serial'),
       ).as('events'),

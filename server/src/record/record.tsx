@@ -1,6 +1,6 @@
 import { type Printable, words } from '@frostlane/core';
 import type { Caller } from '../auth/sessions';
-import { findSignature } from '../dispatch/delivery';
+import { findSignature } from '../dispatch/signatures';
 import { viewOrder } from '../orders/view';
 import { printablePage } from '../print/page';
 import type { Context } from '../services';

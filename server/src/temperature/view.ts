@@ -7,7 +7,7 @@ const readingsInOrder = (direction: 'asc' | 'desc') =>
   expressionBuilder<Tables, 'orders'>()
     .selectFrom('tempReadings')
     .whereRef('tempReadings.orderId', '=', 'orders.id')
-    .select(['tempReadings.id', 'valueC', 'at'])
+    .select(['tempReadings.id', 'tempReadings.orderId', 'valueC', 'at'])
     .orderBy('at', direction)
     .orderBy('tempReadings.serial', direction);
 
@@ -15,6 +15,6 @@ const readingsInOrder = (direction: 'asc' | 'desc') =>
 export const readingsColumn = jsonArrayFrom(readingsInOrder('asc')).as('readings');
 export const lastReadingColumn = jsonObjectFrom(readingsInOrder('desc').limit(1)).as('lastReading');
 
-export function toReading({ id, valueC, at }: { id: string; valueC: string | number; at: string }): Reading {
-  return { id, valueC: Number(valueC), at: new Date(at).toISOString() };
+export function toReading(row: Omit<Reading, 'valueC'> & { valueC: string | number }): Reading {
+  return { ...row, valueC: Number(row.valueC), at: new Date(row.at).toISOString() };
 }

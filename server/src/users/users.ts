@@ -47,9 +47,15 @@ export async function viewUser({ db }: Context, id: string): Promise<User> {
   const user = await db
     .selectFrom('users')
     .select(['id', 'authSubject', 'role', 'name', 'phone', 'businessName', 'businessType'])
-    .select(['preferredPayment', 'notificationsOn', 'createdAt'])
+    .select(['preferredPayment', 'notificationsOn', 'createdAt', 'deletionRequestedAt'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('user'));
   const driver = user.role === 'driver' ? await selectDriver(db, id).executeTakeFirst() : null;
-  return { ...user, driver: driver ?? null, createdAt: user.createdAt.toISOString() };
+  return {
+    ...user,
+    ...driver,
+    driver: driver ?? null,
+    createdAt: user.createdAt.toISOString(),
+    deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
+  };
 }

@@ -7,15 +7,15 @@ function statusAfter(status: OrderStatus, { report }: QueuedAction): OrderStatus
 }
 
 function apply(order: Order, action: QueuedAction): Order {
-  const { key: id, shownAt: at, report } = action;
+  const { key: id, orderId, shownAt: at, report } = action;
   if ('valueC' in report) {
-    const reading = { id, at, valueC: report.valueC };
+    const reading = { id, orderId, at, valueC: report.valueC };
     const flagged = order.flagged || judgeTemperature(order.tempClass, report.valueC) !== 'in_range';
     return { ...order, flagged, lastReading: reading, readings: [...order.readings, reading] };
   }
   const status = statusAfter(order.status, action);
   if (status === order.status) return order;
-  const event = { id, status, at, receivedAt: at, byUserId: order.driverId, note: null };
+  const event = { id, orderId, status, at, receivedAt: at, byUserId: order.driverId, note: null };
   return { ...order, status, events: [...order.events, event] };
 }
 

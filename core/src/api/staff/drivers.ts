@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dayField, palletsField, temperatureField, weightField } from '../../fields';
+import { expiryField, palletsField, temperatureField, weightField } from '../../fields';
 import { earningsQuery, earningsSchema, pastJobsQuery } from '../earnings';
 import { orderSummarySchema } from '../order-shapes';
 import { defineRoutes } from '../route';
@@ -87,6 +87,6 @@ export const staffDriverRoutes = defineRoutes({
     path: '/staff/drivers/:id/licence',
     summary: "Correct the day on which a driver's licence expires",
     logged: { as: 'Changed a licence date', user: 'id' },
-    body: z.object({ licenceExpiry: dayField('Pick the day the licence expires') }),
+    body: z.object({ licenceExpiry: expiryField('Pick the day the licence expires') }),
   },
 });

@@ -28,6 +28,7 @@ function addAccount({ accounts }: Records, authSubject: string): Account {
     notificationsOn: true,
     driver: null,
     createdAt: now(),
+    deletionRequestedAt: null,
     tokens: [],
     credited: '0.00',
   };

@@ -50,7 +50,7 @@ export function serveJobs(serve: Serve, records: Records): void {
 
   serve(dispatchRoutes.addReading, ({ id, valueC, at }, caller) => {
     const order = ownOrder(records, caller, id);
-    order.lastReading = { id: randomUUID(), valueC, at };
+    order.lastReading = { id: randomUUID(), orderId: id, valueC, at };
     order.readings.push(order.lastReading);
     order.flagged ||= judgeTemperature(order.tempClass, valueC) !== 'in_range';
     return order;

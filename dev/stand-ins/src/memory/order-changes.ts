@@ -40,7 +40,15 @@ export function payFromWallet(records: Records, customer: Account, order: Order)
 }
 
 function recordStatus(order: Order, status: OrderStatus, by: Account, at: string): Order {
-  order.events.push({ id: randomUUID(), status, at, receivedAt: now(), byUserId: by.id, note: null });
+  order.events.push({
+    id: randomUUID(),
+    orderId: order.id,
+    status,
+    at,
+    receivedAt: now(),
+    byUserId: by.id,
+    note: null,
+  });
   return Object.assign(order, { status, updatedAt: now(), finishedAt: isFinished(status) ? at : null });
 }
 
