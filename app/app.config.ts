@@ -3,7 +3,7 @@ import 'tsx/cjs';
 import { relative } from 'node:path';
 import { colors } from '@frostlane/core/theme';
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 import { secureApiUrl } from './src/device/settings';
 
@@ -23,9 +23,16 @@ const withOnlyLocationInBackground: ConfigPlugin = (config) =>
     return plist;
   });
 
+/** The app is in English. A phone set to Arabic or Hebrew would mirror it, keypad and code boxes included. */
+const withoutMirroring: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults).$['android:supportsRtl'] = 'false';
+    return manifest;
+  });
+
 /** What every build for a phone has in common. */
 export function phoneConfig(): ExpoConfig {
-  return withOnlyLocationInBackground({
+  const config: ExpoConfig = {
     name: 'Frostlane',
     slug: 'frostlane',
     version,
@@ -93,7 +100,8 @@ export function phoneConfig(): ExpoConfig {
         },
       ],
     ],
-  });
+  };
+  return withoutMirroring(withOnlyLocationInBackground(config));
 }
 
 export default function releaseConfig(): ExpoConfig {

@@ -27,6 +27,10 @@ test('the manifest has what the location service needs, and no permission that i
   expect(manifest.$.package).toBe('com.frostlane.app');
 });
 
+test('a right-to-left phone does not mirror the app', () => {
+  expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
+});
+
 test('Info.plist allows location in the background, and asks for nothing else', () => {
   expect(infoPlist.CFBundleDisplayName).toBe('Frostlane');
   expect(infoPlist.UIBackgroundModes).toEqual(['location']);

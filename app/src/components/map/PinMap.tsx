@@ -1,6 +1,6 @@
 import { between, type LatLng, type Leg, toLatLng } from '@frostlane/core';
 import debounce from 'lodash.debounce';
-import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { Camera } from '../../services/map';
 import { MapSurface } from './MapSurface';
@@ -30,6 +30,7 @@ export function PinMap({ end, center, onMove, onSettle }: Props): ReactNode {
   const [moving, setMoving] = useState(false);
   const [draggedTo, setDraggedTo] = useState<LatLng>();
   const [rest] = useState(() => debounce(setDraggedTo, REST_MS));
+  const touched = useRef(false);
 
   const settle = useEffectEvent((point: LatLng | undefined) => {
     rest.cancel();
@@ -40,15 +41,18 @@ export function PinMap({ end, center, onMove, onSettle }: Props): ReactNode {
   useEffect(() => settle(draggedTo), [draggedTo]);
 
   function follow(point: LatLng, byUser: boolean): void {
-    // The map coasts on after the finger has left it.
-    if (!byUser && !moving) return;
+    // The map coasts on after the finger has left it, and on Android a double tap does not count as a gesture.
+    if (!byUser && !moving && !touched.current) return;
     if (!moving) onMove?.();
     setMoving(true);
     rest(point);
   }
 
   return (
-    <View className="flex-1 items-center justify-center overflow-hidden bg-chip">
+    <View
+      className="flex-1 items-center justify-center overflow-hidden bg-chip"
+      onTouchStart={() => (touched.current = true)}
+    >
       {camera && <MapSurface camera={camera} interactive bottomInset={0} onMove={follow} />}
       <View className="pointer-events-none size-2 items-center rounded-full bg-ink/40">
         <View className={`absolute w-14 items-center ${moving ? 'bottom-3' : 'bottom-1'}`}>
