@@ -232,7 +232,7 @@ test('a draft scheduled past midnight in another zone survives a restart, offlin
   await expect(phone.control(/^Invoice/)).toBeChecked();
 
   phone.link.set('cut');
-  await phone.sees('You’re offline. This needs a connection.');
+  await phone.sees('Needs a connection');
   await expect(phone.control('Confirm · $34.80')).toBeDisabled();
   await phone.look('booking-offline');
   phone.link.set('up');

@@ -15,7 +15,7 @@ import { openMap, trackedOrder } from '../support/on-the-map';
 
 const ARRIVES = /^Arrives in \d+ min$/;
 const STALE = /^Location last updated/;
-const WAITING = "Waiting for the driver's location";
+const WAITING = 'Waiting for the driver’s location';
 
 const clockOffBy = (ms) => ({ prepare: (page) => page.clock.install({ time: Date.now() + ms }) });
 

@@ -110,7 +110,7 @@ test('a slow answer gives way to Retry, and offline the saved orders show and wr
   for (const write of ['Retry', 'Change method', 'Cancel order']) {
     await expect(phone.control(write)).toBeDisabled();
   }
-  await phone.sees('You’re offline. This needs a connection.');
+  await phone.sees('Needs a connection');
   await phone.look('order-offline');
 
   await customer.call(orderRoutes.cancel, { id: order.id });

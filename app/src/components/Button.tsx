@@ -44,7 +44,7 @@ export function Button(props: ButtonProps): ReactNode {
       className={`flex-row items-center justify-center gap-2 rounded-full py-1 ${look} ${className}`}
     >
       {busy ? <Spinner color={ink} /> : icon && <Icon name={icon} size={20} color={ink} />}
-      <Text variant={SIZES[size].text} color={ink} className="shrink text-center">
+      <Text variant={SIZES[size].text} color={ink} maxFontSizeMultiplier={1.6} className="shrink text-center">
         {label}
       </Text>
     </Touchable>

@@ -26,7 +26,7 @@ export function Chip({
 }): ReactNode {
   const { ground, ink } = TONES[tone];
   return (
-    <View className={`max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1 ${ground}`}>
+    <View className={`max-w-full flex-row items-center gap-1 rounded-sheet px-2.5 py-1 ${ground}`}>
       {icon && <Icon name={icon} size={14} color={ink} />}
       <Text variant="tag" color={ink} className="shrink">
         {label}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { Pinned, useLargeText } from './text-size';
 
 interface Props {
   icon: IconName;
@@ -18,26 +20,37 @@ interface Props {
 /** A centred question, open for as long as it is mounted. */
 export function Dialog({ icon, title, body, confirm, dismiss, children }: Props): ReactNode {
   const grave = confirm?.kind === 'danger';
+  const { top, bottom } = useSafeAreaInsets();
+  const large = useLargeText();
   return (
     <Overlay title={title} onClose={dismiss.onPress}>
-      <ScrollView className="bg-ink/50" contentContainerClassName="grow justify-center px-edge py-12">
-        <View className="w-full max-w-[400px] gap-3 self-center rounded-sheet bg-white p-5">
-          <View
-            className={`size-16 items-center justify-center self-center rounded-full ${grave ? 'bg-danger-tint' : 'bg-brand-soft'}`}
-          >
-            <Icon name={icon} size={32} color={grave ? 'danger' : 'ink'} />
-          </View>
-          <Text role="heading" variant="title" className="text-center">
-            {title}
-          </Text>
-          <Text color="muted" className="mb-1 text-center">
-            {body}
-          </Text>
-          {children}
-          {confirm && <Button {...confirm} />}
-          <Button kind={confirm ? 'outline' : 'primary'} {...dismiss} />
+      <View
+        className="flex-1 justify-center bg-ink/50 px-edge"
+        style={{ paddingTop: top + 16, paddingBottom: bottom + 16 }}
+      >
+        <View className="w-full max-w-[400px] shrink gap-3 self-center rounded-sheet bg-white p-5">
+          <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerClassName="gap-3">
+            {!large && (
+              <View
+                className={`size-16 items-center justify-center self-center rounded-full ${grave ? 'bg-danger-tint' : 'bg-brand-soft'}`}
+              >
+                <Icon name={icon} size={32} color={grave ? 'danger' : 'ink'} />
+              </View>
+            )}
+            <Text role="heading" variant="title" className="text-center">
+              {title}
+            </Text>
+            <Text color="muted" className="mb-1 text-center">
+              {body}
+            </Text>
+            {children}
+          </ScrollView>
+          <Pinned>
+            {confirm && <Button {...confirm} />}
+            <Button kind={confirm ? 'outline' : 'primary'} {...dismiss} />
+          </Pinned>
         </View>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 }

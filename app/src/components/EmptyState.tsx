@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
+import { useLargeText, useShortScreen } from './text-size';
 
 interface Props {
   /** A drawing of about 200 points. */
@@ -11,11 +12,20 @@ interface Props {
   action?: ButtonProps;
 }
 
+/** The drawing shrinks, and then goes, before it would push the action out of sight. */
 export function EmptyState({ art, title, body, action }: Props): ReactNode {
+  const short = useShortScreen();
+  const large = useLargeText();
   return (
-    <View className="grow items-center justify-center gap-2 px-edge py-6">
-      <View className="mb-2 size-[216px] items-center justify-center rounded-full bg-brand-tint">{art}</View>
-      <Text role="heading" variant="display" className="text-center">
+    <View className={`grow items-center justify-center gap-2 ${short ? 'py-2' : 'px-edge py-6'}`}>
+      {!large && (
+        <View
+          className={`mb-2 items-center justify-center rounded-full bg-brand-tint ${short ? 'size-[130px]' : 'size-[216px]'}`}
+        >
+          <View style={{ transform: [{ scale: short ? 0.6 : 1 }] }}>{art}</View>
+        </View>
+      )}
+      <Text role="heading" variant={short ? 'title' : 'display'} className="text-center">
         {title}
       </Text>
       <Text color="muted" className="max-w-[320px] text-center">

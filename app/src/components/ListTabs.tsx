@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
+import { Pinned } from './text-size';
 import { Touchable } from './Touchable';
 
 interface Props<Key> {
@@ -23,14 +24,16 @@ export function ListTabs<Key extends string>({ tabs, selected, onSelect }: Props
             onPress={() => onSelect(key)}
             className={`min-h-[52px] flex-1 flex-row items-center justify-center gap-2 border-b-[3px] ${look}`}
           >
-            <View className="min-h-[26px] min-w-[26px] items-center justify-center rounded-full bg-ink px-1.5">
-              <Text variant="tag" color="white">
-                {count}
+            <Pinned>
+              <View className="min-h-[26px] min-w-[26px] items-center justify-center rounded-full bg-ink px-1.5">
+                <Text variant="tag" color="white">
+                  {count}
+                </Text>
+              </View>
+              <Text variant={chosen ? 'strong' : 'medium'} color={chosen ? 'ink' : 'muted'}>
+                {label}
               </Text>
-            </View>
-            <Text variant={chosen ? 'strong' : 'medium'} color={chosen ? 'ink' : 'muted'}>
-              {label}
-            </Text>
+            </Pinned>
           </Touchable>
         );
       })}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useLargeText } from './text-size';
 
 interface Props {
   icon: IconName;
@@ -13,11 +14,14 @@ interface Props {
 
 /** A point or a choice on a dark page. */
 export function NightCard({ icon, title, detail, onPress }: Props): ReactNode {
+  const large = useLargeText();
   return (
     <Card tone="night" onPress={onPress} className="flex-row items-center gap-3">
-      <View className="size-touch items-center justify-center rounded-xl bg-brand/15">
-        <Icon name={icon} color="brand" />
-      </View>
+      {!large && (
+        <View className="size-touch items-center justify-center rounded-xl bg-brand/15">
+          <Icon name={icon} color="brand" />
+        </View>
+      )}
       <View className="flex-1">
         <Text variant="strong" color="white">
           {title}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useLargeText } from './text-size';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './use-announcement';
 
@@ -24,15 +25,16 @@ interface Props {
 /** A message that sits in the page until its cause is gone. */
 export function Notice({ tone, title, detail, icon, action }: Props): ReactNode {
   const look = TONES[tone];
+  const large = useLargeText();
   // On a phone, neither role makes a screen reader speak.
   useAnnouncement(title);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      className={`min-h-touch flex-row items-center gap-3 rounded-card border px-4 py-2.5 ${look.ground}`}
+      className={`min-h-touch rounded-card border px-4 py-2.5 ${large ? '' : 'flex-row items-center gap-3'} ${look.ground}`}
     >
-      <Icon name={icon ?? look.icon} color={look.ink} />
-      <View className="flex-1">
+      {!large && <Icon name={icon ?? look.icon} color={look.ink} />}
+      <View className={large ? '' : 'flex-1'}>
         <Text variant={detail ? 'strong' : 'label'} color={look.ink}>
           {title}
         </Text>
@@ -45,7 +47,7 @@ export function Notice({ tone, title, detail, icon, action }: Props): ReactNode 
       {action && (
         <Touchable
           onPress={() => action.onPress()}
-          className="min-h-touch min-w-touch max-w-[35%] justify-center"
+          className={`min-h-touch min-w-touch justify-center ${large ? '-mb-2 self-start' : 'max-w-[35%]'}`}
         >
           <Text variant="label" className="text-right underline">
             {action.label}

@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, use, useCallback, useEffect, useSyncExternalStore } from 'react';
 import { Keyboard, Modal, View } from 'react-native';
+import { Unpinned } from './text-size';
 import { useModalTurn } from './use-modal-turn';
 
 /** Unlike `useIsFocused`, this also works outside any screen. */
@@ -44,7 +45,7 @@ export function Overlay({ title, onClose, children }: Props): ReactNode {
       onRequestClose={onClose}
     >
       <View collapsable={false} className="flex-1" onAccessibilityEscape={onClose}>
-        {children}
+        <Unpinned>{children}</Unpinned>
       </View>
     </Modal>
   );

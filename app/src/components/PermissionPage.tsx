@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { LightStatusBar } from './LightStatusBar';
 import { Text } from './Text';
+import { Pinned, useLargeText, useShortScreen } from './text-size';
 import { useAnnouncement } from './use-announcement';
 
 interface Props {
@@ -21,35 +22,40 @@ interface Props {
 /** The dark page that explains a permission before the system asks for it. */
 export function PermissionPage({ icon, title, note, action, dismiss, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const roomy = useWindowDimensions().height > 760;
+  const roomy = !useShortScreen();
+  const large = useLargeText();
   useAnnouncement(note);
   return (
     <View className="flex-1 bg-night" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <LightStatusBar />
       <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-3 px-6 py-4">
-        <View
-          className={`items-center justify-center self-center rounded-full bg-brand/10 ${roomy ? 'size-[150px]' : 'size-20'}`}
-        >
-          <Icon name={icon} size={roomy ? 88 : 48} color="brand" />
-        </View>
+        {!large && (
+          <View
+            className={`items-center justify-center self-center rounded-full bg-brand/10 ${roomy ? 'size-[150px]' : 'size-20'}`}
+          >
+            <Icon name={icon} size={roomy ? 88 : 48} color="brand" />
+          </View>
+        )}
         <Text
           role="heading"
           variant={roomy ? 'display' : 'title'}
           color="white"
-          className={`self-center text-center ${roomy ? 'mb-4 mt-2 max-w-[260px]' : 'max-w-[220px]'}`}
+          className={`self-center text-center ${roomy ? 'mb-4 mt-2 max-w-[260px]' : 'px-4'}`}
         >
           {title}
         </Text>
         {children}
       </ScrollView>
       <View className="gap-2 px-6 pb-3 pt-2">
-        {note && (
-          <Text role="status" variant="detail" color="night-muted" className="text-center">
-            {note}
-          </Text>
-        )}
-        <Button {...action} />
-        <Button kind="quiet-on-dark" size="small" {...dismiss} />
+        <Pinned>
+          {note && (
+            <Text role="status" variant="detail" color="night-muted" className="text-center">
+              {note}
+            </Text>
+          )}
+          <Button {...action} />
+          <Button kind="quiet-on-dark" size="small" {...dismiss} />
+        </Pinned>
       </View>
     </View>
   );

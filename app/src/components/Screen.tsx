@@ -3,6 +3,7 @@ import { type ReactNode, type Ref, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from './OfflineBanner';
+import { Pinned } from './text-size';
 
 interface Props {
   header?: ReactNode;
@@ -25,7 +26,7 @@ export function Screen({ header, footer, fill, offlineDetail, scrollRef, childre
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} className="flex-1 bg-white">
       <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: bottom }}>
         <OfflineBanner detail={offlineDetail} />
-        {header}
+        <Pinned>{header}</Pinned>
         {fill ? (
           <View className="flex-1">{children}</View>
         ) : (
@@ -37,7 +38,11 @@ export function Screen({ header, footer, fill, offlineDetail, scrollRef, childre
             {children}
           </ScrollView>
         )}
-        {footer && <View className="gap-2 px-edge pb-3 pt-2">{footer}</View>}
+        {footer && (
+          <View className="gap-2 px-edge pb-3 pt-2">
+            <Pinned>{footer}</Pinned>
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );

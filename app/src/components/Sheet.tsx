@@ -5,6 +5,7 @@ import { t } from '../i18n';
 import { Overlay } from './Overlay';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
+import { Pinned } from './text-size';
 
 interface Props {
   title: string;
@@ -28,15 +29,21 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
         />
         <View className="shrink rounded-t-sheet bg-white" style={{ paddingBottom: insets.bottom + 16 }}>
           <View className="flex-row items-center gap-3 px-edge pb-2 pt-5">
-            <Text role="heading" variant="title" className="flex-1">
-              {title}
-            </Text>
+            <Pinned>
+              <Text role="heading" variant="title" className="flex-1">
+                {title}
+              </Text>
+            </Pinned>
             <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-edge py-1">
             {children}
           </ScrollView>
-          {footer && <View className="gap-2 px-edge pt-3">{footer}</View>}
+          {footer && (
+            <View className="gap-2 px-edge pt-3">
+              <Pinned>{footer}</Pinned>
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Overlay>

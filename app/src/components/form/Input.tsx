@@ -3,6 +3,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+import { useTextLimit } from '../text-size';
 import { useFieldColors } from './Field';
 
 export interface InputProps extends TextInputProps {
@@ -26,6 +27,7 @@ export function Input({ label, icon, unit, invalid, className = '', ...input }: 
       {icon && <Icon name={icon} size={22} color={palette.accent} />}
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={useTextLimit()}
         placeholderTextColor={colors[palette.hint]}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className="min-h-[50px] min-w-0 flex-1 py-3 font-regular text-[15px] outline-none"

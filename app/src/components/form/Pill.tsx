@@ -15,7 +15,7 @@ export function Pill({ label, onPress, chosen }: Props): ReactNode {
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
       onPress={() => onPress()}
-      className={`min-h-touch max-w-full justify-center rounded-full border px-3.5 ${chosen ? 'border-ink bg-brand' : 'border-chip bg-chip'}`}
+      className={`min-h-touch max-w-full justify-center rounded-sheet border px-3.5 ${chosen ? 'border-ink bg-brand' : 'border-chip bg-chip'}`}
     >
       <Text variant="label" color={chosen ? 'ink' : 'slate'}>
         {label}

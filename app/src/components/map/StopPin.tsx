@@ -1,14 +1,19 @@
 import type { LatLng, Leg } from '@frostlane/core';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { chequeredFlag } from '../../assets/art/chequered-flag';
 import { useDevice } from '../../features/session';
 import { t } from '../../i18n';
+import { Art } from '../Art';
 import { Icon } from '../Icon';
 import { FLOATING } from '../shadows';
 
 const LOOKS = {
-  pickup: { shape: 'rounded-full border-ink bg-white', icon: 'package-variant-closed', ink: 'ink' },
-  dropoff: { shape: 'rounded-xl border-white bg-ink', icon: 'flag-checkered', ink: 'white' },
+  pickup: {
+    shape: 'rounded-full border-ink bg-white',
+    sign: <Icon name="package-variant-closed" size={18} />,
+  },
+  dropoff: { shape: 'rounded-xl border-white bg-ink', sign: <Art svg={chequeredFlag} width={20} /> },
 } as const;
 
 interface SignProps {
@@ -18,11 +23,11 @@ interface SignProps {
 }
 
 export function StopSign({ end, done }: SignProps): ReactNode {
-  const { shape, icon, ink } = LOOKS[end];
+  const { shape, sign } = LOOKS[end];
   return (
     <View accessible role="img" aria-label={t(`map.${done ? 'pinDone' : 'pin'}.${end}`)} className="p-2">
       <View className={`size-9 items-center justify-center border-[3px] ${shape}`} style={FLOATING}>
-        <Icon name={icon} size={18} color={ink} />
+        {sign}
       </View>
       {done && (
         <View className="absolute right-0.5 top-0.5 rounded-full border-2 border-white bg-success p-px">

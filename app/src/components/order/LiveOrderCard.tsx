@@ -7,12 +7,14 @@ import { ordersApi, useOrdersInfiniteQuery } from '../../store/endpoints/orders'
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useLargeText } from '../text-size';
 import { FlagChip } from './FlagChip';
 import { TrackingLine } from './TrackingLine';
 
 function LiveOrder({ order, more }: { order: OrderSummary; more: number }): ReactNode {
   const { id, flagged } = order;
   const navigation = useAppNavigation();
+  const large = useLargeText();
   // With the order at hand, the tap opens straight onto its map.
   ordersApi.endpoints.order.useQuerySubscription({ id });
   return (
@@ -21,9 +23,11 @@ function LiveOrder({ order, more }: { order: OrderSummary; more: number }): Reac
       onPress={() => navigation.navigate('Order', { id })}
       className="flex-row items-center gap-3 py-2.5 pr-2"
     >
-      <View className="size-touch items-center justify-center rounded-full border-2 border-ink bg-brand">
-        <Icon name="truck" size={22} />
-      </View>
+      {!large && (
+        <View className="size-touch items-center justify-center rounded-full border-2 border-ink bg-brand">
+          <Icon name="truck" size={22} />
+        </View>
+      )}
       <View className="flex-1">
         <Text variant="caption" color="muted">
           {t(`words.status.${order.status}`)} · {order.number}

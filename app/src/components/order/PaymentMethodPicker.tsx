@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { t } from '../../i18n';
 import { useUser } from '../../store/endpoints/account';
 import { useWalletQuery } from '../../store/endpoints/wallet';
-import { OptionCard, OptionMark } from '../form/OptionCard';
-import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
+import { OptionRow } from '../form/OptionCard';
+import { type IconName } from '../Icon';
 
 export const PAYMENT_ICONS: Record<PaymentMethod, IconName> = {
   wallet: 'wallet-outline',
@@ -36,21 +35,14 @@ export function PaymentMethodPicker({ value, onChange, methods = PAYMENT_METHODS
       {methods
         .filter((method) => method !== 'invoice' || mayPayByInvoice(user))
         .map((method) => (
-          <OptionCard
+          <OptionRow
             key={method}
+            icon={PAYMENT_ICONS[method]}
+            label={t(`words.paymentMethod.${method}`)}
+            detail={details[method]}
             chosen={method === value}
             onPress={() => onChange(method)}
-            className="flex-row items-center gap-3 py-3"
-          >
-            <Icon name={PAYMENT_ICONS[method]} />
-            <View className="flex-1">
-              <Text variant="strong">{t(`words.paymentMethod.${method}`)}</Text>
-              <Text variant="detail" color="muted" numberOfLines={2}>
-                {details[method]}
-              </Text>
-            </View>
-            <OptionMark chosen={method === value} />
-          </OptionCard>
+          />
         ))}
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../Text';
+import { useLargeText } from '../text-size';
 
 /** A ring for the pickup and a square for the drop-off, as on the map. */
 export function StopMark({ end }: { end: 'pickup' | 'dropoff' }): ReactNode {
@@ -15,7 +16,7 @@ function StopLine({ end, label }: { end: 'pickup' | 'dropoff'; label: string }):
   return (
     <View className="flex-row items-center gap-3">
       <StopMark end={end} />
-      <Text variant="strong" numberOfLines={1} className="shrink">
+      <Text variant="strong" numberOfLines={useLargeText() ? 2 : 1} className="shrink text-left">
         {label}
       </Text>
     </View>

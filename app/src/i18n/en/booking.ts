@@ -7,7 +7,7 @@ export const booking = {
     Confirm: 'Pay and confirm',
   },
   step: 'Step {{step}} of {{steps}}',
-  offline: 'Booking needs a connection',
+  offline: 'Your draft is saved on this phone',
   change: 'Change',
   total: 'Total',
   route: {

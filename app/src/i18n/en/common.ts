@@ -10,7 +10,7 @@ export const common = {
   hi: 'Hi, {{name}}',
   offline: 'Offline',
   showingSaved: 'Showing what was saved on this phone',
-  needsConnection: 'You’re offline. This needs a connection.',
+  needsConnection: 'Needs a connection',
   unreachable: 'We can’t reach Frostlane. Check your connection and try again.',
   timedOut: 'Frostlane is taking too long to answer. Try again.',
   cannotLoad: 'We couldn’t load this',

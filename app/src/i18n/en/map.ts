@@ -20,7 +20,7 @@ export const map = {
   liveAtStop: 'Live · {{stage}}',
   offline: 'Offline',
   updating: 'Updating',
-  waiting: "Waiting for the driver's location",
+  waiting: 'Waiting for the driver’s location',
   upcoming: 'Tracking starts when the driver sets off',
   stale: 'Location last updated {{minutes}} min ago',
   arrivesAt: { pickup: 'At pickup {{time}}', dropoff: 'Arrives {{time}}' },

@@ -4,7 +4,7 @@ import { SECOND } from '@frostlane/core';
 export function showSystemNote(text: string): HTMLElement {
   const note = document.createElement('output');
   note.className =
-    'pointer-events-none fixed inset-x-4 bottom-24 z-[10000] break-words rounded-card bg-slate p-3 font-regular text-label text-white';
+    'pointer-events-none fixed inset-x-4 top-28 z-[10000] break-words rounded-card bg-slate p-3 font-regular text-label text-white';
   note.textContent = text;
   document.body.append(note);
   setTimeout(() => note.remove(), 5 * SECOND);

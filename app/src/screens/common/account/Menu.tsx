@@ -1,8 +1,10 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../../../components/Icon';
+import { RowIcon } from '../../../components/RowIcon';
 import { RESTING } from '../../../components/shadows';
 import { Text } from '../../../components/Text';
+import { useLargeText } from '../../../components/text-size';
 import { Touchable } from '../../../components/Touchable';
 
 export function Menu({ children }: { children: ReactNode }): ReactNode {
@@ -33,14 +35,11 @@ export function MenuRow({
   children,
 }: RowProps & { children: ReactNode }): ReactNode {
   const color = grave ? 'danger' : 'ink';
+  const large = useLargeText();
   return (
-    <View className="flex-row items-center gap-3 py-2.5">
-      <View
-        className={`size-10 items-center justify-center rounded-full ${grave ? 'bg-danger-tint' : 'bg-tile'}`}
-      >
-        <Icon name={icon} size={22} color={color} />
-      </View>
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-3 py-2.5">
+      <RowIcon name={icon} tone={grave ? 'danger' : 'tile'} />
+      <View className={`flex-1 ${large ? 'min-w-[204px]' : ''}`}>
         <Text variant="medium" color={color}>
           {label}
         </Text>

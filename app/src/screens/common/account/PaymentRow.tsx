@@ -1,7 +1,6 @@
 import type { PaymentMethod } from '@frostlane/core';
 import { type ReactNode, useState } from 'react';
-import { OptionCard, OptionMark } from '../../../components/form/OptionCard';
-import { Icon } from '../../../components/Icon';
+import { OptionRow } from '../../../components/form/OptionCard';
 import { NeedsConnection } from '../../../components/NeedsConnection';
 import { FailureNotice } from '../../../components/Notice';
 import { PaymentMethodPicker } from '../../../components/order/PaymentMethodPicker';
@@ -27,17 +26,12 @@ function PaymentSheet({ onClose }: { onClose(): void }): ReactNode {
       <FailureNotice error={error} />
       <NeedsConnection />
       <PaymentMethodPicker value={shown.preferredPayment} onChange={choose} />
-      <OptionCard
+      <OptionRow
+        icon="history"
+        label={t('account.payment.last')}
         chosen={!shown.preferredPayment}
         onPress={() => choose(null)}
-        className="flex-row items-center gap-3"
-      >
-        <Icon name="history" />
-        <Text variant="strong" className="flex-1">
-          {t('account.payment.last')}
-        </Text>
-        <OptionMark chosen={!shown.preferredPayment} />
-      </OptionCard>
+      />
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
+import { RowIcon } from '../../../components/RowIcon';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { useAppNavigation } from '../../../routes/navigators';
@@ -19,9 +20,7 @@ function MoneyCard({ screen, icon, amount }: Props): ReactNode {
   const navigation = useAppNavigation();
   return (
     <Card tone="dark" onPress={() => navigation.navigate(screen)} className="flex-row items-center gap-3">
-      <View className="size-10 items-center justify-center rounded-full bg-brand">
-        <Icon name={icon} size={22} />
-      </View>
+      <RowIcon name={icon} tone="brand" />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
         <View>
           <Text variant="strong" color="white">

@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 import { Icon } from '../../../components/Icon';
 import { FLOATING } from '../../../components/shadows';
 import { Text } from '../../../components/Text';
+import { Pinned } from '../../../components/text-size';
 import { Touchable } from '../../../components/Touchable';
 import { useAnnouncement } from '../../../components/use-announcement';
 import { useAppAway } from '../../../components/use-app-away';
@@ -72,12 +73,14 @@ export function Banner({ notification, others }: { notification: Notification; o
       >
         {!cramped && <KindIcon kind={kind} read={false} />}
         <View className="flex-1">
-          <Text variant="label" color="white" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="caption" color={kind === 'temp_alert' ? 'white' : 'night-muted'} numberOfLines={1}>
-            {others > 0 ? t('notifications.andMore', { others, body }) : body}
-          </Text>
+          <Pinned>
+            <Text variant="label" color="white" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="caption" color={kind === 'temp_alert' ? 'white' : 'night-muted'} numberOfLines={1}>
+              {others > 0 ? t('notifications.andMore', { others, body }) : body}
+            </Text>
+          </Pinned>
         </View>
       </Touchable>
       <Touchable

@@ -1,7 +1,7 @@
 import type { Notification } from '@frostlane/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon, type IconName } from '../../../components/Icon';
+import { type IconName } from '../../../components/Icon';
+import { RowIcon } from '../../../components/RowIcon';
 
 const ICONS: Record<Notification['kind'], IconName> = {
   status: 'truck-outline',
@@ -13,13 +13,6 @@ const ICONS: Record<Notification['kind'], IconName> = {
 };
 
 export function KindIcon({ kind, read }: Pick<Notification, 'kind' | 'read'>): ReactNode {
-  const alarming = kind === 'temp_alert';
-  const calm = read ? 'bg-tile' : 'bg-brand';
-  return (
-    <View
-      className={`size-10 items-center justify-center rounded-full ${alarming ? 'bg-danger-tint' : calm}`}
-    >
-      <Icon name={ICONS[kind]} size={22} color={alarming ? 'danger' : 'ink'} />
-    </View>
-  );
+  const calm = read ? 'tile' : 'brand';
+  return <RowIcon name={ICONS[kind]} tone={kind === 'temp_alert' ? 'danger' : calm} />;
 }

@@ -9,14 +9,15 @@ import { Art } from '../../../components/Art';
 import { OnDark } from '../../../components/form/Field';
 import { BackButton } from '../../../components/Header';
 import { Text } from '../../../components/Text';
+import { Pinned, useLargeText, useShortScreen } from '../../../components/text-size';
 import { useKeyboardOpen } from '../../../components/use-keyboard-open';
 import { t } from '../../../i18n';
 
 const SHEET_COLORS = [colors['night-top'], colors.night] as const;
 
 function Brand(): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const roomy = height > 720;
+  const { width } = useWindowDimensions();
+  const roomy = !useShortScreen();
   const truck = Math.min(width - 40, roomy ? 350 : 220);
   return (
     <View className={`items-center ${roomy ? 'pt-14' : 'pt-4'}`}>
@@ -48,7 +49,7 @@ function SlimTop({ back }: { back?: boolean }): ReactNode {
 interface Props {
   title: string;
   detail: string;
-  /** The first page shows the whole brand, until the keyboard needs the room. */
+  /** The first page shows the whole brand, until the keyboard or large text needs the room. */
   brand?: boolean;
   back?: boolean;
   footer?: ReactNode;
@@ -59,6 +60,7 @@ interface Props {
 export function SignInPage({ title, detail, brand, back, footer, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
+  const large = useLargeText();
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -66,7 +68,7 @@ export function SignInPage({ title, detail, brand, back, footer, children }: Pro
       className="flex-1 bg-night"
     >
       <View className="flex-1 bg-brand" style={{ paddingTop: insets.top }}>
-        {brand && !keyboardOpen ? <Brand /> : <SlimTop back={back} />}
+        <Pinned>{brand && !keyboardOpen && !large ? <Brand /> : <SlimTop back={back} />}</Pinned>
         <View className="flex-1 overflow-hidden rounded-t-sheet bg-night">
           <LinearGradient colors={SHEET_COLORS} style={{ flex: 1, paddingBottom: insets.bottom }}>
             <OnDark value>
@@ -79,7 +81,11 @@ export function SignInPage({ title, detail, brand, back, footer, children }: Pro
                 </View>
                 {children}
               </ScrollView>
-              {footer && <View className="gap-2 px-6 pb-4 pt-2">{footer}</View>}
+              {footer && (
+                <View className="gap-2 px-6 pb-4 pt-2">
+                  <Pinned>{footer}</Pinned>
+                </View>
+              )}
             </OnDark>
           </LinearGradient>
         </View>

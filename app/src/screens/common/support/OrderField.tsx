@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Field } from '../../../components/form/Field';
-import { OptionCard, OptionMark } from '../../../components/form/OptionCard';
+import { OptionRow } from '../../../components/form/OptionCard';
 import { Icon } from '../../../components/Icon';
 import { Loadable } from '../../../components/Loadable';
 import { Sheet } from '../../../components/Sheet';
@@ -24,26 +24,14 @@ function Choices({ order, onPick }: Props): ReactNode {
   const now = useNow(MINUTE);
 
   function choice(each: OrderSummary | null): ReactNode {
-    const chosen = each?.id === order?.id;
     return (
-      <OptionCard
+      <OptionRow
         key={each?.id}
-        chosen={chosen}
+        label={each ? `${each.number} · ${formatWhen(each.createdAt, now)}` : t('support.noOrder')}
+        detail={each ? t('support.trip', { from: each.pickup.label, to: each.dropoff.label }) : undefined}
+        chosen={each?.id === order?.id}
         onPress={() => onPick(each)}
-        className="flex-row items-center gap-3 py-3"
-      >
-        <View className="flex-1">
-          <Text variant="strong">
-            {each ? `${each.number} · ${formatWhen(each.createdAt, now)}` : t('support.noOrder')}
-          </Text>
-          {each && (
-            <Text variant="detail" color="muted" numberOfLines={2}>
-              {t('support.trip', { from: each.pickup.label, to: each.dropoff.label })}
-            </Text>
-          )}
-        </View>
-        <OptionMark chosen={chosen} />
-      </OptionCard>
+      />
     );
   }
 

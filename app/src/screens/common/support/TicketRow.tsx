@@ -1,7 +1,7 @@
 import { MINUTE, type Ticket } from '@frostlane/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { CardTop } from '../../../components/CardTop';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../features/session';
 import { t } from '../../../i18n';
@@ -15,13 +15,10 @@ export function TicketRow({ ticket }: { ticket: Ticket }): ReactNode {
   const when = formatWhen(lastMessage.at, useNow(MINUTE));
   return (
     <Card onPress={() => navigation.navigate('Ticket', { id })} className="gap-1">
-      <View className="flex-row items-center justify-between gap-2 pb-1">
-        <Text variant="detail" color="muted" className="shrink">
-          {orderNumber ? `${orderNumber} · ${when}` : when}
-        </Text>
+      <CardTop facts={[orderNumber, when]}>
         <TicketChip status={status} />
-      </View>
-      <Text variant="strong" numberOfLines={2}>
+      </CardTop>
+      <Text variant="strong" numberOfLines={2} className="mt-1 text-left">
         {subject}
       </Text>
       <Text variant="detail" color="muted" numberOfLines={2}>

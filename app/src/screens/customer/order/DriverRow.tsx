@@ -5,19 +5,21 @@ import { Avatar } from '../../../components/Avatar';
 import { Notice } from '../../../components/Notice';
 import { RoundButton } from '../../../components/RoundButton';
 import { Text } from '../../../components/Text';
+import { useLargeText } from '../../../components/text-size';
 import { useDevice } from '../../../features/session';
 import { t } from '../../../i18n';
 
 export function DriverRow({ order: { driver, vehicleType } }: { order: Order }): ReactNode {
   const { links } = useDevice();
   const [noDialler, setNoDialler] = useState(false);
+  const large = useLargeText();
   if (!driver) return null;
   const { name, plate, phone } = driver;
   const call = (): Promise<unknown> => links.open(`tel:${phone}`).catch(() => setNoDialler(true));
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <Avatar name={name} />
+        {!large && <Avatar name={name} />}
         <View className="flex-1">
           <Text variant="strong" numberOfLines={2} className="text-left">
             {name}

@@ -30,7 +30,7 @@ function Status({ order }: { order: Order }): ReactNode {
       <View className="grow basis-[210px] flex-row">
         <TrackingHeadline order={order} />
       </View>
-      <View role="status">
+      <View role="status" className="max-w-full">
         <StatusChip status={order.status} />
       </View>
     </View>

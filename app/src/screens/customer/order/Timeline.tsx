@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useLargeText } from '../../../components/text-size';
 import { useNow } from '../../../features/session';
 import { t } from '../../../i18n';
 import { formatMoment } from './moment';
@@ -47,6 +48,16 @@ function StepRow({ step, next }: { step: Step; next?: Step }): ReactNode {
   const { look, icon } = DOTS[step.dot];
   const status = t(`words.status.${step.status}`);
   const ahead = step.dot === 'ahead';
+  const large = useLargeText();
+  const time = step.time !== undefined && (
+    <Text
+      variant={step.latest ? 'label' : 'detail'}
+      color={step.latest ? 'slate' : 'muted'}
+      className={large ? '' : 'max-w-[45%] text-right'}
+    >
+      {step.time}
+    </Text>
+  );
   return (
     <View
       accessible
@@ -64,21 +75,14 @@ function StepRow({ step, next }: { step: Step; next?: Step }): ReactNode {
         <Text variant={step.latest ? 'strong' : 'body'} color={ahead ? 'muted' : 'ink'}>
           {status}
         </Text>
+        {large && time}
         {step.notes.map((note) => (
           <Text key={note} variant="detail" color="muted" className="text-left">
             {note}
           </Text>
         ))}
       </View>
-      {step.time !== undefined && (
-        <Text
-          variant={step.latest ? 'label' : 'detail'}
-          color={step.latest ? 'slate' : 'muted'}
-          className="max-w-[45%] text-right"
-        >
-          {step.time}
-        </Text>
-      )}
+      {!large && time}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import {
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { CardTop } from '../../../components/CardTop';
 import { Chip } from '../../../components/Chip';
 import { ClassChip, StatusChip } from '../../../components/order/chips';
 import { FlagChip } from '../../../components/order/FlagChip';
@@ -67,12 +68,9 @@ export const OrderRow = memo(function OrderRow({ order }: { order: OrderSummary 
       onPress={() => navigation.navigate('Order', { id: order.id })}
       className="gap-2.5"
     >
-      <View className="flex-row items-center justify-between gap-2">
-        <Text variant="detail" color="muted" className="shrink">
-          {order.number} · {formatWhen(order.createdAt, now)}
-        </Text>
+      <CardTop facts={[order.number, formatWhen(order.createdAt, now)]}>
         <StatusChip status={order.status} />
-      </View>
+      </CardTop>
       <RouteStops pickup={order.pickup} dropoff={order.dropoff} />
       <View className="flex-row flex-wrap items-center gap-2">
         <Marks order={order} />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
-import { Icon, type IconName } from '../../../components/Icon';
-import { Spinner } from '../../../components/Spinner';
+import { type IconName } from '../../../components/Icon';
+import { RowIcon } from '../../../components/RowIcon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { t } from '../../../i18n';
@@ -19,11 +19,7 @@ interface Props {
 export function PlaceLines({ icon, place, more, accent, busy }: Props): ReactNode {
   return (
     <View className="shrink grow flex-row items-center gap-3">
-      <View
-        className={`size-10 items-center justify-center rounded-full ${accent ? 'bg-brand-soft' : 'bg-tile'}`}
-      >
-        {busy ? <Spinner /> : <Icon name={icon} size={22} />}
-      </View>
+      <RowIcon name={icon} tone={accent ? 'soft' : 'tile'} busy={busy} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="strong" numberOfLines={2} className="shrink text-left">

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from '../../../components/Icon';
+import { type IconName } from '../../../components/Icon';
+import { RowIcon } from '../../../components/RowIcon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useAppNavigation } from '../../../routes/navigators';
@@ -23,11 +24,7 @@ export function MoneyRow({ icon, title, detail, note, amount, incoming, orderId 
   const color = incoming ? 'success' : 'ink';
   const content = (
     <>
-      <View
-        className={`size-10 items-center justify-center rounded-full ${incoming ? 'bg-success-tint' : 'bg-tile'}`}
-      >
-        <Icon name={icon} size={20} color={color} />
-      </View>
+      <RowIcon name={icon} tone={incoming ? 'success' : 'tile'} />
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="medium">{title}</Text>

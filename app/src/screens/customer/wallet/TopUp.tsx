@@ -24,7 +24,7 @@ export function TopUp({ wallet: { topUpInstructions, transferReference } }: { wa
             <Text variant="caption" color="muted">
               {t(copied ? 'wallet.copied' : 'wallet.reference')}
             </Text>
-            <Text selectable variant="title">
+            <Text selectable variant="title" maxFontSizeMultiplier={1.3}>
               {transferReference}
             </Text>
           </View>

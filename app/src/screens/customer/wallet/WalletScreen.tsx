@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Header } from '../../../components/Header';
-import { Icon } from '../../../components/Icon';
 import { Loadable } from '../../../components/Loadable';
 import { Notice } from '../../../components/Notice';
 import { PagedList } from '../../../components/PagedList';
+import { RowIcon } from '../../../components/RowIcon';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
@@ -34,9 +34,7 @@ function Balance({ wallet: { available, held, currency } }: { wallet: Wallet }):
             {formatMoney(available, currency)}
           </Text>
         </View>
-        <View className="size-touch items-center justify-center rounded-full bg-brand">
-          <Icon name="wallet-outline" />
-        </View>
+        <RowIcon name="wallet-outline" tone="brand" />
       </View>
       <View accessible className="border-t border-white/15 pt-3">
         <View className="flex-row flex-wrap justify-between gap-x-3">

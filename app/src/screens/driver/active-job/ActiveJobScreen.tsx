@@ -26,7 +26,7 @@ function NoJob(): ReactNode {
       <Loadable query={id ? { ...details, currentData: undefined } : list}>
         {() => (
           <EmptyState
-            art={<VehicleArt type={vehicleType} width={184} />}
+            art={<VehicleArt type={vehicleType} width={250} />}
             title={t('job.emptyTitle')}
             body={t('job.emptyBody')}
             action={{ label: t('job.seeJobs'), onPress: () => navigation.popTo('Tabs', { screen: 'Jobs' }) }}

@@ -4,6 +4,7 @@ import { Platform, View } from 'react-native';
 import { Icon, type IconName } from '../../../components/Icon';
 import { FailureNotice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
+import { useShortScreen } from '../../../components/text-size';
 import { Touchable } from '../../../components/Touchable';
 import { useDevice } from '../../../features/session';
 import { t } from '../../../i18n';
@@ -16,12 +17,15 @@ const directionsTo = ({ lat, lng }: LatLng): string =>
     : `geo:${lat},${lng}?q=${lat},${lng}`;
 
 function Action({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }): ReactNode {
+  const short = useShortScreen();
   return (
     <Touchable onPress={onPress} className="flex-1 items-center gap-1">
-      <View className="size-14 items-center justify-center rounded-full bg-brand-soft">
+      <View
+        className={`items-center justify-center rounded-full bg-brand-soft ${short ? 'size-touch' : 'size-14'}`}
+      >
         <Icon name={icon} size={26} />
       </View>
-      <Text variant="label" maxFontSizeMultiplier={1.3} className="-mx-1 text-center">
+      <Text variant="label" maxFontSizeMultiplier={1.1} className="-mx-1 text-center">
         {label}
       </Text>
     </Touchable>

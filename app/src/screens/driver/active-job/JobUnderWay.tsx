@@ -26,6 +26,7 @@ export function JobUnderWay({ job }: { job: Order }): ReactNode {
 
   const footer = (
     <>
+      <JobActions job={job} stop={way.stop} onLog={log} />
       <SharingStatus />
       <NextStage key={job.status} job={job} way={way} />
     </>
@@ -42,7 +43,6 @@ export function JobUnderWay({ job }: { job: Order }): ReactNode {
         >
           <RangeWarning job={job} />
           <StopHeading job={job} way={way} />
-          <JobActions job={job} stop={way.stop} onLog={log} />
           <CargoStatus job={job} onLog={log} />
         </ScrollView>
       </View>

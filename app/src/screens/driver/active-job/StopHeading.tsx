@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Text } from '../../../components/Text';
+import { useShortScreen } from '../../../components/text-size';
 import { useNow } from '../../../features/session';
 import { t } from '../../../i18n';
 import { formatTime } from '../../../i18n/dates';
@@ -29,13 +30,16 @@ export function StopHeading({ job, way }: Props): ReactNode {
       ? [formatDistance(place.leftM), t('job.minutes', { minutes: Math.ceil(place.leftMin) })]
       : [];
   const facts = [t(`job.stop.${to}`), ...left, early && t('job.due', { time: formatTime(job.scheduledAt) })];
+  // Where little of the panel shows, the stop's name comes before the money.
+  const short = useShortScreen();
+  const cash = <CashChip job={job} way={way} />;
   return (
     <View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="label" color="slate">
+        <Text variant="label" color="slate" maxFontSizeMultiplier={1.4}>
           {facts.filter(Boolean).join(' · ')}
         </Text>
-        <CashChip job={job} way={way} />
+        {!short && cash}
       </View>
       <Text role="heading" variant="title" className="text-left">
         {stop.label}
@@ -46,6 +50,7 @@ export function StopHeading({ job, way }: Props): ReactNode {
       <Text variant="medium" color="slate" className="text-left">
         {[stop.contactName, stop.note].filter(Boolean).join(' · ')}
       </Text>
+      {short && <View className="mt-1 flex-row">{cash}</View>}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { formatMoney, type OrderSummary } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { CardTop } from '../../../components/CardTop';
 import { Chip } from '../../../components/Chip';
 import { ClassChip, StatusChip } from '../../../components/order/chips';
 import { RouteStops } from '../../../components/order/RouteStops';
@@ -13,12 +14,9 @@ export function PastJobRow({ job, now }: { job: OrderSummary; now: Date }): Reac
   const fee = job.status === 'delivered' ? job.driverFee : null;
   return (
     <Card className="gap-2.5">
-      <View className="flex-row items-center justify-between gap-2">
-        <Text variant="detail" color="muted" className="shrink">
-          {job.number} · {formatWhen(job.finishedAt ?? job.scheduledAt, now)}
-        </Text>
+      <CardTop facts={[job.number, formatWhen(job.finishedAt ?? job.scheduledAt, now)]}>
         {fee !== null && <Text variant="heading">{formatMoney(fee, job.currency)}</Text>}
-      </View>
+      </CardTop>
       <RouteStops pickup={job.pickup} dropoff={job.dropoff} />
       <View className="flex-row flex-wrap gap-1.5">
         <StatusChip status={job.status} />

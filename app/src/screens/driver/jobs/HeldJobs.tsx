@@ -39,14 +39,15 @@ function UpcomingCard({
   return (
     <Card role="group" aria-label={job.number} tone={timeToGo ? 'active' : 'plain'} className="gap-2.5">
       <JobFacts job={job} when={describePickup(job, now)} />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
+          className="grow"
           kind="outline"
           label={t('jobs.handBack')}
           onPress={() => navigation.navigate('HandBack', { id: job.id })}
         />
         <Button
-          className="flex-1"
+          className="grow-[6]"
           kind={timeToGo ? 'primary' : 'outline'}
           label={t('jobs.start')}
           disabled={!connected || busy}

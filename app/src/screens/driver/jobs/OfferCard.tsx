@@ -40,8 +40,9 @@ export function OfferCard({ offer, settled, here, actions }: Props): ReactNode {
         job={offer}
         when={way ? t('jobs.away', { pickup, distance: formatKm(way.distanceKm) }) : pickup}
       />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
+          className="grow"
           kind="outline"
           label={t('jobs.decline')}
           disabled={!usable}
@@ -49,7 +50,7 @@ export function OfferCard({ offer, settled, here, actions }: Props): ReactNode {
           onPress={() => actions.decline(offer.id)}
         />
         <Button
-          className="flex-1"
+          className="grow-[6]"
           label={t('jobs.accept')}
           disabled={!usable || offer.clash !== null}
           busy={actions.pending.taking === offer.id}

@@ -23,7 +23,7 @@ export function OnlineCard({ driver, actions }: { driver: DriverState; actions: 
   return (
     <Card tone="dark" className="flex-row items-center gap-3 py-3">
       <Touchable onPress={() => navigation.navigate('Earnings')} className="min-h-touch flex-1">
-        <Text variant="heading" color="white">
+        <Text variant="heading" maxFontSizeMultiplier={1.4} color="white">
           {connected ? t(online ? 'jobs.online' : 'jobs.offline') : t('jobs.reconnecting')}
         </Text>
         <Text variant="detail" color="night-muted">

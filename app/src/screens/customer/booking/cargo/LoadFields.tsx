@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 import { Field, FieldError } from '../../../../components/form/Field';
 import { Input, type InputProps } from '../../../../components/form/Input';
 import { RoundButton } from '../../../../components/RoundButton';
+import { useLargeText, useTextLimit } from '../../../../components/text-size';
 import { t } from '../../../../i18n';
 import type { CargoFieldProps } from './use-cargo-form';
 
@@ -38,6 +39,7 @@ function PalletStepper({ input, error }: Quantity): ReactNode {
         aria-label={t('booking.cargo.pallets')}
         inputMode="numeric"
         selectTextOnFocus
+        maxFontSizeMultiplier={useTextLimit()}
         className="min-h-touch min-w-0 flex-1 p-0 font-medium text-[15px] text-ink"
         style={{ textAlign: 'center' }}
       />
@@ -54,10 +56,11 @@ function PalletStepper({ input, error }: Quantity): ReactNode {
 export function LoadFields(props: CargoFieldProps): ReactNode {
   const weight = useQuantity('weightKg', props);
   const pallets = useQuantity('pallets', props);
+  const width = useLargeText() ? 'w-full' : 'flex-1';
   return (
     <View className="gap-1.5">
-      <View className="flex-row gap-3">
-        <Field label={t('booking.cargo.weight')} className="flex-1">
+      <View className="flex-row flex-wrap gap-3">
+        <Field label={t('booking.cargo.weight')} className={width}>
           <Input
             {...weight.input}
             label={t('booking.cargo.weight')}
@@ -66,7 +69,7 @@ export function LoadFields(props: CargoFieldProps): ReactNode {
             invalid={weight.error !== undefined}
           />
         </Field>
-        <Field label={t('booking.cargo.pallets')} className="flex-1">
+        <Field label={t('booking.cargo.pallets')} className={width}>
           <PalletStepper {...pallets} />
         </Field>
       </View>

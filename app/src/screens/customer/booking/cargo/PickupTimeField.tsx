@@ -32,7 +32,7 @@ function Segment({ icon, label, chosen, onPress }: SegmentProps): ReactNode {
       className={`min-h-touch flex-1 flex-row items-center justify-center gap-1.5 rounded-full ${chosen ? 'bg-ink' : 'bg-tile'}`}
     >
       <Icon name={icon} size={18} color={color} />
-      <Text variant="medium" color={color} className="shrink">
+      <Text variant="medium" color={color} maxFontSizeMultiplier={1.4} className="shrink">
         {label}
       </Text>
     </Touchable>

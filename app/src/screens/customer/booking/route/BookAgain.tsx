@@ -7,6 +7,7 @@ import { ClassChip } from '../../../../components/order/chips';
 import { RouteStops } from '../../../../components/order/RouteStops';
 import { Section } from '../../../../components/Section';
 import { Text } from '../../../../components/Text';
+import { useLargeText } from '../../../../components/text-size';
 import { useBookAgain } from '../../../../features/booking';
 import { t } from '../../../../i18n';
 import { useRepeatsQuery } from '../../../../store/endpoints/booking';
@@ -14,6 +15,7 @@ import { FirstOrder } from './FirstOrder';
 
 function RepeatCard({ trip }: { trip: RepeatTrip }): ReactNode {
   const bookAgain = useBookAgain();
+  const width = useLargeText() ? 'w-[264px]' : 'w-[216px]';
   const weight = formatWeight(trip.weightKg);
   const label = t('booking.route.repeat', {
     pickup: trip.pickup.label,
@@ -22,7 +24,7 @@ function RepeatCard({ trip }: { trip: RepeatTrip }): ReactNode {
     weight,
   });
   return (
-    <Card aria-label={label} onPress={() => bookAgain(trip)} className="w-[216px] gap-2 py-3">
+    <Card aria-label={label} onPress={() => bookAgain(trip)} className={`gap-2 py-3 ${width}`}>
       <RouteStops pickup={trip.pickup} dropoff={trip.dropoff} />
       <View className="flex-row items-center gap-1">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../../../components/Icon';
+import { RowIcon } from '../../../../components/RowIcon';
 import { Section } from '../../../../components/Section';
 import { Text } from '../../../../components/Text';
 import { t } from '../../../../i18n';
@@ -17,9 +17,7 @@ export function FirstOrder(): ReactNode {
     <Section title={t('booking.firstOrder.title')}>
       {POINTS.map(([point, icon]) => (
         <View key={point} className="flex-row items-center gap-3">
-          <View className="size-9 items-center justify-center rounded-full bg-tile">
-            <Icon name={icon} size={20} />
-          </View>
+          <RowIcon name={icon} />
           <Text variant="detail" color="slate" className="flex-1">
             {t(`booking.firstOrder.${point}`)}
           </Text>

@@ -4,6 +4,7 @@ import { FieldError } from '../../../../components/form/Field';
 import { Icon } from '../../../../components/Icon';
 import { StopMark } from '../../../../components/order/RouteStops';
 import { Text } from '../../../../components/Text';
+import { useLargeText } from '../../../../components/text-size';
 import { Touchable } from '../../../../components/Touchable';
 import type { DraftStop, End } from '../../../../features/booking';
 import { t } from '../../../../i18n';
@@ -15,6 +16,7 @@ const DOTS = Array.from({ length: 32 }, (_, dot) => <View key={dot} className="s
 
 export function StopRow({ end, stop, error }: { end: End; stop?: DraftStop; error?: string }): ReactNode {
   const navigation = useAppNavigation();
+  const large = useLargeText();
   const name = t(`booking.route.${end}`);
   const detail = stop ? describeContact(stop) : t(`booking.route.prompt.${end}`);
   return (
@@ -27,11 +29,11 @@ export function StopRow({ end, stop, error }: { end: End; stop?: DraftStop; erro
         onPress={() => navigation.navigate('FindPlace', { end })}
         className="min-h-touch flex-row items-center gap-3 py-1"
       >
-        <View className="self-start pt-[5px]">
+        <View className={`self-start ${large ? 'pt-3' : 'pt-[5px]'}`}>
           <StopMark end={end} />
         </View>
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={1} className="text-left">
+          <Text variant="strong" numberOfLines={large ? 2 : 1} className="text-left">
             {stop?.label ?? name}
           </Text>
           <Text variant="detail" color="muted" numberOfLines={2} className="text-left">

@@ -1,6 +1,6 @@
 import { formatKm, type RoadRoute } from '@frostlane/core';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { heroTruck } from '../../../../assets/art/hero-truck';
 import { Art } from '../../../../components/Art';
@@ -8,13 +8,12 @@ import { RouteMap } from '../../../../components/map/RouteMap';
 import { RoundButton } from '../../../../components/RoundButton';
 import { FLOATING, RESTING } from '../../../../components/shadows';
 import { Text } from '../../../../components/Text';
+import { useLargeText, useShortScreen } from '../../../../components/text-size';
 import { draftChanged, type End, useStops } from '../../../../features/booking';
 import { t } from '../../../../i18n';
 import { SavedPlacePills } from './SavedPlacePills';
 import { StartOver } from './StartOver';
 import { StopRow } from './StopRow';
-
-const SHORT_PHONE = 700;
 
 interface Props {
   road?: RoadRoute;
@@ -23,7 +22,7 @@ interface Props {
 
 function Preview({ road }: Pick<Props, 'road'>): ReactNode {
   const { pickup, dropoff } = useStops();
-  const short = useWindowDimensions().height < SHORT_PHONE;
+  const short = useShortScreen();
   if (!pickup && !dropoff) {
     return short ? null : (
       <View className="items-center bg-brand-soft pb-1 pt-2">
@@ -36,7 +35,7 @@ function Preview({ road }: Pick<Props, 'road'>): ReactNode {
       <RouteMap pickup={pickup} dropoff={dropoff} line={road?.line} />
       {road && (
         <View className="absolute left-2 top-2 rounded-full bg-white px-2.5 py-1" style={FLOATING}>
-          <Text variant="tag">
+          <Text variant="tag" maxFontSizeMultiplier={1.4}>
             {t('booking.route.length', {
               distance: formatKm(road.distanceKm),
               minutes: Math.ceil(road.durationMin),
@@ -50,17 +49,18 @@ function Preview({ road }: Pick<Props, 'road'>): ReactNode {
 
 export function TripCard({ road, errors }: Props): ReactNode {
   const dispatch = useDispatch();
+  const large = useLargeText();
   const { pickup, dropoff } = useStops();
   return (
     <View className="overflow-hidden rounded-card border border-line bg-white" style={RESTING}>
       <Preview road={road} />
-      <View className="flex-row items-center gap-2 py-2.5 pl-4 pr-3">
-        <View className="flex-1">
+      <View className={`gap-2 py-2.5 pl-4 pr-3 ${large ? '' : 'flex-row items-center'}`}>
+        <View className={large ? '' : 'flex-1'}>
           <StopRow end="pickup" stop={pickup} error={errors.pickup} />
           <StopRow end="dropoff" stop={dropoff} error={errors.dropoff} />
         </View>
         {(pickup ?? dropoff) && (
-          <View className="gap-1.5">
+          <View className={`gap-1.5 ${large ? 'flex-row justify-end' : ''}`}>
             <RoundButton
               icon="swap-vertical"
               label={t('booking.route.swap')}

@@ -12,6 +12,7 @@ import { Chip } from '../../../../components/Chip';
 import { OptionCard } from '../../../../components/form/OptionCard';
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
+import { useLargeText } from '../../../../components/text-size';
 import { t } from '../../../../i18n';
 
 /** Under this, in points of text, the price moves below the picture. */
@@ -28,11 +29,16 @@ interface Props {
 export function VehicleOption({ item, currency, best, chosen, onPress }: Props): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const roomy = width / fontScale >= ROOM_FOR_THREE_COLUMNS;
+  const large = useLargeText();
   const art = <VehicleArt type={item.vehicleType} width={100} />;
   return (
-    <OptionCard chosen={chosen} onPress={onPress} className="flex-row items-center gap-1.5 py-3.5">
+    <OptionCard
+      chosen={chosen}
+      onPress={onPress}
+      className={`gap-1.5 py-3.5 ${large ? '' : 'flex-row items-center'}`}
+    >
       {roomy && <View className="-ml-2">{art}</View>}
-      <View className="flex-1">
+      <View className={large ? '' : 'flex-1'}>
         <View className="flex-row items-center gap-1">
           <Text variant="strong" className="shrink">
             {t(`words.vehicleType.${item.vehicleType}`)}
@@ -46,8 +52,8 @@ export function VehicleOption({ item, currency, best, chosen, onPress }: Props):
           {t('booking.vehicle.coolsTo', { limit: formatTemperatureLimit(item.minTempC) })}
         </Text>
       </View>
-      <View className="items-end gap-0.5">
-        {!roomy && art}
+      <View className={large ? 'flex-row flex-wrap items-center justify-between' : 'items-end gap-0.5'}>
+        {!roomy && !large && art}
         <Text variant="heading">{formatMoney(item.price, currency)}</Text>
         {best && <Chip tone="brand" label={t('booking.vehicle.bestFit')} />}
       </View>

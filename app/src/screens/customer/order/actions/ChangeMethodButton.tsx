@@ -1,8 +1,7 @@
 import type { Order, PaymentMethod } from '@frostlane/core';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../../../components/Button';
-import { NeedsConnection } from '../../../../components/NeedsConnection';
-import { FailureNotice } from '../../../../components/Notice';
+import { Submit } from '../../../../components/form/Submit';
 import { PaymentMethodPicker } from '../../../../components/order/PaymentMethodPicker';
 import { Sheet } from '../../../../components/Sheet';
 import { useOnline } from '../../../../features/connection';
@@ -13,16 +12,7 @@ function MethodSheet({ order, onClose }: { order: Order; onClose(): void }): Rea
   const [method, setMethod] = useState<PaymentMethod>('cash');
   const { pay, busy, error } = usePayment(order.id);
   const footer = (
-    <>
-      <FailureNotice error={error} />
-      <NeedsConnection />
-      <Button
-        label={t(`order.pay.by.${method}`)}
-        busy={busy}
-        disabled={!useOnline()}
-        onPress={() => pay(method)}
-      />
-    </>
+    <Submit label={t(`order.pay.by.${method}`)} busy={busy} error={error} onPress={() => pay(method)} />
   );
   return (
     <Sheet title={t('order.pay.changeMethod')} onClose={onClose} footer={footer}>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { NeedsConnection } from '../../../../components/NeedsConnection';
 import { FailureNotice } from '../../../../components/Notice';
+import { Pinned } from '../../../../components/text-size';
 import { useBookAgain } from '../../../../features/booking';
 import { useOnline } from '../../../../features/connection';
 import { t } from '../../../../i18n';
@@ -91,7 +92,9 @@ export function MainAction({ order }: Props): ReactNode {
   return (
     Action && (
       <View className="gap-2 border-t border-line px-edge py-3">
-        <Action order={order} />
+        <Pinned>
+          <Action order={order} />
+        </Pinned>
       </View>
     )
   );

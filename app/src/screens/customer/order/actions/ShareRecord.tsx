@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../../components/Icon';
 import { FailureNotice } from '../../../../components/Notice';
+import { RowIcon } from '../../../../components/RowIcon';
 import { Spinner } from '../../../../components/Spinner';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
@@ -20,9 +21,7 @@ export function ShareRecord({ id }: { id: string }): ReactNode {
         onPress={share}
         className="flex-row items-center gap-3 rounded-card border border-line px-3.5 py-3"
       >
-        <View className="size-touch items-center justify-center rounded-xl bg-brand-soft">
-          <Icon name="file-document-check-outline" />
-        </View>
+        <RowIcon name="file-document-check-outline" tone="soft" />
         <View className="flex-1">
           <Text variant="strong" color={online ? 'ink' : 'muted'}>
             {t('order.record.share')}

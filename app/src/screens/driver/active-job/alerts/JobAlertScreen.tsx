@@ -8,6 +8,7 @@ import { Icon } from '../../../../components/Icon';
 import { LightStatusBar } from '../../../../components/LightStatusBar';
 import { RouteStops } from '../../../../components/order/RouteStops';
 import { Text } from '../../../../components/Text';
+import { Pinned, useLargeText } from '../../../../components/text-size';
 import { useAnnouncement } from '../../../../components/use-announcement';
 import { type JobAlert, useJobAlert, useStageQueue } from '../../../../features/stage-queue';
 import { t } from '../../../../i18n';
@@ -28,6 +29,7 @@ function AlertPage({ alert }: { alert: JobAlert }): ReactNode {
   const queue = useStageQueue();
   const insets = useSafeAreaInsets();
   const seen = useRef(false);
+  const large = useLargeText();
   const title = t(`job.alert.title.${alert.kind}`);
   const job = 'job' in alert ? alert.job : undefined;
   const reason = 'reason' in alert ? alert.reason : null;
@@ -56,9 +58,11 @@ function AlertPage({ alert }: { alert: JobAlert }): ReactNode {
     <View className="flex-1 bg-danger" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <LightStatusBar />
       <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-3 px-edge py-6">
-        <View className="size-24 items-center justify-center self-center rounded-full bg-white">
-          <Icon name={job ? 'hand-back-left' : 'cloud-alert'} size={52} color="danger" />
-        </View>
+        {!large && (
+          <View className="size-24 items-center justify-center self-center rounded-full bg-white">
+            <Icon name={job ? 'hand-back-left' : 'cloud-alert'} size={52} color="danger" />
+          </View>
+        )}
         <Text role="heading" variant="display" color="white" className="text-center">
           {title}
         </Text>
@@ -80,15 +84,17 @@ function AlertPage({ alert }: { alert: JobAlert }): ReactNode {
         )}
       </ScrollView>
       <View className="gap-2 px-edge pb-3 pt-2">
-        {job && isLoaded(job.status) && (
-          <Button
-            kind="outline"
-            icon="lifebuoy"
-            label={t('job.alert.askOffice')}
-            onPress={() => acknowledge(() => navigation.replace('Problem', { id: job.id }))}
-          />
-        )}
-        <StageButton label={t('job.alert.understood')} onPress={() => acknowledge(goBack)} />
+        <Pinned>
+          {job && isLoaded(job.status) && (
+            <Button
+              kind="outline"
+              icon="lifebuoy"
+              label={t('job.alert.askOffice')}
+              onPress={() => acknowledge(() => navigation.replace('Problem', { id: job.id }))}
+            />
+          )}
+          <StageButton label={t('job.alert.understood')} onPress={() => acknowledge(goBack)} />
+        </Pinned>
       </View>
     </View>
   );

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../../components/Card';
 import { FieldError } from '../../../../components/form/Field';
+import { OptionRow } from '../../../../components/form/OptionCard';
 import { Text } from '../../../../components/Text';
 import { t } from '../../../../i18n';
-import { ChoiceCard } from '../ChoiceCard';
 
 interface Props {
   amount: string;
@@ -27,13 +27,13 @@ export function CashChoice({ amount, value, onChange, error }: Props): ReactNode
       </Card>
       <FieldError error={error} />
       <View role="radiogroup" aria-label={t('job.delivery.cashDue')} className="gap-2">
-        <ChoiceCard
+        <OptionRow
           icon="cash-check"
           label={t('job.delivery.cashReceived', { amount })}
           chosen={value === true}
           onPress={() => onChange(true)}
         />
-        <ChoiceCard
+        <OptionRow
           icon="cash-remove"
           label={t('job.delivery.cashNotReceived')}
           chosen={value === false}

@@ -35,7 +35,7 @@ export function DeliveredScreen({ route }: ScreenProps<'Delivered'>): ReactNode 
           <Text variant="label" color="night-muted">
             {t('job.done.fee')}
           </Text>
-          <Text variant="hero" color="brand" maxFontSizeMultiplier={1.2}>
+          <Text variant="hero" color="brand">
             {fee}
           </Text>
           {cash !== null && (

@@ -7,8 +7,10 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import { Icon } from '../../../../components/Icon';
+import { useShortScreen } from '../../../../components/text-size';
 
 const FLAKE_ANGLES = [20, 65, 110, 155, 200, 245, 290, 335];
+const SHRUNK = { transform: [{ scale: 0.6 }], marginVertical: -40 };
 
 function Flake({
   angle,
@@ -35,7 +37,7 @@ export function SuccessMark(): ReactNode {
   const growth = useAnimatedStyle(() => ({ transform: [{ scale: grown.value }] }));
   useEffect(() => grown.set(withSpring(1, { duration: 600, dampingRatio: 0.55 })), [grown]);
   return (
-    <View aria-hidden className="size-[216px] items-center justify-center">
+    <View aria-hidden className="size-[216px] items-center justify-center" style={useShortScreen() && SHRUNK}>
       {FLAKE_ANGLES.map((angle, index) => (
         <Flake key={angle} angle={angle} large={index % 2 === 0} grown={grown} />
       ))}

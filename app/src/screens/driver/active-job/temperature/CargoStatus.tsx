@@ -31,9 +31,9 @@ export function CargoStatus({ job, onLog }: { job: Order; onLog(): void }): Reac
           action={{ label: t('job.reading.logNow'), onPress: onLog }}
         />
       )}
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <ClassChip tempClass={tempClass} />
-        <Text variant="detail" color="slate" className="flex-1">
+        <Text variant="detail" color="slate" className="grow basis-3/5">
           {describeReading(lastReading, now)}
         </Text>
       </View>

@@ -14,6 +14,7 @@ import { Icon } from '../../../../components/Icon';
 import { FailureNotice } from '../../../../components/Notice';
 import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
+import { Pinned } from '../../../../components/text-size';
 import { Touchable } from '../../../../components/Touchable';
 import { useAnnouncement } from '../../../../components/use-announcement';
 import { useDevice } from '../../../../features/session';
@@ -89,13 +90,15 @@ export function TemperatureSheet({ job, onClose }: { job: Order; onClose(): void
 
   return (
     <Sheet title={t('job.reading.title')} onClose={onClose} footer={footer}>
-      <View className="min-h-[92px] items-center">
-        <Text variant="hero" color={hasDigits(typed) ? judgedColor : 'muted'} maxFontSizeMultiplier={1.2}>
-          {`${typed}${hasDigits(typed) ? '' : '…'} °C`}
-        </Text>
-        {slip ? <FieldError error={slip} /> : <Verdict tempClass={tempClass} verdict={verdict} />}
-      </View>
-      <Keypad onPress={type} />
+      <Pinned>
+        <View className="min-h-[92px] items-center">
+          <Text variant="hero" color={hasDigits(typed) ? judgedColor : 'muted'}>
+            {`${typed}${hasDigits(typed) ? '' : '…'} °C`}
+          </Text>
+          {slip ? <FieldError error={slip} /> : <Verdict tempClass={tempClass} verdict={verdict} />}
+        </View>
+        <Keypad onPress={type} />
+      </Pinned>
     </Sheet>
   );
 }

@@ -4,18 +4,18 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { Button } from '../../../../components/Button';
 import { DiscardGuard } from '../../../../components/DiscardGuard';
 import { FieldError } from '../../../../components/form/Field';
+import { OptionRow } from '../../../../components/form/OptionCard';
+import { Submit } from '../../../../components/form/Submit';
 import { TextField } from '../../../../components/form/TextField';
 import { Header } from '../../../../components/Header';
 import type { IconName } from '../../../../components/Icon';
-import { FailureNotice, Notice } from '../../../../components/Notice';
+import { Notice } from '../../../../components/Notice';
 import { Screen } from '../../../../components/Screen';
 import { Text } from '../../../../components/Text';
 import { useOnline } from '../../../../features/connection';
 import { t } from '../../../../i18n';
-import { ChoiceCard } from '../ChoiceCard';
 
 const ICONS = {
   breakdown: 'car-wrench',
@@ -54,7 +54,7 @@ interface Props {
 }
 
 export function ReasonPage({ kind, onSend, blocked, children }: Props): ReactNode {
-  const obstacle = useOnline() ? blocked : t('common.needsConnection');
+  const obstacle = useOnline() ? blocked : undefined;
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(FORMS[kind]),
     defaultValues: { details: '' },
@@ -70,8 +70,9 @@ export function ReasonPage({ kind, onSend, blocked, children }: Props): ReactNod
 
   const footer = (
     <>
-      {obstacle ? <Notice tone="info" title={obstacle} /> : <FailureNotice error={errors.root} />}
-      <Button
+      {obstacle !== undefined && <Notice tone="info" title={obstacle} />}
+      <Submit
+        error={errors.root}
         label={t(`job.trouble.${kind}.send`)}
         busy={isSubmitting}
         disabled={Boolean(obstacle)}
@@ -91,7 +92,7 @@ export function ReasonPage({ kind, onSend, blocked, children }: Props): ReactNod
       <FieldError error={errors.reason?.message} />
       <View role="radiogroup" aria-label={t('job.trouble.reason')} className="gap-2">
         {FORMS[kind].shape.reason.options.map((reason) => (
-          <ChoiceCard
+          <OptionRow
             key={reason}
             icon={ICONS[reason]}
             label={t(`job.trouble.reasons.${reason}`)}

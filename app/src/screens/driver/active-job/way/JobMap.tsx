@@ -5,6 +5,7 @@ import { Chip } from '../../../../components/Chip';
 import { Icon } from '../../../../components/Icon';
 import { NavigationMap } from '../../../../components/map/NavigationMap';
 import { Text } from '../../../../components/Text';
+import { useShortScreen } from '../../../../components/text-size';
 import { useOnline } from '../../../../features/connection';
 import { useWaitingCount } from '../../../../features/stage-queue';
 import { t } from '../../../../i18n';
@@ -18,10 +19,14 @@ export function JobMap({ job, way }: { job: Order; way: Way }): ReactNode {
   const { icon, title, detail } = instructionFor(job, way, useOnline());
   const waiting = useWaitingCount() > 0;
   const [top, setTop] = useState(0);
+  const short = useShortScreen();
   // Where room is short, the map gets it on the road and the panel gets it at a stop.
   const flexShrink = way.driving ? 0.3 : 1;
   return (
-    <View className="grow basis-[300px]" style={{ marginBottom: -UNDER_PANEL, flexShrink }}>
+    <View
+      className="grow basis-[300px]"
+      style={{ marginBottom: -UNDER_PANEL, minHeight: top + 8 + UNDER_PANEL, flexShrink }}
+    >
       <NavigationMap
         pickup={job.pickup}
         dropoff={job.dropoff}
@@ -35,12 +40,18 @@ export function JobMap({ job, way }: { job: Order; way: Way }): ReactNode {
         onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
       >
         <View className="flex-row items-center gap-3 rounded-card bg-ink px-4 py-2.5">
-          <Icon name={icon} size={40} color="brand" />
+          <Icon name={icon} size={short ? 32 : 40} color="brand" />
           <View className="flex-1">
-            <Text variant="title" color="white" maxFontSizeMultiplier={1.4}>
+            <Text variant={short ? 'heading' : 'title'} color="white" maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
-            <Text color="white" numberOfLines={2} maxFontSizeMultiplier={1.4} className="text-left">
+            <Text
+              variant={short ? 'detail' : 'body'}
+              color="white"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+              className="text-left"
+            >
               {detail}
             </Text>
           </View>
