@@ -1,11 +1,12 @@
 import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { withDoubledText } from './text-size';
 
 export const PHONE_SIZES = [
-  { width: 320, height: 640 },
+  { width: 390, height: 844, doubled: true },
+  { width: 320, height: 640, doubled: true },
   { width: 430, height: 932 },
-  { width: 390, height: 844 },
 ];
 
 const settle = (page) =>
@@ -16,19 +17,25 @@ const settle = (page) =>
     return Promise.allSettled(ending.map(({ finished }) => finished));
   });
 
+async function savePictures(page, name, sizes) {
+  async function save(suffix) {
+    // Only for the picture's sake: maps and lists redraw for a moment after a resize.
+    await page.waitForTimeout(600);
+    await page.screenshot({ path: join(process.env.SCREENS, `${name}-${suffix}.png`) });
+  }
+  const original = page.viewportSize();
+  for (const { width, height, doubled } of sizes) {
+    await page.setViewportSize({ width, height });
+    await save(width);
+    if (doubled) await withDoubledText(page, () => save(`${width}-large-text`));
+  }
+  await page.setViewportSize(original);
+}
+
 /** Checks a screen with axe. Where SCREENS names a folder, it also saves a picture at each size. */
 export async function look(page, name, sizes = PHONE_SIZES) {
   await settle(page);
-  if (process.env.SCREENS) {
-    const original = page.viewportSize();
-    for (const size of sizes) {
-      await page.setViewportSize(size);
-      // Only for the picture's sake: maps and lists redraw for a moment after a resize.
-      await page.waitForTimeout(600);
-      await page.screenshot({ path: join(process.env.SCREENS, `${name}-${size.width}.png`) });
-    }
-    await page.setViewportSize(original);
-  }
+  if (process.env.SCREENS) await savePictures(page, name, sizes);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
