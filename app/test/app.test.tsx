@@ -1,7 +1,7 @@
 import { enter, notification, openApp, play, sees, seesNo, tap, wait, world } from './support/app';
 import { dispatchRoutes, orderRoutes, userRoutes } from '@frostlane/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AccessibilityInfo } from 'react-native';
+import { spoken } from './support/speech';
 
 test('a newcomer signs in and books a van', async () => {
   await openApp();
@@ -58,9 +58,7 @@ test('a customer hears of a new status and of a warm load', async () => {
   );
   await play('notification', notification({ title: 'Your driver is at the pickup', orderId: id }));
   sees('Your load is too warm');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Your load is too warm. To Mercado Modelo.',
-  );
+  expect(spoken()).toContain('Your load is too warm. To Mercado Modelo.');
   await wait(4);
   seesNo('Your load is too warm');
   sees('Cargo too warm: 9.0 °C');
