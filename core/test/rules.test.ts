@@ -4,10 +4,12 @@ import {
   isActiveJob,
   isLicenceValid,
   judgeTemperature,
+  METRES_A_DEGREE,
   misfit,
   nextStage,
   onServerClock,
   ORDER_STATUSES,
+  stopsAreApart,
 } from '../src';
 
 test('a driver goes through the stages one by one', () => {
@@ -55,8 +57,18 @@ test("a licence holds through its last day in the operator's zone", () => {
 test.each([
   ['a day behind', '2027-02-28T11:55:00Z', '2027-02-28T12:00:00Z'],
   ['ten minutes ahead', '2027-03-01T12:05:00Z', '2027-03-01T12:10:00Z'],
+  ['31 s behind', '2027-03-01T11:54:29Z', '2027-03-01T11:59:29Z'],
   ['right, on a slow network', '2027-03-01T11:55:00Z', '2027-03-01T11:59:30Z'],
 ])("a phone's clock that is %s gives the true time", (_, at, sentAt) => {
   const now = new Date('2027-03-01T12:00:00Z');
   expect(onServerClock({ at, sentAt }, now)).toEqual(new Date('2027-03-01T11:55:00Z'));
+});
+
+test.each([
+  [99.9, false],
+  [100.1, true],
+])('stops that are %d m apart make a trip: %s', (metres, apart) => {
+  const pickup = { lat: -34.9, lng: -56.2 };
+  const dropoff = { ...pickup, lat: pickup.lat + metres / METRES_A_DEGREE };
+  expect(stopsAreApart({ pickup, dropoff })).toBe(apart);
 });
