@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { Money } from './rules/price';
 
 const groupThousands = (digits: string): string => digits.replace(/\B(?=(\d{3})+$)/g, ',');
@@ -37,3 +39,6 @@ export const formatTemperature = (valueC: number): string => `${withMinusSign(va
 
 /** A limit: "−20 °C". */
 export const formatTemperatureLimit = (valueC: number): string => `${withMinusSign(String(valueC))} °C`;
+
+/** A calendar day such as 2027-01-31, which is the same day in every zone. */
+export const formatDay = (day: string): string => format(parseISO(day), 'd MMM yyyy');

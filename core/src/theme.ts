@@ -1,3 +1,6 @@
+import type { TicketStatus } from './kinds';
+import type { OrderStatus } from './rules/order-states';
+
 export const colors = {
   white: '#FFFFFF',
   brand: '#F7CA21',
@@ -28,6 +31,25 @@ export const colors = {
 } as const;
 
 export type ColorName = keyof typeof colors;
+
+type Tone = 'neutral' | 'brand' | 'danger' | 'success';
+
+export const STATUS_TONES: Record<OrderStatus, Tone> = {
+  requested: 'neutral',
+  unassigned: 'danger',
+  assigned: 'brand',
+  at_pickup: 'brand',
+  in_transit: 'brand',
+  at_dropoff: 'brand',
+  delivered: 'success',
+  cancelled: 'neutral',
+};
+
+export const TICKET_TONES: Record<TicketStatus, Tone> = {
+  open: 'brand',
+  answered: 'success',
+  closed: 'neutral',
+};
 
 const size = (font: number, line: number): [string, string] => [`${font}px`, `${line}px`];
 

@@ -11,8 +11,8 @@ import {
 import { expect } from 'vitest';
 import { assignDriver } from '../src/dispatch/assign';
 import { finishDelivery } from '../src/dispatch/delivery';
+import { asStaff, moveAsStaff } from './support/back-office';
 import { test } from './support/fixtures';
-import { asStaff, moveAsStaff } from './support/moves';
 
 const TRIP = 'FL-10001 to Mercado Modelo.';
 

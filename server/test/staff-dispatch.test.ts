@@ -13,9 +13,8 @@ import { assignDriver, listFittingDrivers } from '../src/dispatch/assign';
 import { finishDelivery } from '../src/dispatch/delivery';
 import { listLateReports } from '../src/dispatch/late-reports';
 import { findSignature } from '../src/dispatch/signatures';
-import { lockOrder } from '../src/orders/lock';
-import { moveOrder } from '../src/orders/move';
-import { asStaff, jobAt, noticesOf, outcome, ticketsOf, timeIn, timeline } from './support/driving';
+import { asStaff, moveAsStaff } from './support/back-office';
+import { jobAt, noticesOf, outcome, ticketsOf, timeIn, timeline } from './support/driving';
 import { test as base } from './support/fixtures';
 
 const PROOF = { recipientName: 'Goods inwards', cashCollected: true };
@@ -27,10 +26,7 @@ const test = base.extend({
       assign: ({ id }, driver) => asStaff(carrier, (work, staff) => assignDriver(work, id, driver.id, staff)),
       finish: ({ id }, proof = PROOF) =>
         asStaff(carrier, (work, staff) => finishDelivery(work, id, staff, proof)),
-      cancel: ({ id }) =>
-        asStaff(carrier, async (work, by) =>
-          moveOrder(work, await lockOrder(work, id), { to: 'cancelled', by }),
-        ),
+      cancel: (order) => moveAsStaff(carrier, order, { to: 'cancelled' }),
       read: (query, { id }) => asStaff(carrier, (work) => query(work, id)),
     }),
 });

@@ -1,21 +1,11 @@
 import { DAY, MINUTE, paymentRoutes, SECOND, STAGES } from '@frostlane/core';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { jobAt, noticesOf, ticketsOf, timeline } from './support/driving';
+import { A_WHOLE_JOB, jobAt, noticesOf, ticketsOf, timeline } from './support/driving';
 import { test } from './support/fixtures';
 import { goodSignal, NO_ANSWER, noSignal, queuedPhone } from './support/queued-phone';
 
 const SLOW_MS = 20 * SECOND;
-
-const A_WHOLE_JOB = [
-  { status: 'at_pickup' },
-  { valueC: 3 },
-  { status: 'in_transit' },
-  { valueC: 9 },
-  { status: 'at_dropoff' },
-  { valueC: 3 },
-  { status: 'delivered', recipientName: 'Goods inwards', cashCollected: true, signature: [[[10, 20]]] },
-];
 
 const FATES = {
   delivered: goodSignal,

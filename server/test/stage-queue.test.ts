@@ -1,9 +1,9 @@
 import { MINUTE, orderRoutes } from '@frostlane/core';
 import { expect, vi } from 'vitest';
 import { finishDelivery } from '../src/dispatch/delivery';
-import { asStaff, jobAt, timeline } from './support/driving';
+import { asStaff, moveAsStaff } from './support/back-office';
+import { jobAt, timeline } from './support/driving';
 import { test } from './support/fixtures';
-import { moveAsStaff } from './support/moves';
 import { goodSignal, noSignal, queuedPhone } from './support/queued-phone';
 
 const ARRIVED = { status: 'at_pickup' };

@@ -2,7 +2,8 @@ import { DAY, dispatchRoutes, MINUTE, orderRoutes, SECOND, STAGES } from '@frost
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { findSignature } from '../src/dispatch/signatures';
-import { asStaff, jobAt, noticesOf, outcome, ticketsOf, timeIn, timeline } from './support/driving';
+import { asStaff } from './support/back-office';
+import { A_WHOLE_JOB, jobAt, noticesOf, outcome, ticketsOf, timeIn, timeline } from './support/driving';
 import { test } from './support/fixtures';
 
 const DELIVERY = { status: 'delivered', recipientName: 'Goods inwards', cashCollected: true };
@@ -98,22 +99,12 @@ test('"Cash not received" leaves a cash order unpaid and tells staff once', asyn
   expect(await invoice.stage(DELIVERY)).toMatchObject({ status: 'delivered', paymentStatus: 'unpaid' });
 });
 
-const QUEUE = [
-  { status: 'at_pickup' },
-  { valueC: 3 },
-  { status: 'in_transit' },
-  { valueC: 9 },
-  { status: 'at_dropoff' },
-  { valueC: 3 },
-  DELIVERY,
-];
-
 /** What becomes of the tries of each queued action, before the one that is answered. */
 const mishaps = fc.array(
   fc.array(fc.constantFrom('dropped', 'answer_lost', 'doubled', 'delayed'), { maxLength: 2 }),
   {
-    minLength: QUEUE.length,
-    maxLength: QUEUE.length,
+    minLength: A_WHOLE_JOB.length,
+    maxLength: A_WHOLE_JOB.length,
   },
 );
 const clockErrors = [0, 10 * MINUTE, -10 * MINUTE, DAY, -DAY];
@@ -125,7 +116,10 @@ test('a job done offline arrives whole and once, whatever the network and the ph
 
   async function driveOffline(fates, clockError) {
     const { id } = await carrier.drive(driver, await carrier.book(customer), 'assigned');
-    const truth = QUEUE.map((action, index) => ({ ...action, at: timeIn(carrier, (index + 1) * MINUTE) }));
+    const truth = A_WHOLE_JOB.map((action, index) => ({
+      ...action,
+      at: timeIn(carrier, (index + 1) * MINUTE),
+    }));
     carrier.clock.skip(30 * MINUTE);
 
     const stragglers = [];

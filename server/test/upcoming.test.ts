@@ -1,7 +1,8 @@
 import { DAY, dispatchRoutes, HOUR, MINUTE, orderRoutes, userRoutes } from '@frostlane/core';
 import { expect } from 'vitest';
 import { enforceStanding } from '../src/dispatch/standing';
-import { asStaff, jobAt, noticesOf, offeredIds, outcome, timeIn, timeline } from './support/driving';
+import { asStaff } from './support/back-office';
+import { jobAt, noticesOf, offeredIds, outcome, timeIn, timeline } from './support/driving';
 import { test } from './support/fixtures';
 
 const switchTo = (driver, online) => outcome(driver.call(dispatchRoutes.setOnline, { online }));

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@frostlane/core';
+import { moveAsStaff } from '../../server/test/support/back-office';
 import { MARKET } from '../../server/test/support/carrier';
 import { jobAt, noticesOf, ticketsOf, timeIn } from '../../server/test/support/driving';
-import { moveAsStaff } from '../../server/test/support/moves';
 import { PARKED, ROUND_THE_CORNER, tapEach, viewAs } from '../support/driver-job';
 import { expect, test } from '../support/fixtures';
 

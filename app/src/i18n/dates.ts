@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { t } from '.';
 
 /** "09:26", in the phone's zone like every time that the app shows. */
@@ -19,8 +18,5 @@ export function formatNearDay(instant: string | Date, now: Date): string {
 export function formatWhen(instant: string | Date, now: Date): string {
   return `${formatNearDay(instant, now)} ${formatTime(instant)}`;
 }
-
-/** A calendar day such as 2027-01-31, which is the same day in every zone. */
-export const formatDay = (day: string): string => format(parseISO(day), 'd MMM yyyy');
 
 export const toDay = (picked: Date): string => format(picked, 'yyyy-MM-dd');

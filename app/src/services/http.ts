@@ -1,4 +1,4 @@
-import { type ApiRequest, type Problem, problemSchema, SECOND } from '@frostlane/core';
+import { type ApiRequest, type Problem, problemSchema, SECOND, SERVER_TIME_HEADER } from '@frostlane/core';
 import axios, { type AxiosResponse } from 'axios';
 import { t } from '../i18n';
 
@@ -44,7 +44,7 @@ export function createHttp(
       const headers = { 'Idempotency-Key': requestKey };
       const data = method === 'GET' ? undefined : (body ?? {});
       const response = await client.request({ method, url, data, headers, timeout: timeoutMs });
-      const serverTime: unknown = response.headers['server-time'];
+      const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
       if (typeof serverTime === 'string') onServerTime?.(serverTime);
       return outcomeOf(response);
     } catch (error) {

@@ -1,4 +1,5 @@
 import { type OrderStatus, type TempClass, type Ticket, words } from '@frostlane/core';
+import { STATUS_TONES, TICKET_TONES } from '@frostlane/core/theme';
 import { mdiAlert, mdiSnowflake, mdiThermometer, mdiThermometerAlert } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { Icon } from './Icon';
@@ -32,17 +33,6 @@ export function Chip({
   );
 }
 
-const STATUS_TONES: Record<OrderStatus, Tone> = {
-  requested: 'neutral',
-  unassigned: 'danger',
-  assigned: 'brand',
-  at_pickup: 'brand',
-  in_transit: 'brand',
-  at_dropoff: 'brand',
-  delivered: 'success',
-  cancelled: 'neutral',
-};
-
 export function StatusChip({ status }: { status: OrderStatus }): ReactNode {
   return <Chip tone={STATUS_TONES[status]} label={words.status[status]} />;
 }
@@ -65,8 +55,6 @@ export function OrderChips({
     </>
   );
 }
-
-const TICKET_TONES = { open: 'brand', answered: 'success', closed: 'neutral' } as const;
 
 export function TicketChip({ ticket: { status, urgent } }: { ticket: Ticket }): ReactNode {
   if (urgent && status === 'open') return <Chip tone="danger" icon={mdiAlert} label="Urgent" />;

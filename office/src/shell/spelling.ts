@@ -1,4 +1,4 @@
-import { DAY, dayIn, formatMoney, HOUR, MINUTE, type Money, type Operator } from '@frostlane/core';
+import { DAY, dayIn, formatDay, formatMoney, HOUR, MINUTE, type Money, type Operator } from '@frostlane/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -16,8 +16,6 @@ export interface Spelling {
 }
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
-
-export const formatDay = (day: string): string => format(parseISO(day), 'd MMM yyyy');
 
 export const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY;
 

@@ -4,9 +4,9 @@ import { format } from 'date-fns/format';
 import type { Caller } from '../auth/sessions';
 import { conflict } from '../http/problems';
 import { notify } from '../notifications/notify';
-import { lockOrder, updateOrder } from '../orders/lock';
+import { amendOrder, lockOrder } from '../orders/lock';
 import { moveOrder } from '../orders/move';
-import { announce, STAFF } from '../realtime/announce';
+import { announce } from '../realtime/announce';
 import type { Work } from '../services';
 import { lockDriver } from '../users/users';
 import { requireGoodStanding, storeOnline } from './availability';
@@ -29,8 +29,7 @@ export async function startJob(work: Work, orderId: string, caller: Caller): Pro
   }
 
   if (!driver.online) await storeOnline(work, caller.id, true);
-  await updateOrder(work, order, { startedAt: work.now });
-  announce(work, [order.customerId, caller.id, STAFF], 'changed', { record: 'order', id: orderId });
+  await amendOrder(work, order, { startedAt: work.now });
   announce(work, [caller.id], 'changed', { record: 'offers' });
   await notify(work, [order.customerId], {
     kind: 'reminder',

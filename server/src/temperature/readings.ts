@@ -8,7 +8,7 @@ import {
 import { type HeldJob, timeOfReport } from '../dispatch/held-job';
 import { conflict } from '../http/problems';
 import { notify } from '../notifications/notify';
-import { type LockedOrder, updateOrder } from '../orders/lock';
+import { announceOrder, type LockedOrder, updateOrder } from '../orders/lock';
 import { announce, STAFF } from '../realtime/announce';
 import type { Work } from '../services';
 import { openAlert } from './open-alerts';
@@ -39,7 +39,7 @@ export async function addReading(work: Work, job: HeldJob, report: ReadingReport
     .insertInto('tempReadings')
     .values({ orderId: order.id, valueC: String(valueC), at, phoneTime, receivedAt: work.now })
     .execute();
-  announce(work, [order.customerId, order.driverId, STAFF], 'changed', { record: 'order', id: order.id });
+  announceOrder(work, order);
   await alertIfOutOfRange(work, order, valueC, at);
 }
 

@@ -1,6 +1,7 @@
 import { type DriverProfile, mayPayByInvoice, type Profile } from '@frostlane/core';
 import { violates } from '../db/connect';
 import { watchLicence } from '../dispatch/standing';
+import { openJobsOf } from '../dispatch/workload';
 import { conflict, invalid } from '../http/problems';
 import { announce, STAFF } from '../realtime/announce';
 import type { Work } from '../services';
@@ -49,13 +50,8 @@ async function registerVehicle(
   driverId: string,
   { plate, vehicleType }: DriverProfile,
 ): Promise<void> {
-  const job = await work.db
-    .selectFrom('orders')
-    .select('id')
-    .where('driverId', '=', driverId)
-    .where('finishedAt', 'is', null)
-    .executeTakeFirst();
-  if (job) throw invalid('plate', 'Finish or hand back your jobs before you change your vehicle');
+  const jobs = await openJobsOf(work, driverId);
+  if (jobs.length > 0) throw invalid('plate', 'Finish or hand back your jobs before you change your vehicle');
 
   const vehicle = { plate, type: vehicleType, approved: false, ...(await limitsOfType(work, vehicleType)) };
   await work.db

@@ -1,5 +1,14 @@
 import { dispatchRoutes, notificationRoutes, orderRoutes, supportRoutes } from '@frostlane/core';
-import { transact } from '../../src/services';
+
+export const A_WHOLE_JOB = [
+  { status: 'at_pickup' },
+  { valueC: 3 },
+  { status: 'in_transit' },
+  { valueC: 9 },
+  { status: 'at_dropoff' },
+  { valueC: 3 },
+  { status: 'delivered', recipientName: 'Goods inwards', cashCollected: true, signature: [[[10, 20]]] },
+];
 
 /** The server's time, some milliseconds on. */
 export const timeIn = (carrier, ms = 0) => new Date(carrier.clock.now().getTime() + ms).toISOString();
@@ -24,10 +33,6 @@ export const outcome = (call) =>
     () => 'ok',
     (refusal) => refusal.problem?.code ?? refusal.code,
   );
-
-/** Calls one of the functions behind the back office, in a transaction. */
-export const asStaff = (carrier, act) =>
-  transact(carrier.server.services, (work) => act(work, { id: carrier.admin.id, role: 'admin' }));
 
 /** A new customer's order, which a new driver has taken as far as `status`. */
 export async function jobAt(carrier, status, booking = {}) {

@@ -42,3 +42,5 @@ export function useUser(): User {
   if (!user) throw new Error('useUser needs a signed-in user');
   return user;
 }
+
+export const useRole = (): 'customer' | 'driver' => (useUser().driver ? 'driver' : 'customer');

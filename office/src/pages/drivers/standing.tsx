@@ -1,8 +1,8 @@
-import { type DriverState, LICENCE_WARNING_DAYS } from '@frostlane/core';
+import { type DriverState, formatDay, LICENCE_WARNING_DAYS } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { Chip } from '../../components/Chip';
 import { useSpelling } from '../../shell/context';
-import { daysBetween, formatDay } from '../../shell/spelling';
+import { daysBetween } from '../../shell/spelling';
 
 export function StandingChip({ driver }: { driver: DriverState | null }): ReactNode {
   const { today } = useSpelling();

@@ -1,4 +1,5 @@
 import {
+  formatDay,
   formatPallets,
   formatTemperatureLimit,
   formatWeight,
@@ -8,7 +9,7 @@ import {
   words,
 } from '@frostlane/core';
 import { ROLE_WORDS } from '../../components/people';
-import { formatDay, type Spelling } from '../../shell/spelling';
+import { type Spelling } from '../../shell/spelling';
 
 /** In the order in which they read best. Typed text, and any field that is not known here, follows as it is. */
 const phrasings = ({ money }: Spelling): Record<string, (value: string) => string> => ({

@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useDevice } from '../../../features/session';
 import { t } from '../../../i18n';
-import { useUser } from '../../../store/endpoints/account';
+import { useRole } from '../../../store/endpoints/account';
 import { Points } from './Points';
 
 const MAP_LICENCE = 'https://www.openstreetmap.org/copyright';
@@ -25,7 +25,7 @@ const AS_LIST = { returnObjects: true, erasedDays: ERASED_WITHIN_DAYS, pingDays:
 
 export function PrivacyScreen(): ReactNode {
   const { links } = useDevice();
-  const role = useUser().driver ? 'driver' : 'customer';
+  const role = useRole();
   return (
     <Screen header={<Header back title={t('privacy.title')} />}>
       {TOPICS.map(([topic, icon]) => (

@@ -9,7 +9,7 @@ import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useShortenInboxOnLeaving } from '../../../features/notifications';
 import { t } from '../../../i18n';
-import { useUser } from '../../../store/endpoints/account';
+import { useRole } from '../../../store/endpoints/account';
 import {
   useInboxInfiniteQuery,
   useMarkAllReadMutation,
@@ -34,7 +34,7 @@ function MarkAllRead(): ReactNode {
 
 export function InboxScreen(): ReactNode {
   const open = useOpenNotification();
-  const role = useUser().driver ? 'driver' : 'customer';
+  const role = useRole();
   const unread = useUnreadQuery().data?.unread ?? 0;
   useShortenInboxOnLeaving();
   return (

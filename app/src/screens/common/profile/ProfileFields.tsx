@@ -1,4 +1,4 @@
-import { BUSINESS_TYPES, type Profile, VEHICLE_TYPES } from '@frostlane/core';
+import { BUSINESS_TYPES, formatDay, type Profile, VEHICLE_TYPES } from '@frostlane/core';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -7,7 +7,7 @@ import { DateField } from '../../../components/form/DateField';
 import { TextField } from '../../../components/form/TextField';
 import { useSession } from '../../../features/session';
 import { t } from '../../../i18n';
-import { formatDay, toDay } from '../../../i18n/dates';
+import { toDay } from '../../../i18n/dates';
 import type { ProfileForm } from './use-profile-form';
 
 type Props = Pick<ProfileForm, 'control'>;

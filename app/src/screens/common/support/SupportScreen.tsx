@@ -11,7 +11,7 @@ import { FLOATING } from '../../../components/shadows';
 import { Touchable } from '../../../components/Touchable';
 import { t } from '../../../i18n';
 import { useAppNavigation } from '../../../routes/navigators';
-import { useUser } from '../../../store/endpoints/account';
+import { useRole } from '../../../store/endpoints/account';
 import { useTicketsInfiniteQuery } from '../../../store/endpoints/support';
 import { TicketRow } from './TicketRow';
 
@@ -20,7 +20,7 @@ const drawRow = (ticket: Ticket): ReactElement => <TicketRow ticket={ticket} />;
 /** A tab for customers. Drivers reach it from Account. */
 export function SupportScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const role = useUser().driver ? 'driver' : 'customer';
+  const role = useRole();
   const tickets = useTicketsInfiniteQuery({});
   const hasSome = Boolean(tickets.data?.pages[0]?.items.length);
   const newTicket = (): void => navigation.navigate('NewTicket');

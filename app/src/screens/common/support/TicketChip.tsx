@@ -1,15 +1,16 @@
 import type { TicketStatus } from '@frostlane/core';
+import { TICKET_TONES } from '@frostlane/core/theme';
 import type { ReactNode } from 'react';
-import { Chip, type ChipTone } from '../../../components/Chip';
+import { Chip } from '../../../components/Chip';
 import type { IconName } from '../../../components/Icon';
 import { t } from '../../../i18n';
 
-const LOOKS: Record<TicketStatus, { tone: ChipTone; icon: IconName }> = {
-  open: { tone: 'brand', icon: 'clock-outline' },
-  answered: { tone: 'success', icon: 'message-reply-text-outline' },
-  closed: { tone: 'neutral', icon: 'check' },
+const ICONS: Record<TicketStatus, IconName> = {
+  open: 'clock-outline',
+  answered: 'message-reply-text-outline',
+  closed: 'check',
 };
 
 export function TicketChip({ status }: { status: TicketStatus }): ReactNode {
-  return <Chip {...LOOKS[status]} label={t(`words.ticketStatus.${status}`)} />;
+  return <Chip tone={TICKET_TONES[status]} icon={ICONS[status]} label={t(`words.ticketStatus.${status}`)} />;
 }

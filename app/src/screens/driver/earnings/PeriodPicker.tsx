@@ -1,3 +1,4 @@
+import { formatDay } from '@frostlane/core';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import type { ReactNode } from 'react';
@@ -6,7 +7,7 @@ import { DateField } from '../../../components/form/DateField';
 import { Pill } from '../../../components/form/Pill';
 import { useSession } from '../../../features/session';
 import { t } from '../../../i18n';
-import { formatDay, toDay } from '../../../i18n/dates';
+import { toDay } from '../../../i18n/dates';
 
 type Range = Record<'from' | 'to', string>;
 export type Period = { period: 'today' | 'week' } | Range;

@@ -1,10 +1,9 @@
-import { type DriverState, LICENCE_WARNING_DAYS, licenceDaysLeft, MINUTE } from '@frostlane/core';
+import { type DriverState, formatDay, LICENCE_WARNING_DAYS, licenceDaysLeft, MINUTE } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { Notice } from '../../../components/Notice';
 import { useLocationAccess } from '../../../features/location-sharing';
 import { useNow } from '../../../features/session';
 import { t } from '../../../i18n';
-import { formatDay } from '../../../i18n/dates';
 import { useAppNavigation } from '../../../routes/navigators';
 import { useOperatorQuery } from '../../../store/endpoints/account';
 

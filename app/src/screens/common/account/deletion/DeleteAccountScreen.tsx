@@ -8,7 +8,7 @@ import { Loadable } from '../../../../components/Loadable';
 import { FailureNotice } from '../../../../components/Notice';
 import { Screen } from '../../../../components/Screen';
 import { t } from '../../../../i18n';
-import { useUser } from '../../../../store/endpoints/account';
+import { useRole } from '../../../../store/endpoints/account';
 import { useLooseEndsQuery } from '../../../../store/endpoints/deletion';
 import { Points } from '../Points';
 import { BlockedDialog, BlockedNotice, MoneyToSettle } from './loose-ends';
@@ -32,7 +32,7 @@ function LastQuestion({ onClose }: { onClose(): void }): ReactNode {
 }
 
 export function DeleteAccountScreen(): ReactNode {
-  const role = useUser().driver ? 'driver' : 'customer';
+  const role = useRole();
   const looseEnds = useLooseEndsQuery();
   const [asking, setAsking] = useState(false);
   // A refusal in the dialog is outdated once the user has been to the order.

@@ -4,14 +4,14 @@ import { Button, type ButtonProps } from '../../../../components/Button';
 import { Dialog } from '../../../../components/Dialog';
 import { Notice } from '../../../../components/Notice';
 import { t } from '../../../../i18n';
-import { useUser } from '../../../../store/endpoints/account';
+import { useRole } from '../../../../store/endpoints/account';
 import { useOpenOrder } from '../../notifications/use-open-notification';
 
 type BlockingOrder = NonNullable<LooseEnds['blockingOrder']>;
 
 function useBlock({ id, number }: BlockingOrder): { title: string; detail: string; open: ButtonProps } {
   const openOrder = useOpenOrder();
-  const words = `deletion.blocked.${useUser().driver ? 'driver' : 'customer'}` as const;
+  const words = `deletion.blocked.${useRole()}` as const;
   return {
     title: t(`${words}.title`, { number }),
     detail: t(`${words}.detail`),
