@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, operatorRoutes, staffMemberRoutes, userRoutes } from '@frostlane/core';
-import { createThrowawayDatabase, openLink, openMailbox } from '@frostlane/dev-server';
+import { createThrowawayDatabase, openDatabaseLink, openMailbox } from '@frostlane/dev-server';
 import { sql } from 'kysely';
 import { expect, onTestFinished } from 'vitest';
 import { readSettings, settingsSchema, smtpMailer } from '../src';
@@ -56,11 +56,8 @@ test('processes that start together on an empty database all migrate it', async 
 });
 
 test('no wait for the database is endless', async ({ carrier }) => {
-  const address = new URL(carrier.databaseUrl);
-  address.port ||= '5432';
-  const link = await openLink(address.href);
-  address.host = new URL(link.url).host;
-  const { db } = openPool(address.href, { connections: 1, patienceMs: 500 }, () => {});
+  const link = await openDatabaseLink(carrier.databaseUrl);
+  const { db } = openPool(link.url, { connections: 1, patienceMs: 500 }, () => {});
   const waits = [
     () => sql`select pg_sleep(60)`.execute(db),
     () =>

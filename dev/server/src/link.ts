@@ -55,3 +55,12 @@ export async function openLink(serverUrl: string, port: number = 0): Promise<Lin
     },
   };
 }
+
+/** A link whose `url` is a database address like the one given. */
+export async function openDatabaseLink(databaseUrl: string): Promise<Link> {
+  const address = new URL(databaseUrl);
+  address.port ||= '5432';
+  const link = await openLink(address.href);
+  address.host = new URL(link.url).host;
+  return { ...link, url: address.href };
+}
