@@ -73,7 +73,7 @@ test('a tariff change prices new orders, and leaves booked ones alone', async ({
 });
 
 test('a staff write that would go unlogged cannot be served', () => {
-  const api = createApi(Fastify(), {}, {});
+  const api = createApi(Fastify(), { settings: { REQUESTS_PER_USER_MINUTE: 1 } }, {});
   expect(() => api.write({ ...remove, logged: undefined }, () => ({}))).toThrow('must say how it is logged');
   expect(() => api.answer(remove, () => ({}))).toThrow('must be served as a write');
 });

@@ -7,6 +7,7 @@ import { timeIn } from './driving';
 
 const USUAL = {
   ...COLD_STORE,
+  tokenHash: '0'.repeat(64),
   ...{
     q: 'Cheese',
     limit: 5,
