@@ -28,4 +28,5 @@ export function useClock<Value extends string | number>(select: (now: Date) => V
   return useSyncExternalStore(subscribe, () => select(now));
 }
 
-export const useNow = (): Date => useSyncExternalStore(subscribe, () => now);
+export const serverNow = (): Date => now;
+export const useNow = (): Date => useSyncExternalStore(subscribe, serverNow);

@@ -8,8 +8,6 @@ import { MapMarker } from './layers';
 
 interface VehicleProps {
   order: Tracked & Pick<BoardOrder, 'number' | 'flagged'>;
-  /** With no halo, for a crowded map. */
-  small?: boolean;
   chosen?: boolean;
   onChoose?: (orderId: string) => void;
 }
@@ -25,7 +23,6 @@ const LOOKS = {
 
 export const VehicleMarker = memo(function VehicleMarker({
   order,
-  small,
   chosen,
   onChoose,
 }: VehicleProps): ReactNode {
@@ -34,16 +31,15 @@ export const VehicleMarker = memo(function VehicleMarker({
   if (!position || state === 'waiting') return null;
 
   const { halo, disc, ring } = LOOKS[state];
-  const size = small ? 'size-6 border-2' : 'size-10 border-[3px]';
   const look = {
     'aria-label': `${order.number}, ${state}${order.flagged ? ', flagged' : ''}`,
     title: order.number,
-    className: `grid place-items-center rounded-full ${small ? '' : `size-16 ${halo}`} ${chosen ? 'ring-2 ring-ink' : ''}`,
+    className: `grid place-items-center rounded-full size-16 ${halo} ${chosen ? 'ring-2 ring-ink' : ''}`,
     children: (
       <span
-        className={`grid place-items-center rounded-full ${size} ${disc} ${order.flagged ? 'border-danger' : ring} ${small && state === 'stale' ? 'border-dashed' : ''}`}
+        className={`grid place-items-center rounded-full size-10 border-[3px] ${disc} ${order.flagged ? 'border-danger' : ring}`}
       >
-        <Icon path={order.flagged ? mdiThermometerAlert : mdiTruck} size={small ? 13 : 20} />
+        <Icon path={order.flagged ? mdiThermometerAlert : mdiTruck} />
       </span>
     ),
   };

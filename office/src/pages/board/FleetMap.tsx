@@ -7,6 +7,7 @@ import { OrderChips } from '../../components/Chip';
 import { Lines } from '../../components/Table';
 import { useClock } from '../../live/clock';
 import { latestPosition } from '../../live/positions';
+import { Crowd } from '../../map/Crowd';
 import { MapView } from '../../map/MapView';
 import { FreshnessChip, TripLayers } from '../../map/TripLayers';
 import { VehicleMarker } from '../../map/VehicleMarker';
@@ -48,12 +49,16 @@ export function FleetMap({ vehicles }: { vehicles: BoardOrder[] }): ReactNode {
   const [id, choose] = useState('');
   const chosen = vehicles.find((vehicle) => vehicle.id === id);
   const trip = useRead(staffOrderRoutes.get, { id }, { follows: [id], skip: !chosen }).data;
+  const isCrowded = vehicles.length > CROWD;
+  const standsOut = (vehicle: BoardOrder): boolean => !isCrowded || vehicle.flagged || vehicle === chosen;
   // Asked on each tick, since a vehicle's first position comes by a ping alone.
   const whole = useClock(() => (vehicles.some(latestPosition) ? 'fleet' : 'region'));
-  const points = (): LatLng[] =>
-    (trip ? [trip.pickup, trip.dropoff, latestPosition(trip)] : vehicles.map(latestPosition)).filter(
-      (point) => point !== null,
-    );
+
+  function points(): LatLng[] {
+    // None while a trip loads, so that the camera waits for it and moves once.
+    const ofTrip = trip ? [trip.pickup, trip.dropoff, latestPosition(trip)] : [];
+    return (chosen ? ofTrip : vehicles.map(latestPosition)).filter((point) => point !== null);
+  }
 
   return (
     <MapView
@@ -69,14 +74,22 @@ export function FleetMap({ vehicles }: { vehicles: BoardOrder[] }): ReactNode {
           No vehicle is on a job right now
         </p>
       )}
-      {vehicles.map((vehicle) => (
-        <VehicleMarker
-          key={vehicle.id}
-          order={vehicle}
-          chosen={vehicle === chosen}
-          small={vehicles.length > CROWD && vehicle !== chosen}
-          onChoose={choose}
-        />
+      {isCrowded && <Crowd vehicles={vehicles.filter((vehicle) => !standsOut(vehicle))} onChoose={choose} />}
+      {isCrowded && (
+        <select
+          aria-label="Choose a vehicle"
+          value={id}
+          onChange={({ target }) => choose(target.value)}
+          className="absolute bottom-3 right-3 z-10 h-10 rounded-full border bg-white px-3 text-label font-medium"
+        >
+          <option value="">All vehicles</option>
+          {vehicles.map((vehicle) => (
+            <option key={vehicle.id} value={vehicle.id}>{`${vehicle.plate} · ${vehicle.number}`}</option>
+          ))}
+        </select>
+      )}
+      {vehicles.filter(standsOut).map((vehicle) => (
+        <VehicleMarker key={vehicle.id} order={vehicle} chosen={vehicle === chosen} onChoose={choose} />
       ))}
     </MapView>
   );
