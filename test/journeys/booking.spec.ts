@@ -1,5 +1,6 @@
 import { DAY, MINUTE, paymentRoutes, userRoutes } from '@frostlane/core';
 import { chooseSavedPlaces, customerWithPlaces, openedOrder, ordersOf } from '../support/booking';
+import { tapEach } from '../support/driver-job';
 import { expect, test } from '../support/fixtures';
 
 const setVanBase = (carrier, base) =>
@@ -71,11 +72,11 @@ test('acceptance check 2: 12 km on a small van costs base + 12 × per km, in 9 t
   });
 });
 
-test('acceptance check 3: too much weight blocks Next; acceptance check 4: frozen lists only cold vehicles', async ({
+test('acceptance check 3: weight above the chosen vehicle’s limit blocks Next', async ({
   carrier,
   openPhone,
 }) => {
-  const phone = await openPhone(await customerWithPlaces(carrier, { businessType: 'individual' }));
+  const phone = await openPhone(await customerWithPlaces(carrier));
   await chooseSavedPlaces(phone);
   await phone.tap('Next');
   await phone.sees('Choose frozen or chilled');
@@ -107,11 +108,17 @@ test('acceptance check 3: too much weight blocks Next; acceptance check 4: froze
   await tryWeight('500,5', '500.5 kg');
   await expect(phone.control(/^Small van.*Best fit/)).not.toBeChecked();
   await expect(phone.control(/^Medium truck/)).toBeChecked();
+});
 
-  await phone.tap('Back');
-  await phone.tap(/^Frozen/);
-  await phone.tap('One pallet more');
-  await tryWeight('500.5', '500.5 kg · 1 pallet');
+test('acceptance check 4: frozen cargo lists only vehicles that cool to −18 °C', async ({
+  carrier,
+  openPhone,
+}) => {
+  const phone = await openPhone(await customerWithPlaces(carrier, { businessType: 'individual' }));
+  await chooseSavedPlaces(phone);
+  await phone.enter('Weight', '500.5');
+  await tapEach(phone, /^Frozen/, 'Meat', 'One pallet more', 'Next');
+  await phone.sees('500.5 kg · 1 pallet');
   await expect(phone.getByRole('radio')).toHaveText([/Medium truck.*−20 °C/, /Large truck.*−25 °C/]);
   await phone.tap('Next');
   await phone.sees('Frozen surcharge, 15 %');

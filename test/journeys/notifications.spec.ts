@@ -1,6 +1,8 @@
 import { dispatchRoutes, orderRoutes } from '@frostlane/core';
 import { jobAt, timeIn } from '../../server/test/support/driving';
+import { PARKED } from '../support/driver-job';
 import { expect, test } from '../support/fixtures';
+import { openOrder } from '../support/orders';
 
 const ASSIGNED = 'Your driver is on the way';
 const TOO_WARM = 'Your load is too warm: 9.0 °C';
@@ -35,8 +37,26 @@ const seesUnread = (phone, count) => expect(phone.control(`Notifications, ${coun
 const tokenOwners = async ({ db }) =>
   (await db.selectFrom('deviceTokens').select('userId').execute()).map(({ userId }) => userId);
 
+test('acceptance check 5: the driver taps Accept, and the customer sees who and is notified', async ({
+  carrier,
+  openPhone,
+}) => {
+  const [customer, driver] = [await carrier.customer(), await carrier.driver()];
+  const order = await carrier.book(customer);
+  const cab = await openPhone(driver, { gps: PARKED });
+  const phone = await openListeningPhone(openPhone, customer);
+  await seesUnread(phone, 1);
+  await openOrder(phone, order);
+  await phone.sees('Requested');
+
+  await cab.tap('Accept');
+  await phone.sees('Driver assigned');
+  await phone.sees('Sample Driver');
+  await expect.poll(() => phone.banners).toEqual([ASSIGNED]);
+});
+
 for (const allow of [true, false]) {
-  test(`acceptance checks 5 and 9: the customer is notified, with permission ${allow ? 'granted' : 'denied'}`, async ({
+  test(`the customer hears of a driver and a warm load, with permission ${allow ? 'granted' : 'denied'}`, async ({
     carrier,
     openPhone,
   }) => {
