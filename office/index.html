@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
-    <link rel="icon" href="/src/assets/logo.svg" />
+    <link rel="icon" href="data:," />
     <title>Frostlane back office</title>
     <script type="module" src="/src/main.tsx"></script>
   </head>

@@ -1,10 +1,8 @@
 import type { VehicleType } from '@frostlane/core';
+import { VEHICLE_ART } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { largeTruck } from '../assets/art/large-truck';
-import { mediumTruck } from '../assets/art/medium-truck';
-import { smallVan } from '../assets/art/small-van';
 
 export function Art({
   svg,
@@ -22,12 +20,6 @@ export function Art({
   );
 }
 
-const VEHICLES: Record<VehicleType, string> = {
-  small_van: smallVan,
-  medium_truck: mediumTruck,
-  large_truck: largeTruck,
-};
-
 export function VehicleArt({ type, width }: { type: VehicleType; width: number }): ReactNode {
-  return <Art svg={VEHICLES[type]} width={width} height={width / 2} />;
+  return <Art svg={VEHICLE_ART[type]} width={width} height={width / 2} />;
 }

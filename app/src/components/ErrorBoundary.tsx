@@ -1,6 +1,6 @@
+import { roadClosed } from '@frostlane/core/art';
 import { Component, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { roadClosed } from '../assets/art/road-closed';
 import { t } from '../i18n';
 import type { Storage } from '../services/device';
 import { forgetCache } from '../store/kept-cache';

@@ -1,6 +1,6 @@
+import { roadClosed } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { roadClosed } from '../assets/art/road-closed';
 import { t } from '../i18n';
 import { Art } from './Art';
 import { Card } from './Card';

@@ -1,5 +1,7 @@
 import Big from 'big.js';
+import type { QuoteItem, VehicleTariff } from '../api/vehicles';
 import type { TempClass } from '../kinds';
+import { fits, type Load } from './vehicle-fit';
 
 /** An exact decimal with two places, such as "24.86". */
 export type Money = string;
@@ -38,4 +40,12 @@ export function priceTrip(
   const fare = sumMoney([base, distanceCharge]);
   const frozenSurcharge = percentOf(fare, tempClass === 'frozen' ? FROZEN_SURCHARGE_PERCENT : 0);
   return { base, perKm, distanceCharge, frozenSurcharge, price: sumMoney([fare, frozenSurcharge]) };
+}
+
+/** The types that take the load, each with its price, cheapest first. */
+export function quoteVehicles(tariffs: VehicleTariff[], load: Load, distanceKm: number): QuoteItem[] {
+  return tariffs
+    .filter((tariff) => fits(tariff, load))
+    .map((tariff) => ({ ...tariff, ...priceTrip(tariff, distanceKm, load.tempClass) }))
+    .sort((a, b) => compareMoney(a.price, b.price));
 }

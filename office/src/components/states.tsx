@@ -1,7 +1,6 @@
 import type { Problem } from '@frostlane/core';
+import { roadClosed, toImageUrl, VEHICLE_ART } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
-import roadClosed from '../assets/road-closed.svg';
-import van from '../assets/small-van.svg';
 import { Button } from './Button';
 
 export interface EmptyWords {
@@ -12,12 +11,12 @@ export interface EmptyWords {
 export function Empty({
   title,
   hint,
-  art = van,
+  art = VEHICLE_ART.small_van,
   children,
 }: EmptyWords & { art?: string; children?: ReactNode }): ReactNode {
   return (
     <div className="flex flex-col items-center px-6 py-10 text-center">
-      <img src={art} alt="" className="mb-4 size-32 rounded-full bg-brand-tint p-3" />
+      <img src={toImageUrl(art)} alt="" className="mb-4 size-32 rounded-full bg-brand-tint p-3" />
       <p className="text-heading font-semibold">{title}</p>
       <p className="mt-1 max-w-md text-label text-muted">{hint}</p>
       {children && <div className="mt-5">{children}</div>}

@@ -1,8 +1,8 @@
 import type { LatLng } from '@frostlane/core';
+import { roadClosed } from '@frostlane/core/art';
 import { mdiFitToScreenOutline, mdiMinus, mdiPlus } from '@mdi/js';
 import type { Map as MapLibre } from 'maplibre-gl';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import roadClosed from '../assets/road-closed.svg';
 import { Button } from '../components/Button';
 import { Empty } from '../components/states';
 import { MapContext, type OpenMap, openMap } from './open-map';

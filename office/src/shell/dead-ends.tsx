@@ -1,5 +1,5 @@
+import { roadClosed } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
-import roadClosed from '../assets/road-closed.svg';
 import { Button, LinkButton } from '../components/Button';
 import { Page } from '../components/Page';
 import { Empty } from '../components/states';

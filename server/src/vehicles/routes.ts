@@ -1,4 +1,4 @@
-import { compareMoney, fits, priceTrip, type Quote, type Trip, vehicleRoutes } from '@frostlane/core';
+import { type Quote, quoteVehicles, type Trip, vehicleRoutes } from '@frostlane/core';
 import { requireRoute } from '../geo/require-route';
 import type { Api } from '../http/api';
 import type { Context } from '../services';
@@ -6,10 +6,7 @@ import { listTariffs } from './tariffs';
 
 async function quoteTrip(context: Context, trip: Trip): Promise<Quote> {
   const { distanceKm, durationMin } = requireRoute(context.geo, trip.pickup, trip.dropoff);
-  const items = (await listTariffs(context))
-    .filter((tariff) => fits(tariff, trip))
-    .map((tariff) => ({ ...tariff, ...priceTrip(tariff, distanceKm, trip.tempClass) }))
-    .sort((a, b) => compareMoney(a.price, b.price));
+  const items = quoteVehicles(await listTariffs(context), trip, distanceKm);
   return { distanceKm, durationMin, currency: context.settings.CURRENCY, items };
 }
 

@@ -1,10 +1,9 @@
 import {
-  compareMoney,
   describeMisfit,
   fits,
   type Load,
   misfit,
-  priceTrip,
+  quoteVehicles,
   type VehicleTariff,
   type VehicleType,
 } from '@frostlane/core';
@@ -33,10 +32,7 @@ export function findFitProblem(
   chosen: VehicleType | undefined,
   distanceKm: number,
 ): FitProblem | undefined {
-  const [cheapest] = tariffs
-    .filter((tariff) => fits(tariff, load))
-    .map((tariff) => ({ ...tariff, ...priceTrip(tariff, distanceKm, load.tempClass) }))
-    .sort((a, b) => compareMoney(a.price, b.price));
+  const [cheapest] = quoteVehicles(tariffs, load, distanceKm);
   if (!cheapest) return beyondEveryType(tariffs, load);
   const tariff = tariffs.find(({ vehicleType }) => vehicleType === chosen);
   const field = tariff && misfit(tariff, load);

@@ -1,6 +1,6 @@
-import { logo } from '@frostlane/app/src/assets/art/logo';
 import { Art } from '@frostlane/app/src/components/Art';
 import { Text } from '@frostlane/app/src/components/Text';
+import { logo } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

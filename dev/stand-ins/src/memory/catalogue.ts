@@ -1,11 +1,10 @@
 import {
-  fits,
   geoRoutes,
   notificationRoutes,
   operatorRoutes,
   orderRoutes,
   placeRoutes,
-  priceTrip,
+  quoteVehicles,
   VEHICLE_TYPES,
   vehicleRoutes,
 } from '@frostlane/core';
@@ -41,9 +40,7 @@ export function serveCatalogue(serve: Serve): void {
   serve(vehicleRoutes.types, () => onePage(tariffs));
   serve(vehicleRoutes.quote, (trip) => {
     const { distanceKm, durationMin } = straightRoute(trip.pickup, trip.dropoff);
-    const items = tariffs
-      .filter((tariff) => fits(tariff, trip))
-      .map((tariff) => ({ ...tariff, ...priceTrip(tariff, distanceKm, trip.tempClass) }));
+    const items = quoteVehicles(tariffs, trip, distanceKm);
     return { distanceKm, durationMin, currency: CURRENCY, items };
   });
 

@@ -1,7 +1,7 @@
 import { authRoutes, emailField, signInCodeField } from '@frostlane/core';
+import { heroTruck, toImageUrl } from '@frostlane/core/art';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import truck from '../../assets/hero-truck.svg';
 import { Fault, Field, Form, FormFault, Submit } from '../../components/form';
 import { Wordmark } from '../../shell/Wordmark';
 import { signedIn } from '../../store/session';
@@ -62,7 +62,7 @@ export function SignInPage(): ReactNode {
     <main className="grid min-h-screen grid-cols-[1fr_480px] bg-brand">
       <title>Sign in · Frostlane</title>
       <div className="flex flex-col items-center justify-center gap-8 p-12">
-        <img src={truck} alt="" className="w-full max-w-lg" />
+        <img src={toImageUrl(heroTruck)} alt="" className="w-full max-w-lg" />
         <p className="text-center text-display font-semibold">Every cold load, in one place</p>
       </div>
       <div className="night flex flex-col justify-center rounded-l-sheet bg-gradient-to-b from-night-top to-night p-14 text-white [&_:focus-visible]:outline-brand [&_button]:h-11">

@@ -1,9 +1,10 @@
 import { FROZEN_SURCHARGE_PERCENT, staffTariffRoutes, words } from '@frostlane/core';
+import { toImageUrl, VEHICLE_ART } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { Card, Section } from '../../components/Card';
 import { Facts, Figures } from '../../components/Facts';
 import { Page, PendingPage } from '../../components/Page';
-import { limitFacts, VEHICLE_ART } from '../../components/vehicles';
+import { limitFacts } from '../../components/vehicles';
 import { useMe, useSpelling } from '../../shell/context';
 import { useRead } from '../../store/use-read';
 import { EditTariff, EditTerms } from './actions';
@@ -24,7 +25,7 @@ export function TariffsPage(): ReactNode {
         {types.map((tariff) => (
           <Card key={tariff.vehicleType} title={words.vehicleType[tariff.vehicleType]}>
             <img
-              src={VEHICLE_ART[tariff.vehicleType]}
+              src={toImageUrl(VEHICLE_ART[tariff.vehicleType])}
               alt=""
               className="h-32 w-full rounded-xl bg-brand-tint p-3"
             />

@@ -1,8 +1,8 @@
 import { ERASED_WITHIN_DAYS, PINGS_KEPT_DAYS } from '@frostlane/core';
+import { logo } from '@frostlane/core/art';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { logo } from '../../../assets/art/logo';
 import { Art } from '../../../components/Art';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';

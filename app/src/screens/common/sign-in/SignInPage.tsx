@@ -1,10 +1,9 @@
+import { heroTruck, logo } from '@frostlane/core/art';
 import { colors } from '@frostlane/core/theme';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { heroTruck } from '../../../assets/art/hero-truck';
-import { logo } from '../../../assets/art/logo';
 import { Art } from '../../../components/Art';
 import { OnDark } from '../../../components/form/Field';
 import { BackButton } from '../../../components/Header';

@@ -1,7 +1,7 @@
 import type { DriverState } from '@frostlane/core';
+import { roadClosed } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { checklist } from '../../../assets/art/checklist';
-import { roadClosed } from '../../../assets/art/road-closed';
 import { Art, VehicleArt } from '../../../components/Art';
 import type { ButtonProps } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';

@@ -1,8 +1,8 @@
 import { formatKm, type RoadRoute } from '@frostlane/core';
+import { heroTruck } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { heroTruck } from '../../../../assets/art/hero-truck';
 import { Art } from '../../../../components/Art';
 import { RouteMap } from '../../../../components/map/RouteMap';
 import { RoundButton } from '../../../../components/RoundButton';
