@@ -10,7 +10,7 @@ export default defineConfig(journeys, {
   outputDir: FOLDER,
   timeout: 900_000,
   projects: [
-    { name: 'gallery', testDir: 'gallery' },
     { name: 'journeys', testDir: 'journeys' },
+    { name: 'gallery', testDir: 'gallery' },
   ],
 });

@@ -14,7 +14,7 @@ test('jobs and earnings, when slow, failed, wordy and offline', async ({ carrier
   await lookWhileLoading(phone, 'jobs', '/offers');
   await tour(phone, [['jobs-no-location'], ['location-permission', 'Turn on']]);
   await phone.gps({ access: 'granted' });
-  await phone.control('Accept').scrollIntoViewIfNeeded();
+  await phone.sees('Accept');
   await phone.look('jobs-long');
   await phone.tap('Active job');
   await lookWhileLoading(phone, 'job', '/orders');
@@ -22,7 +22,6 @@ test('jobs and earnings, when slow, failed, wordy and offline', async ({ carrier
   await lookWhileLoading(phone, 'earnings', '/me/earnings/jobs');
   phone.link.set('cut');
   await phone.sees('Offline');
-  await phone.text('Delivered').scrollIntoViewIfNeeded();
   await phone.look('earnings-long-offline');
 });
 

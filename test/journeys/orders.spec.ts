@@ -102,10 +102,10 @@ test('a slow answer gives way to Retry, and offline the saved orders show and wr
   await openOrder(phone, past, 'Past');
   await phone.sees('We couldn’t load this');
   await phone.tap('Back');
-  await phone.sees('Showing what was saved on this phone');
+  await phone.sees('Showing the saved copy');
 
   await openOrder(phone, order);
-  await phone.sees('Showing what was saved on this phone');
+  await phone.sees('Showing the saved copy');
   await phone.sees('Cheese and yoghurt');
   for (const write of ['Retry', 'Change method', 'Cancel order']) {
     await expect(phone.control(write)).toBeDisabled();

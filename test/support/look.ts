@@ -5,7 +5,7 @@ import { withDoubledText } from './text-size';
 
 export const PHONE_SIZES = [
   { width: 390, height: 844, doubled: true },
-  { width: 320, height: 640, doubled: true },
+  { width: 320, height: 640, doubled: true, whole: true },
   { width: 430, height: 932 },
 ];
 
@@ -17,17 +17,38 @@ const settle = (page) =>
     return Promise.allSettled(ending.map(({ finished }) => finished));
   });
 
+/** How much of the screen in front is out of sight until it is scrolled. */
+const hiddenHeight = (page) =>
+  page
+    .locator('#root div:not([aria-hidden="true"] *)')
+    .evaluateAll((boxes) =>
+      Math.max(
+        0,
+        ...boxes
+          .filter((box) => getComputedStyle(box).overflowY === 'auto')
+          .map((box) => box.scrollHeight - box.clientHeight),
+      ),
+    );
+
 async function savePictures(page, name, sizes) {
-  async function save(suffix) {
+  async function save(suffix, options) {
     // Only for the picture's sake: maps and lists redraw for a moment after a resize.
-    await page.waitForTimeout(600);
-    await page.screenshot({ path: join(process.env.SCREENS, `${name}-${suffix}.png`) });
+    await page.waitForTimeout(500);
+    await page.screenshot({ path: join(process.env.SCREENS, `${name}-${suffix}.png`), ...options });
   }
+  async function saveLarge(width, height, whole) {
+    await save(`${width}-large-text`);
+    const more = whole && Math.min(await hiddenHeight(page), 4 * height);
+    if (!more || (await page.getByRole('dialog').count())) return;
+    const style = `html, body { height: ${height + more}px !important }`;
+    await save(`${width}-large-text-whole`, { fullPage: true, style });
+  }
+
   const original = page.viewportSize();
-  for (const { width, height, doubled } of sizes) {
+  for (const { width, height, doubled, whole } of sizes) {
     await page.setViewportSize({ width, height });
     await save(width);
-    if (doubled) await withDoubledText(page, () => save(`${width}-large-text`));
+    if (doubled) await withDoubledText(page, () => saveLarge(width, height, whole));
   }
   await page.setViewportSize(original);
 }

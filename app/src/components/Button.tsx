@@ -15,9 +15,9 @@ const KINDS = {
 } satisfies Record<string, { ground: string; ink: ColorName }>;
 
 const SIZES = {
-  small: { box: 'min-h-touch px-4', text: 'strong' },
-  regular: { box: 'min-h-button px-5', text: 'heading' },
-  stage: { box: 'min-h-stage px-5', text: 'title' },
+  small: { box: 'min-h-touch px-4', text: 'strong', growth: 1.6 },
+  regular: { box: 'min-h-button px-5', text: 'heading', growth: 1.6 },
+  stage: { box: 'min-h-stage px-5', text: 'title', growth: 1.2 },
 } as const;
 
 export interface ButtonProps {
@@ -44,7 +44,12 @@ export function Button(props: ButtonProps): ReactNode {
       className={`flex-row items-center justify-center gap-2 rounded-full py-1 ${look} ${className}`}
     >
       {busy ? <Spinner color={ink} /> : icon && <Icon name={icon} size={20} color={ink} />}
-      <Text variant={SIZES[size].text} color={ink} maxFontSizeMultiplier={1.6} className="shrink text-center">
+      <Text
+        variant={SIZES[size].text}
+        color={ink}
+        maxFontSizeMultiplier={SIZES[size].growth}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Touchable>

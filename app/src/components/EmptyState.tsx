@@ -28,7 +28,7 @@ export function EmptyState({ art, title, body, action }: Props): ReactNode {
       <Text role="heading" variant={short ? 'title' : 'display'} className="text-center">
         {title}
       </Text>
-      <Text color="muted" className="max-w-[320px] text-center">
+      <Text color="muted" className="w-full max-w-[320px] text-center">
         {body}
       </Text>
       {action && <Button className="mt-3 min-w-[216px]" {...action} />}

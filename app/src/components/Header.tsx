@@ -29,7 +29,13 @@ export function Header({
   return (
     <View className="min-h-[68px] flex-row items-center gap-2 px-4 py-2">
       <View className="min-w-touch">{back && <BackButton />}</View>
-      <Text role="heading" variant="heading" numberOfLines={2} className="flex-1 text-center">
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.25}
+        className="flex-1 text-center"
+      >
         {title}
       </Text>
       <View className="min-w-touch">{action}</View>

@@ -34,7 +34,9 @@ export function PagedList<Item extends { id: string }>({
   const [refreshing, setRefreshing] = useState(false);
   const items = useMemo(() => query.currentData?.pages.flatMap((page) => page.items), [query.currentData]);
   const [wantsMore, setWantsMore] = useState(false);
-  const failure = useOnline() && items && !query.isFetching && query.error?.message;
+  const online = useOnline();
+  // Under a header, a full-page failure would have its Retry out of sight.
+  const failure = (items ? online : Boolean(header)) && !query.isFetching && query.error?.message;
 
   // The cache ignores a call for the next page while it refreshes the others, so the wish has to wait.
   useEffect(() => {
@@ -75,7 +77,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={() => setWantsMore(query.hasNextPage)}
       ListHeaderComponent={header || above ? top : null}
       ListHeaderComponentStyle={{ gap: 12 }}
-      ListEmptyComponent={<Loadable query={query}>{() => empty}</Loadable>}
+      ListEmptyComponent={above && !items ? null : <Loadable query={query}>{() => empty}</Loadable>}
       ListFooterComponent={wantsMore || query.isFetchingNextPage ? <Spinner color="muted" /> : below}
     />
   );

@@ -3,7 +3,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { useTextLimit } from '../text-size';
+import { useLargeText, useTextLimit } from '../text-size';
 import { useFieldColors } from './Field';
 
 export interface InputProps extends TextInputProps {
@@ -17,6 +17,7 @@ export interface InputProps extends TextInputProps {
 /** The pill that text is typed into. Alone it serves as a search box; forms use TextField. */
 export function Input({ label, icon, unit, invalid, className = '', ...input }: InputProps): ReactNode {
   const palette = useFieldColors();
+  const large = useLargeText();
   const [focused, setFocused] = useState(false);
   const resting = focused ? palette.ink : 'input-line';
   return (
@@ -24,7 +25,7 @@ export function Input({ label, icon, unit, invalid, className = '', ...input }: 
       className={`flex-row items-center gap-2.5 border px-5 ${input.multiline ? 'rounded-sheet' : 'rounded-full'} ${className}`}
       style={{ borderColor: colors[invalid ? palette.error : resting] }}
     >
-      {icon && <Icon name={icon} size={22} color={palette.accent} />}
+      {icon && !large && <Icon name={icon} size={22} color={palette.accent} />}
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={useTextLimit()}

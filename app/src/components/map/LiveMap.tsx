@@ -2,6 +2,7 @@ import { isFinished, isLoaded, type Order, SECOND, splitRoute, toLngLat } from '
 import { type ReactNode, useMemo } from 'react';
 import { Easing, View } from 'react-native';
 import { legOf, usePlaceOnRoute, usePosition, useTracking } from '../../features/live-orders';
+import { useLargeText } from '../text-size';
 import { framedFromM, type Insets } from './camera';
 import { FramedMap } from './FramedMap';
 import { RouteLine } from './RouteLine';
@@ -13,8 +14,12 @@ import { VehicleOnRoute } from './VehicleOnRoute';
 
 /** Quickest at the start, so that a ping shows at once. */
 const PACE: Pace = { ms: 2 * SECOND, easing: Easing.out(Easing.quad) };
-/** The badge comes down to the foot only while a driver holds the order. */
-const CLEARANCES = { held: { top: 48, bottom: 56 }, other: { top: 48, bottom: 8 } };
+/** The badge comes down to the foot only while a driver holds the order. In large text it has two lines. */
+const CLEARANCES = {
+  held: { top: 48, bottom: 56 },
+  heldLarge: { top: 48, bottom: 92 },
+  other: { top: 48, bottom: 8 },
+};
 const CAMERA_STEP_M = 100;
 
 interface Props {
@@ -44,8 +49,9 @@ function Frame({ order, insets, children }: Props & { children: ReactNode }): Re
   }, [route, fromM, trip, to, pickup, dropoff, offLine]);
 
   const held = order.driverId !== null && !isFinished(order.status);
+  const overBadge = useLargeText() ? CLEARANCES.heldLarge : CLEARANCES.held;
   return (
-    <FramedMap focus={focus} insets={insets} clearance={held ? CLEARANCES.held : CLEARANCES.other}>
+    <FramedMap focus={focus} insets={insets} clearance={held ? overBadge : CLEARANCES.other}>
       {children}
     </FramedMap>
   );

@@ -7,7 +7,7 @@ export const booking = {
     Confirm: 'Pay and confirm',
   },
   step: 'Step {{step}} of {{steps}}',
-  offline: 'Your draft is saved on this phone',
+  offline: 'Your draft is saved',
   change: 'Change',
   total: 'Total',
   route: {

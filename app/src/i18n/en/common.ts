@@ -9,7 +9,7 @@ export const common = {
   optional: '{{label}} (optional)',
   hi: 'Hi, {{name}}',
   offline: 'Offline',
-  showingSaved: 'Showing what was saved on this phone',
+  showingSaved: 'Showing the saved copy',
   needsConnection: 'Needs a connection',
   unreachable: 'We can’t reach Frostlane. Check your connection and try again.',
   timedOut: 'Frostlane is taking too long to answer. Try again.',

@@ -61,7 +61,7 @@ export const job = {
     action: '{{what}} at {{time}}',
     one: '{{action}} is waiting to send',
     many: '{{action}} and {{more}} more are waiting to send',
-    none: 'Carry on. Your taps are saved on this phone',
+    none: 'Carry on. Taps are saved',
   },
 
   reading: {

@@ -25,7 +25,7 @@ function Action({ icon, label, onPress }: { icon: IconName; label: string; onPre
       >
         <Icon name={icon} size={26} />
       </View>
-      <Text variant="label" maxFontSizeMultiplier={1.1} className="-mx-1 text-center">
+      <Text variant="label" maxFontSizeMultiplier={1.1} className="-mx-1.5  text-center">
         {label}
       </Text>
     </Touchable>

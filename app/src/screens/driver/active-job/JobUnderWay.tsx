@@ -34,12 +34,12 @@ export function JobUnderWay({ job }: { job: Order }): ReactNode {
   return (
     <Screen fill offlineDetail={useOfflineDetail()} footer={footer}>
       <JobMap job={job} way={way} />
-      <View className="shrink overflow-hidden rounded-t-sheet bg-white">
+      <View className="min-h-[132px] shrink overflow-hidden rounded-t-sheet border-b border-line bg-white">
         {/* A new stage or reading starts the panel from its top, where the news is. */}
         <ScrollView
           key={job.events.length + job.readings.length}
           persistentScrollbar
-          contentContainerClassName="gap-3 px-edge pb-1 pt-4"
+          contentContainerClassName="gap-3 px-edge pb-3 pt-4"
         >
           <RangeWarning job={job} />
           <StopHeading job={job} way={way} />

@@ -2,6 +2,7 @@ import { type DriverState, formatMoney } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
+import { useLargeText } from '../../../components/text-size';
 import { Toggle } from '../../../components/Toggle';
 import { Touchable } from '../../../components/Touchable';
 import { useOnline } from '../../../features/connection';
@@ -14,6 +15,7 @@ import type { JobActions } from './use-job-actions';
 export function OnlineCard({ driver, actions }: { driver: DriverState; actions: JobActions }): ReactNode {
   const navigation = useAppNavigation();
   const connected = useOnline();
+  const large = useLargeText();
   const locked = useActiveJob() !== null;
   const today = useEarningsQuery({ period: 'today' }).data;
   const online = actions.pending.online ?? driver.online;
@@ -21,9 +23,12 @@ export function OnlineCard({ driver, actions }: { driver: DriverState; actions: 
     ? t('jobs.today', { count: today.jobs, fees: formatMoney(today.fees, today.currency) })
     : t('earnings.title');
   return (
-    <Card tone="dark" className="flex-row items-center gap-3 py-3">
-      <Touchable onPress={() => navigation.navigate('Earnings')} className="min-h-touch flex-1">
-        <Text variant="heading" maxFontSizeMultiplier={1.4} color="white">
+    <Card tone="dark" className="flex-row flex-wrap items-center gap-x-3 py-3">
+      <Touchable
+        onPress={() => navigation.navigate('Earnings')}
+        className={`min-h-touch ${large ? 'w-full' : 'flex-1'}`}
+      >
+        <Text variant="heading" color="white">
           {connected ? t(online ? 'jobs.online' : 'jobs.offline') : t('jobs.reconnecting')}
         </Text>
         <Text variant="detail" color="night-muted">

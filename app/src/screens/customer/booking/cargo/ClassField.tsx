@@ -17,6 +17,9 @@ export function ClassField({ control, fitProblem }: CargoFieldProps): ReactNode 
   const large = useLargeText();
   return (
     <View className="gap-1.5">
+      <FieldError
+        error={fitProblem?.field === 'tempClass' ? fitProblem.message : fieldState.error?.message}
+      />
       <View role="radiogroup" aria-label={t('booking.cargo.tempClass')} className="flex-row flex-wrap gap-3">
         {TEMP_CLASSES.map((tempClass) => (
           <OptionCard
@@ -36,9 +39,6 @@ export function ClassField({ control, fitProblem }: CargoFieldProps): ReactNode 
           </OptionCard>
         ))}
       </View>
-      <FieldError
-        error={fitProblem?.field === 'tempClass' ? fitProblem.message : fieldState.error?.message}
-      />
     </View>
   );
 }

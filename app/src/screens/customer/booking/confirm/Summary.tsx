@@ -9,7 +9,7 @@ import { PriceLines } from '../../../../components/order/PriceLines';
 import { RouteStops } from '../../../../components/order/RouteStops';
 import { Spinner } from '../../../../components/Spinner';
 import { Text } from '../../../../components/Text';
-import { useLargeText } from '../../../../components/text-size';
+import { useShortScreen } from '../../../../components/text-size';
 import { type Shipment, useDraft, useStepNavigation } from '../../../../features/booking';
 import { useNow } from '../../../../features/session';
 import { t } from '../../../../i18n';
@@ -54,7 +54,7 @@ function Price({ shipment, quote, item }: Props): ReactNode {
 export function Summary(props: Props): ReactNode {
   const { pickup, dropoff, description, reference, scheduledAt } = props.shipment;
   const { vehicleType } = useDraft();
-  const large = useLargeText();
+  const short = useShortScreen();
   const now = useNow(MINUTE);
   const facts = [
     vehicleType && t(`words.vehicleType.${vehicleType}`),
@@ -67,7 +67,7 @@ export function Summary(props: Props): ReactNode {
         <View className="flex-1">
           <RouteStops pickup={pickup} dropoff={dropoff} />
         </View>
-        {vehicleType && !large && <VehicleArt type={vehicleType} width={88} />}
+        {vehicleType && !short && <VehicleArt type={vehicleType} width={88} />}
       </View>
       <LoadChips
         load={props.shipment}

@@ -22,7 +22,7 @@ export function DeliveredScreen({ route }: ScreenProps<'Delivered'>): ReactNode 
       }
     >
       <View className="grow justify-center gap-3">
-        <View className="items-center gap-1">
+        <View className="gap-1">
           <SuccessMark />
           <Text role="heading" variant="display" className="text-center">
             {t('job.done.title')}

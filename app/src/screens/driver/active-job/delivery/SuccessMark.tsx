@@ -37,7 +37,11 @@ export function SuccessMark(): ReactNode {
   const growth = useAnimatedStyle(() => ({ transform: [{ scale: grown.value }] }));
   useEffect(() => grown.set(withSpring(1, { duration: 600, dampingRatio: 0.55 })), [grown]);
   return (
-    <View aria-hidden className="size-[216px] items-center justify-center" style={useShortScreen() && SHRUNK}>
+    <View
+      aria-hidden
+      className="size-[216px] items-center justify-center self-center"
+      style={useShortScreen() && SHRUNK}
+    >
       {FLAKE_ANGLES.map((angle, index) => (
         <Flake key={angle} angle={angle} large={index % 2 === 0} grown={grown} />
       ))}
