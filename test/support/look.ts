@@ -30,25 +30,36 @@ const hiddenHeight = (page) =>
       ),
     );
 
-async function savePictures(page, name, sizes) {
-  async function save(suffix, options) {
-    // Only for the picture's sake: maps and lists redraw for a moment after a resize.
-    await page.waitForTimeout(500);
-    await page.screenshot({ path: join(process.env.SCREENS, `${name}-${suffix}.png`), ...options });
-  }
-  async function saveLarge(width, height, whole) {
-    await save(`${width}-large-text`);
-    const more = whole && Math.min(await hiddenHeight(page), 4 * height);
-    if (!more || (await page.getByRole('dialog').count())) return;
-    const style = `html, body { height: ${height + more}px !important }`;
-    await save(`${width}-large-text-whole`, { fullPage: true, style });
-  }
+async function save(page, name) {
+  // Only for the picture's sake: maps and lists redraw for a moment after a resize.
+  await page.waitForTimeout(500);
+  await page.screenshot({ path: join(process.env.SCREENS, `${name}.png`) });
+}
 
+/** Unrolls a screen that scrolls, while the app still believes in the phone's own height. */
+async function saveWhole(page, name, more) {
+  const { width, height } = page.viewportSize();
+  await page.evaluate(
+    (value) => void Object.defineProperty(visualViewport, 'height', { value, configurable: true }),
+    height,
+  );
+  await page.setViewportSize({ width, height: height + Math.min(more, 5 * height) });
+  await page.waitForTimeout(500);
+  await withDoubledText(page, () => save(page, name));
+  await page.evaluate(() => delete visualViewport.height);
+}
+
+async function savePictures(page, name, sizes) {
   const original = page.viewportSize();
   for (const { width, height, doubled, whole } of sizes) {
     await page.setViewportSize({ width, height });
-    await save(width);
-    if (doubled) await withDoubledText(page, () => saveLarge(width, height, whole));
+    await save(page, `${name}-${width}`);
+    if (!doubled) continue;
+    const more = await withDoubledText(page, async () => {
+      await save(page, `${name}-${width}-large-text`);
+      return whole && !(await page.getByRole('dialog').count()) && hiddenHeight(page);
+    });
+    if (more) await saveWhole(page, `${name}-${width}-large-text-whole`, more);
   }
   await page.setViewportSize(original);
 }

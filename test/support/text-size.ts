@@ -43,6 +43,7 @@ export async function withDoubledText(page, run) {
   const enlarge = await page.evaluateHandle(scaleText, 2);
   await page.waitForTimeout(300);
   const overrides = await enlarge.evaluateHandle((call) => call());
-  await run();
+  const result = await run();
   await overrides.evaluate((all) => all.forEach((each) => each.cancel()));
+  return result;
 }
