@@ -34,7 +34,7 @@ export function JobUnderWay({ job }: { job: Order }): ReactNode {
   return (
     <Screen fill offlineDetail={useOfflineDetail()} footer={footer}>
       <JobMap job={job} way={way} />
-      <View className="min-h-[132px] shrink overflow-hidden rounded-t-sheet border-b border-line bg-white">
+      <View className="min-h-[132px] shrink-[3] overflow-hidden rounded-t-sheet border-b border-line bg-white">
         {/* A new stage or reading starts the panel from its top, where the news is. */}
         <ScrollView
           key={job.events.length + job.readings.length}

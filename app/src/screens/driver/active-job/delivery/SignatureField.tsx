@@ -38,7 +38,7 @@ export function SignatureField({ value, onChange, open, onOpenChange }: Props): 
     <Field label={t('common.optional', { label: t('job.delivery.signature') })}>
       <Card onPress={() => onOpenChange(true)} className="flex-row items-center gap-3">
         {signed ? (
-          <View className="-my-2 h-14 w-28">
+          <View className="-my-2 h-14 w-28 max-w-[30%]">
             <SignatureInk signature={value} />
           </View>
         ) : (

@@ -21,7 +21,7 @@ export function JobMap({ job, way }: { job: Order; way: Way }): ReactNode {
   const [top, setTop] = useState(0);
   const short = useShortScreen();
   // Where room is short, the map gets it on the road and the panel gets it at a stop.
-  const flexShrink = way.driving ? 0.3 : 1;
+  const flexShrink = way.driving ? 1 : 3;
   return (
     <View
       className="grow basis-[300px]"
