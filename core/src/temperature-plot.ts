@@ -10,7 +10,7 @@ interface Level {
   y: number;
 }
 
-export interface TemperaturePlot {
+interface TemperaturePlot {
   /** The allowed range. Frozen has no lower limit, so its band reaches the bottom. */
   band: { y: number; height: number };
   limits: Level[];

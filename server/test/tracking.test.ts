@@ -99,7 +99,7 @@ describe('a ping', () => {
 
     expect(await job.phone.emitWithAck('ping', { ...fix, lat: '12' })).toEqual({
       outcome: 'invalid',
-      message: 'lat: Give a latitude',
+      message: 'lat: Give the latitude as a number',
     });
     const junk = fc.jsonValue({ maxDepth: 1 });
     await fc.assert(

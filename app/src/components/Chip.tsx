@@ -13,7 +13,7 @@ const TONES = {
   success: { ground: 'bg-success-tint', ink: 'success' },
 } satisfies Record<string, { ground: string; ink: ColorName }>;
 
-export type ChipTone = keyof typeof TONES;
+type ChipTone = keyof typeof TONES;
 
 export function Chip({
   label,

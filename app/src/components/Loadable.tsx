@@ -15,7 +15,7 @@ export interface Query<Data> {
   refetch(): unknown;
 }
 
-export function Skeleton(): ReactNode {
+function Skeleton(): ReactNode {
   return (
     <View className="gap-3 overflow-hidden">
       {[0, 1, 2].map((row) => (

@@ -11,7 +11,7 @@ import { networkChanges } from './network';
 import { sharing } from './sharing';
 import { tokenStore } from './token-store';
 
-export interface PhoneSettings {
+interface PhoneSettings {
   apiUrl: string;
   mapboxToken: string | undefined;
 }

@@ -5,7 +5,7 @@ import { t } from '.';
 /** "09:26", in the phone's zone like every time that the app shows. */
 export const formatTime = (instant: string | Date): string => format(instant, 'HH:mm');
 
-export function formatNearDay(instant: string | Date, now: Date): string {
+function formatNearDay(instant: string | Date, now: Date): string {
   const daysAhead = differenceInCalendarDays(instant, now);
   if (daysAhead === 0) return t('common.today');
   if (daysAhead === -1) return t('common.yesterday');

@@ -32,8 +32,8 @@ export type StageReport = z.output<typeof stageInput>;
 export const readingInput = queuedInput.extend({ valueC: temperatureField });
 export type ReadingReport = z.output<typeof readingInput>;
 
-export const handBackInput = z.object({ reason: requiredText(300, 'Say why you can’t do this job') });
-export const problemReportInput = z.object({ message: requiredText(2000, 'Tell us what happened') });
+const handBackInput = z.object({ reason: requiredText(300, 'Say why you can’t do this job') });
+const problemReportInput = z.object({ message: requiredText(2000, 'Tell us what happened') });
 
 /** The 409 codes that tell a driver that the job is no longer theirs. What they had queued is kept. */
 export const JOB_LOST_CODES = ['job_cancelled', 'job_reassigned'] as const;

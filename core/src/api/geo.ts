@@ -4,8 +4,8 @@ import { defineRoutes } from './route';
 import { pageOf } from './shapes';
 
 export const latLngSchema = z.object({
-  lat: z.number('Give a latitude').min(-90).max(90),
-  lng: z.number('Give a longitude').min(-180).max(180),
+  lat: z.number('Give the latitude as a number').min(-90).max(90),
+  lng: z.number('Give the longitude as a number').min(-180).max(180),
 });
 
 const latLngText = z
@@ -29,7 +29,7 @@ export const placeSchema = latLngSchema.extend({
 });
 export type Place = z.infer<typeof placeSchema>;
 
-export const TURN_KINDS = [
+const TURN_KINDS = [
   'straight',
   'slight_left',
   'left',

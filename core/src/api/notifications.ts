@@ -3,14 +3,7 @@ import { APP_ROLES } from '../kinds';
 import { defineRoutes } from './route';
 import { doneSchema, idParams, idSchema, instantSchema, pageOf, pageQuery } from './shapes';
 
-export const NOTIFICATION_KINDS = [
-  'status',
-  'temp_alert',
-  'support_reply',
-  'offer',
-  'reminder',
-  'account',
-] as const;
+const NOTIFICATION_KINDS = ['status', 'temp_alert', 'support_reply', 'offer', 'reminder', 'account'] as const;
 
 export const notificationSchema = z.object({
   id: idSchema,

@@ -27,7 +27,7 @@ const person = z.object({
   businessType: choiceField(BUSINESS_TYPES, 'Choose a business type', TRADES).nullish(),
 });
 
-export const customerProfileInput = person.extend({ role: z.literal('customer') });
+const customerProfileInput = person.extend({ role: z.literal('customer') });
 export const driverProfileInput = person.extend({
   role: z.literal('driver'),
   plate: plateField,

@@ -2,7 +2,7 @@ import type { Board, BoardOrder, QueuedTicket } from '../api/staff';
 import { MINUTE } from '../time';
 
 /** Three times as long as a position takes to go stale, so that a tunnel calls nobody to the phone. */
-export const SILENT_AFTER_MS = 3 * MINUTE;
+const SILENT_AFTER_MS = 3 * MINUTE;
 
 export type Concern =
   | { kind: 'temperature'; about: Board['alerts'][number] }

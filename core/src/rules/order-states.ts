@@ -15,8 +15,8 @@ export const STAGES = ['at_pickup', 'in_transit', 'at_dropoff', 'delivered'] as 
 export type Stage = (typeof STAGES)[number];
 
 /** The order is in a driver's hands. */
-export const JOB_STATUSES = ['assigned', 'at_pickup', 'in_transit', 'at_dropoff'] as const;
-export const FINISHED_STATUSES = ['delivered', 'cancelled'] as const;
+const JOB_STATUSES = ['assigned', 'at_pickup', 'in_transit', 'at_dropoff'] as const;
+const FINISHED_STATUSES = ['delivered', 'cancelled'] as const;
 
 export type Actor = 'customer' | 'driver' | 'staff' | 'timer';
 

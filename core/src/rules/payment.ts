@@ -42,7 +42,7 @@ export function mayPayByInvoice(user: {
 }
 
 /** `change_method` pays by cash or invoice instead. The others all take from the wallet. */
-export type PaymentAction = 'retry' | 'change_method' | 'switch_to_wallet' | 'settle';
+type PaymentAction = 'retry' | 'change_method' | 'switch_to_wallet' | 'settle';
 
 /** None during a job: a driver with no signal must be able to trust what they were told to collect. */
 export function paymentActions(order: PayableOrder): PaymentAction[] {

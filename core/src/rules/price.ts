@@ -8,7 +8,7 @@ export type Money = string;
 
 export const FROZEN_SURCHARGE_PERCENT = 15;
 
-export interface Price {
+interface Price {
   base: Money;
   perKm: Money;
   distanceCharge: Money;

@@ -16,9 +16,9 @@ export function judgeTemperature(tempClass: TempClass, valueC: number): TempVerd
   return valueC < minC ? 'too_cold' : 'in_range';
 }
 
-export const READING_EVERY_MS = 30 * MINUTE;
+const READING_EVERY_MS = 30 * MINUTE;
 
-export type ReadingOccasion = 'loading' | 'interval' | 'delivery';
+type ReadingOccasion = 'loading' | 'interval' | 'delivery';
 
 interface JobSoFar {
   status: OrderStatus;

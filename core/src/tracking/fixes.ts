@@ -3,15 +3,15 @@ import { STALE_AFTER_MS } from './freshness';
 import { type LatLng, metresBetween } from './geometry';
 
 export const FIX_FAULTS = ['no_fix', 'too_old', 'not_newer', 'jump'] as const;
-export type FixFault = (typeof FIX_FAULTS)[number];
+type FixFault = (typeof FIX_FAULTS)[number];
 
-export const MAX_SPEED_KMH = 250;
+const MAX_SPEED_KMH = 250;
 /** How far apart two fixes of a parked vehicle can lie. */
 const GPS_SCATTER_M = 30;
 /** This many fixes that agree with each other outweigh any that came before. */
 const CONVINCING_RUN = 3;
 
-export interface Fix extends LatLng {
+interface Fix extends LatLng {
   /** When it was taken, in milliseconds on the server's clock. */
   at: number;
   /** The same on the phone's clock, which orders its fixes however wrong it is. */

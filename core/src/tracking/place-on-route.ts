@@ -5,7 +5,7 @@ import { measureRoute, pointAlong, type PointOnLine } from './route-line';
 /** Wider than GPS error in a street, and narrower than a city block. */
 export const OFF_ROUTE_M = 50;
 
-export interface RouteProgress {
+interface RouteProgress {
   /** For `splitRoute`, for `pointAlong`, and for placing the next position. */
   travelledM: number;
   leftM: number;

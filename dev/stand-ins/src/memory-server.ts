@@ -8,7 +8,7 @@ import { type Answer, createRouter } from './memory/router';
 import { serveTickets } from './memory/tickets';
 
 /** The app's routes on core's schemas and rules, with no database, port, timers or messages. */
-export interface MemoryServer {
+interface MemoryServer {
   answer(request: ApiRequest, token?: string): Answer;
   /** What the mailbox would hold. */
   codeFor(address: string): string | undefined;

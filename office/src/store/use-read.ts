@@ -4,7 +4,7 @@ import { api } from './api';
 import { readsBehindChanged } from './session';
 import { useOfficeDispatch } from './store';
 
-export interface ReadOptions {
+interface ReadOptions {
   /** Fetches again on news of these: a kind of record as the socket's `changed` names it, or one record's id. */
   follows?: string[];
   skip?: boolean;

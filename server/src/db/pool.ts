@@ -16,7 +16,7 @@ export interface Database {
   pool: pg.Pool;
 }
 
-export interface PoolLimits {
+interface PoolLimits {
   connections: number;
   /** For one statement, and for a pause inside a transaction. Zero is no limit. */
   patienceMs: number;

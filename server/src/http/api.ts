@@ -20,7 +20,7 @@ declare module 'fastify' {
 type Checked<Schema> = Schema extends z.ZodType ? z.output<Schema> : never;
 
 /** A request that has passed its route's access rule and schemas. */
-export interface Call<Route extends ApiRoute> {
+interface Call<Route extends ApiRoute> {
   caller: Route['access'] extends 'public' ? null : Caller;
   params: Checked<Route['params']>;
   query: Checked<Route['query']>;

@@ -4,7 +4,7 @@ import pg from 'pg';
 /** What a message may have picked up from its input: anything quoted, an e-mail address, a long number. */
 const PERSONAL = /["“].*["”]|(?<!\w)'.*'|\S+@\S+|\d[\d .,-]{2,}\d/gs;
 
-export type LoggedError = { type: string; message: string; stack: string; [field: string]: unknown };
+type LoggedError = { type: string; message: string; stack: string; [field: string]: unknown };
 
 /**
  * An error as the log may hold it. Only the fields named here pass, since others carry whole rows,

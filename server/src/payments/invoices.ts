@@ -20,7 +20,7 @@ import { viewUser } from '../users/users';
 import { lockWallet } from './ledger';
 
 /** A condition on `orders`, spelt as its index is. */
-export const usesCredit = sql<SqlBool>`
+const usesCredit = sql<SqlBool>`
   orders.payment_method = 'invoice' and orders.payment_status = 'unpaid' and orders.status <> 'cancelled'
 `;
 

@@ -10,7 +10,7 @@ export const NO_ANSWER = { error: { code: 'offline', message: 'No answer' } };
 export const noSignal = async () => NO_ANSWER;
 export const goodSignal = (deliver) => deliver();
 
-export function memoryStorage() {
+function memoryStorage() {
   const items = new Map();
   return {
     items,

@@ -7,7 +7,7 @@ import { useWalletQuery } from '../../store/endpoints/wallet';
 import { OptionRow } from '../form/OptionCard';
 import { type IconName } from '../Icon';
 
-export const PAYMENT_ICONS: Record<PaymentMethod, IconName> = {
+const PAYMENT_ICONS: Record<PaymentMethod, IconName> = {
   wallet: 'wallet-outline',
   cash: 'cash',
   invoice: 'file-document-outline',

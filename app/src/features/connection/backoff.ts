@@ -4,7 +4,7 @@ import { RETRY_MS } from '../../services/socket';
 /** After this long with no call, the next wait is a short one again. */
 const CALM_MS = 30 * SECOND;
 
-export interface Backoff {
+interface Backoff {
   /** Does nothing while an earlier call is still waiting. */
   soon(): void;
   cancel(): void;

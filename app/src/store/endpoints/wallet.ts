@@ -1,7 +1,7 @@
 import { paymentRoutes } from '@frostlane/core';
 import { api, calling, paging } from '../api';
 
-export const walletApi = api.injectEndpoints({
+const walletApi = api.injectEndpoints({
   endpoints: (build) => ({
     wallet: build.query({ ...calling(paymentRoutes.wallet), providesTags: ['wallet'] }),
     walletHistory: build.infiniteQuery({ ...paging(paymentRoutes.history), providesTags: ['wallet'] }),

@@ -7,7 +7,7 @@ import { defineRoutes } from '../route';
 import { idParams, idSchema, moneySchema, pageOf, pageQuery } from '../shapes';
 import { partySchema, peopleQuery, personSchema, reasonInput, staffAction, staffRead } from './shapes';
 
-export const creditInput = z.object({
+const creditInput = z.object({
   amount: amountField,
   reference: requiredText(120, "Enter the transfer's reference"),
 });

@@ -1,6 +1,6 @@
 import type { ArgsOf, userRoutes } from '@frostlane/core';
 
-export interface TestLogin {
+interface TestLogin {
   email: string;
   title: string;
   about: string;

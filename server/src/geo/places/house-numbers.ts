@@ -1,5 +1,5 @@
 /** One number of a door. */
-export interface HouseNumber {
+interface HouseNumber {
   value: number;
   /** As it is written, with any suffix: "1447", "264 BIS", "12b". */
   text: string;

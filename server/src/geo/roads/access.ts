@@ -2,8 +2,8 @@ import { setOf } from '../lists';
 import type { Tags } from '../osm/elements';
 
 /** A `local` road may be used to reach a stop, but not as a way through. */
-export type Access = 'open' | 'local' | 'closed';
-export type Direction = 'forward' | 'backward';
+type Access = 'open' | 'local' | 'closed';
+type Direction = 'forward' | 'backward';
 
 /** One route prices every vehicle type, so it must suit the largest. In tonnes and metres. */
 const TRUCK = { maxweight: 18, maxweightrating: 18, maxheight: 3.8, maxwidth: 2.6, maxlength: 10 };

@@ -19,7 +19,7 @@ import { ConfirmNotice } from './ConfirmNotice';
 import { EarlierOrderDialog } from './EarlierOrderDialog';
 import { Summary } from './Summary';
 import { useConfirm } from './use-confirm';
-import { usePayment } from './use-payment';
+import { usePaymentChoice } from './use-payment-choice';
 
 export function ConfirmStep({ shipment }: { shipment: Shipment }): ReactNode {
   const dispatch = useDispatch();
@@ -27,7 +27,7 @@ export function ConfirmStep({ shipment }: { shipment: Shipment }): ReactNode {
   const { vehicleType } = useDraft();
   const quote = useQuote(shipment, { fresh: false });
   const item = quote.currentData?.items.find((each) => each.vehicleType === vehicleType);
-  const { method, shortBy } = usePayment(item?.price);
+  const { method, shortBy } = usePaymentChoice(item?.price);
   const { confirm, sending, failure, forgetFailure } = useConfirm(shipment, method, quote.refetch);
   const sentPrice = useSentPrice();
   const unanswered = sentPrice !== undefined && !sending;

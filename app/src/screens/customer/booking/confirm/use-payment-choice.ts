@@ -10,14 +10,14 @@ import { useUser } from '../../../../store/endpoints/account';
 import { useRepeatsQuery } from '../../../../store/endpoints/booking';
 import { useWalletQuery } from '../../../../store/endpoints/wallet';
 
-interface Payment {
+interface PaymentChoice {
   /** The one picked, the preferred one or the last one. With none of those, the wallet if it is enough. */
   method: PaymentMethod | null;
   /** What the wallet lacks, when it is the method. */
   shortBy?: Money;
 }
 
-export function usePayment(price: Money | undefined): Payment {
+export function usePaymentChoice(price: Money | undefined): PaymentChoice {
   const user = useUser();
   const picked = useDraft().paymentMethod;
   const last = useRepeatsQuery().data?.lastPaymentMethod;
