@@ -1,6 +1,8 @@
 import { defineConfig } from 'vite';
 
 export default defineConfig({
+  // However it is built, `npm start` runs it on React's production build.
+  oxc: { jsx: { development: false } },
   build: {
     ssr: true,
     target: 'node20',
