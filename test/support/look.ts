@@ -3,7 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { withDoubledText } from './text-size';
 
-export const PHONE_SIZES = [
+const PHONE_SIZES = [
   { width: 390, height: 844, doubled: true },
   { width: 320, height: 640, doubled: true, whole: true },
   { width: 430, height: 932 },
