@@ -37,7 +37,7 @@ function LiveOrder({ order, more }: { order: OrderSummary; more: number }): Reac
           <TrackingLine
             order={order}
             fallback={
-              <Text variant="strong" numberOfLines={1} className="shrink">
+              <Text variant="strong" numberOfLines={large ? 2 : 1} className="shrink">
                 {t('orders.liveTo', { stop: order.dropoff.label })}
               </Text>
             }

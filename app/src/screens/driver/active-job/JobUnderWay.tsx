@@ -3,6 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Screen } from '../../../components/Screen';
+import { useLargeText } from '../../../components/text-size';
 import { useAnnouncement } from '../../../components/use-announcement';
 import { SharingStatus } from '../../../features/location-sharing';
 import { useDevice } from '../../../features/session';
@@ -13,12 +14,13 @@ import { StopHeading } from './StopHeading';
 import { CargoStatus } from './temperature/CargoStatus';
 import { RangeWarning } from './temperature/RangeWarning';
 import { TemperatureSheet } from './temperature/TemperatureSheet';
-import { useOfflineDetail } from './waiting';
+import { useOfflineDetail, WaitingNotice } from './waiting';
 import { JobMap } from './way/JobMap';
 import { useWay } from './way/use-way';
 
 export function JobUnderWay({ job }: { job: Order }): ReactNode {
   const way = useWay(job);
+  const large = useLargeText();
   const [logging, setLogging] = useState(false);
   const log = (): void => setLogging(true);
   useFocusEffect(useDevice().keepAwake);
@@ -44,6 +46,7 @@ export function JobUnderWay({ job }: { job: Order }): ReactNode {
           <RangeWarning job={job} />
           <StopHeading job={job} way={way} />
           <CargoStatus job={job} onLog={log} />
+          {large && <WaitingNotice />}
         </ScrollView>
       </View>
       {logging && <TemperatureSheet job={job} onClose={() => setLogging(false)} />}

@@ -5,7 +5,7 @@ import { Chip } from '../../../../components/Chip';
 import { Icon } from '../../../../components/Icon';
 import { NavigationMap } from '../../../../components/map/NavigationMap';
 import { Text } from '../../../../components/Text';
-import { useShortScreen } from '../../../../components/text-size';
+import { useLargeText, useShortScreen } from '../../../../components/text-size';
 import { useOnline } from '../../../../features/connection';
 import { useWaitingCount } from '../../../../features/stage-queue';
 import { t } from '../../../../i18n';
@@ -20,6 +20,8 @@ export function JobMap({ job, way }: { job: Order; way: Way }): ReactNode {
   const waiting = useWaitingCount() > 0;
   const [top, setTop] = useState(0);
   const short = useShortScreen();
+  // With large text the chip would cover the instruction, so the panel says it.
+  const large = useLargeText();
   // Where room is short, the map gets it on the road and the panel gets it at a stop.
   const flexShrink = way.driving ? 1 : 3;
   return (
@@ -57,7 +59,7 @@ export function JobMap({ job, way }: { job: Order; way: Way }): ReactNode {
           </View>
         </View>
       </View>
-      {waiting && (
+      {waiting && !large && (
         <View role="status" className="absolute bottom-12 right-3">
           <Chip tone="brand" icon="cloud-upload-outline" label={t('job.waiting.chip')} />
         </View>
