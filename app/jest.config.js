@@ -12,6 +12,8 @@ const SHIPPED_AS_SOURCE = [
 ];
 
 module.exports = {
+  // Jest's default leaves one core of two idle.
+  maxWorkers: 2,
   // With an empty cache, the first render in a file also compiles much of React Native.
   testTimeout: 300_000,
   projects: ['ios', 'android'].map((platform) => ({
