@@ -17,7 +17,7 @@ export interface GpsControls {
 }
 
 const DEFAULTS: GpsControls = {
-  speedKmh: 50,
+  speedKmh: 100,
   paused: false,
   signal: true,
   access: 'granted',
