@@ -1,14 +1,12 @@
 import { z } from 'zod';
-import { dayField } from '../fields';
+import { dayFilter } from '../fields';
 import { orderSummarySchema } from './order-shapes';
 import { defineRoutes } from './route';
 import { moneySchema, pageOf, pageQuery } from './shapes';
 
-const day = dayField('Pick a day, like 2027-01-31').optional();
-
 /** `from` and `to` are days in the operator's zone, both included. Without them, `period` decides. */
 export const earningsQuery = z
-  .object({ period: z.enum(['today', 'week']).default('today'), from: day, to: day })
+  .object({ period: z.enum(['today', 'week']).default('today'), from: dayFilter, to: dayFilter })
   .refine(({ from, to }) => from || !to, { path: ['from'], message: 'Pick the first day too' })
   .refine(({ from, to }) => !from || (to && from <= to), {
     path: ['to'],

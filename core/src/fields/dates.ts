@@ -15,6 +15,9 @@ export const instantField = z
 
 export const dayField = (missing: string) => z.iso.date(missing).refine(hasPlausibleYear, missing);
 
+/** One end of a range of days in a query. */
+export const dayFilter = dayField('Pick a day, like 2027-01-31').optional();
+
 /** Also takes a time, and keeps its day as written, whatever its zone. */
 export const expiryField = (missing: string): z.ZodType<string, string> =>
   z.preprocess(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dayField, freeText, optionalText } from '../../fields';
+import { dayFilter, freeText, optionalText } from '../../fields';
 import { PAYMENT_METHODS } from '../../kinds';
 import { ORDER_STATUSES } from '../../rules/order-states';
 import { signatureSchema } from '../../signature';
@@ -9,8 +9,6 @@ import { orderSchema, orderSummarySchema } from '../order-shapes';
 import { defineRoutes } from '../route';
 import { idParams, idSchema, pageOf, pageQuery } from '../shapes';
 import { partySchema, personSchema, reasonInput, staffAction, staffRead } from './shapes';
-
-const day = dayField('Pick a day, like 2027-01-31').optional();
 
 // The search index knows text in threes. A shorter search would read every order.
 const hasLongWord = (typed: string): boolean =>
@@ -26,8 +24,8 @@ const orderFilter = z.object({
   status: z.enum(ORDER_STATUSES).optional(),
   paymentMethod: z.enum(PAYMENT_METHODS).optional(),
   /** Days of pickup in the operator's zone, both included. */
-  from: day,
-  to: day,
+  from: dayFilter,
+  to: dayFilter,
   customerId: idSchema.optional(),
   driverId: idSchema.optional(),
 });
