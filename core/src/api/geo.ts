@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { freeText } from '../fields';
+import type { LatLng } from '../tracking/geometry';
 import { defineRoutes } from './route';
 import { pageOf } from './shapes';
 
@@ -7,6 +8,9 @@ export const latLngSchema = z.object({
   lat: z.number('Give the latitude as a number').min(-90).max(90),
   lng: z.number('Give the longitude as a number').min(-180).max(180),
 });
+
+/** A point as the geo routes take it. */
+export const pointText = ({ lat, lng }: LatLng): string => `${lat.toFixed(7)},${lng.toFixed(7)}`;
 
 const latLngText = z
   .string()

@@ -1,8 +1,14 @@
-import { type Quote, type RoadRoute, STOPS_TOO_CLOSE, stopsAreApart, type Trip } from '@frostlane/core';
+import {
+  pointText,
+  type Quote,
+  type RoadRoute,
+  STOPS_TOO_CLOSE,
+  stopsAreApart,
+  type Trip,
+} from '@frostlane/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Query } from '../../components/Loadable';
 import { useQuoteQuery, useTripRouteQuery } from '../../store/endpoints/booking';
-import { pointText } from '../../store/endpoints/places';
 import { useRetryWhenOnline } from '../connection';
 import type { End } from './draft';
 import { useStops } from './slice';

@@ -1,4 +1,4 @@
-import { geoRoutes, type LatLng, placeRoutes } from '@frostlane/core';
+import { geoRoutes, placeRoutes } from '@frostlane/core';
 import { api, calling } from '../api';
 
 export const {
@@ -20,6 +20,3 @@ export const {
     removePlace: build.mutation({ ...calling(placeRoutes.remove), invalidatesTags: ['places'] }),
   }),
 });
-
-/** A point as the geo routes take it. */
-export const pointText = ({ lat, lng }: LatLng): string => `${lat.toFixed(7)},${lng.toFixed(7)}`;

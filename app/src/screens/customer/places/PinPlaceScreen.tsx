@@ -1,4 +1,4 @@
-import type { LatLng } from '@frostlane/core';
+import { type LatLng, pointText } from '@frostlane/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -12,7 +12,7 @@ import { useStops } from '../../../features/booking';
 import { useRetryWhenOnline } from '../../../features/connection';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../routes/params';
-import { pointText, usePlaceAtQuery } from '../../../store/endpoints/places';
+import { usePlaceAtQuery } from '../../../store/endpoints/places';
 import { PlaceLines } from './PlaceRow';
 import { useChooseAddress } from './use-choose';
 

@@ -1,4 +1,4 @@
-import { formatKm, type LatLng, MINUTE, type Offer } from '@frostlane/core';
+import { formatKm, type LatLng, MINUTE, type Offer, pointText } from '@frostlane/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,7 +10,6 @@ import { useOnline } from '../../../features/connection';
 import { useNow } from '../../../features/session';
 import { t } from '../../../i18n';
 import { useWayToPickupQuery } from '../../../store/endpoints/dispatch';
-import { pointText } from '../../../store/endpoints/places';
 import { describePickup, isDue, JobFacts } from './JobFacts';
 import type { JobActions } from './use-job-actions';
 

@@ -7,6 +7,7 @@ import {
   metresBetween,
   placeOnRoute,
   pointAlong,
+  pointText,
   roadRouteSchema,
   routeLengthM,
   SECOND,
@@ -28,7 +29,6 @@ interface Trip {
 }
 
 const isAt = (one: LatLng, other: LatLng): boolean => metresBetween(one, other) < 1;
-const spell = ({ lat, lng }: LatLng): string => `${lat},${lng}`;
 
 /** With no connection it joins the saved route or, lacking that too, goes straight. */
 function wayWhileOffline(from: LatLng, { stop, savedRoute }: Destination): LngLat[] {
@@ -47,7 +47,7 @@ export function createVehicle(phone: string, apiUrl: string): () => Promise<void
 
   async function plan(from: LatLng, destination: Destination): Promise<Trip> {
     const http = createHttp(apiUrl, await phoneTokenStore(phone).read());
-    const request = toRequest(geoRoutes.route, { from: spell(from), to: spell(destination.stop) });
+    const request = toRequest(geoRoutes.route, { from: pointText(from), to: pointText(destination.stop) });
     const { data } = await http({ ...request, timeoutMs: 3 * SECOND });
     const way = roadRouteSchema.safeParse(data).data?.line ?? wayWhileOffline(from, destination);
     return { stop: destination.stop, line: [toLngLat(from), ...way], travelledM: 0 };
