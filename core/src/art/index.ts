@@ -3,8 +3,8 @@ import { largeTruck } from './large-truck';
 import { mediumTruck } from './medium-truck';
 import { smallVan } from './small-van';
 
-export { heroTruck } from './hero-truck';
 export { logo } from './logo';
+export { heroTruck } from './medium-truck';
 export { roadClosed } from './road-closed';
 
 export const VEHICLE_ART: Record<VehicleType, string> = {

@@ -1,8 +1,7 @@
-// Each .tsx file of the server needs that line: `tsx` reads only the tsconfig of the folder it is run in.
 import type { Printable } from '@frostlane/core';
+import { logo, toImageUrl } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
-import { Logo } from './logo';
 import { pageStyle } from './style';
 
 interface Page {
@@ -15,7 +14,7 @@ interface Page {
   style?: string;
 }
 
-const LOADS_NOTHING = "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
+const LOADS_NOTHING = "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data:";
 
 /** A4 under the letterhead. Put users' text in `<bdi>`, so that right-to-left text keeps to its place. */
 export function printablePage({ title, subtitle, body, footer, style = '' }: Page): Printable {
@@ -29,7 +28,7 @@ export function printablePage({ title, subtitle, body, footer, style = '' }: Pag
       </head>
       <body>
         <header>
-          <Logo />
+          <img src={toImageUrl(logo)} alt="" width={42} height={42} />
           <strong>Frostlane</strong>
           <div>
             <h1>{title}</h1>
