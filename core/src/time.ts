@@ -9,11 +9,13 @@ export interface Clock {
 
 const TOLERATED_CLOCK_ERROR_MS = 30 * SECOND;
 
-/**
- * Moves a time from a phone's clock to the server's. `sentAt` is from the same clock as `at`, so its
- * distance from `now` is that clock's error. A small distance is only the network's delay.
- */
+/** How far a phone's clock is behind the server's. A small difference is only the network's delay. */
+export function clockErrorMs(sentAt: string | null | undefined, now: Date): number {
+  const error = sentAt ? now.getTime() - Date.parse(sentAt) : 0;
+  return Math.abs(error) > TOLERATED_CLOCK_ERROR_MS ? error : 0;
+}
+
+/** Moves a time from a phone's clock to the server's. `sentAt` is from the same clock as `at`. */
 export function onServerClock(stamp: { at: string; sentAt?: string | null }, now: Date): Date {
-  const error = stamp.sentAt ? now.getTime() - Date.parse(stamp.sentAt) : 0;
-  return new Date(Date.parse(stamp.at) + (Math.abs(error) > TOLERATED_CLOCK_ERROR_MS ? error : 0));
+  return new Date(Date.parse(stamp.at) + clockErrorMs(stamp.sentAt, now));
 }

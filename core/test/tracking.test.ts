@@ -158,6 +158,38 @@ describe('a place on a route', () => {
     expect(placeOnRoute(thereAndBack, { ...spot(300, 2), heading: 270 }).travelledM).toEqual(near(1710));
   });
 
+  test('on a tangled route, no near stretch is overlooked', () => {
+    const anywhere = fc.tuple(fc.integer({ min: 0, max: 1500 }), fc.integer({ min: 0, max: 1500 }));
+    const stride = fc.tuple(fc.integer({ min: -150, max: 150 }), fc.integer({ min: -150, max: 150 }));
+    const strides = fc.array(stride, { minLength: 20, maxLength: 80, size: 'max' });
+    fc.assert(
+      fc.property(
+        anywhere,
+        strides,
+        fc.nat(80),
+        stride,
+        fc.nat(9000),
+        (start, moves, nth, off, previousM) => {
+          const corners = [start];
+          for (const [east, north] of moves)
+            corners.push([corners.at(-1)[0] + east, corners.at(-1)[1] + north]);
+          const [east, north] = corners[nth % corners.length];
+          const vehicle = spot(east + off[0], north + off[1]);
+          const alone = moves.map((_, from) =>
+            placeOnRoute(routeThrough(corners.slice(from, from + 2)), vehicle),
+          );
+          const nearestM = Math.min(...alone.map(({ point }) => metresBetween(point, vehicle)));
+
+          const { offRoute, point } = placeOnRoute(routeThrough(corners), vehicle, previousM);
+          expect(offRoute).toBe(alone.every((place) => place.offRoute));
+          // The last place may count for up to 25 m.
+          expect(metresBetween(point, vehicle)).toBeLessThan(nearestM + 25.5);
+        },
+      ),
+      { numRuns: 300 },
+    );
+  });
+
   test('a route of no length has nothing left', () => {
     expect(placeOnRoute(routeThrough([[0, 0]]), spot(5))).toMatchObject({ leftM: 0, leftMin: 0 });
   });

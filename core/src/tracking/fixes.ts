@@ -1,4 +1,4 @@
-import { HOUR, onServerClock } from '../time';
+import { clockErrorMs, HOUR } from '../time';
 import { STALE_AFTER_MS } from './freshness';
 import { type LatLng, metresBetween } from './geometry';
 
@@ -31,8 +31,9 @@ export interface Trail {
 }
 
 export function toFix(ping: LatLng & { at: string; sentAt?: string | null }, now: Date): Fix {
-  const at = Math.min(onServerClock(ping, now).getTime(), now.getTime());
-  return { lat: ping.lat, lng: ping.lng, at, phoneAt: Date.parse(ping.at) };
+  const phoneAt = Date.parse(ping.at);
+  const at = Math.min(phoneAt + clockErrorMs(ping.sentAt, now), now.getTime());
+  return { lat: ping.lat, lng: ping.lng, at, phoneAt };
 }
 
 /** A receiver with no fix reports 0,0. */

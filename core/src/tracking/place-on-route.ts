@@ -1,6 +1,6 @@
 import type { RoadRoute, Turn } from '../api/geo';
 import { type LatLng, METRES_A_DEGREE, RADIANS } from './geometry';
-import { measureRoute, pointAlong, type PointOnLine } from './route-line';
+import { type MeasuredLine, measureRoute, pointAhead, pointAlong, type PointOnLine } from './route-line';
 
 /** Wider than GPS error in a street, and narrower than a city block. */
 export const OFF_ROUTE_M = 50;
@@ -19,6 +19,13 @@ export interface RoutePlace extends RouteProgress {
   nextTurn: (Turn & { inM: number }) | null;
 }
 
+/** All that progress needs of a route, at a fraction of its size. */
+export type MeasuredRoute = MeasuredLine & Pick<RoadRoute, 'durationMin'>;
+
+export function toMeasuredRoute(route: RoadRoute): MeasuredRoute {
+  return { durationMin: route.durationMin, ...measureRoute(route) };
+}
+
 type Vehicle = LatLng & { heading?: number | null };
 
 const nth = (values: Float64Array, index: number): number => values[index] ?? 0;
@@ -26,7 +33,7 @@ const nth = (values: Float64Array, index: number): number => values[index] ?? 0;
 // Where a route passes near itself, the nearest stretch may be the wrong one. These two doubts are
 // added to a stretch's distance, so they count in metres.
 
-function doubtOfFacing({ heading }: Vehicle, roadX: number, roadY: number): number {
+function doubtOfFacing({ heading }: Vehicle, { roadX, roadY }: Foot): number {
   return typeof heading === 'number' ? 20 * (1 - Math.cos(heading * RADIANS - Math.atan2(roadX, roadY))) : 0;
 }
 
@@ -35,35 +42,57 @@ function doubtOfProgress(gainM: number): number {
   return gainM >= 0 ? Math.min(20, gainM / 50) : Math.min(25, Math.max(0, -gainM - 20));
 }
 
+/** Where a stretch of the line comes nearest to a point, and the way it runs. All in metres. */
+type Foot = Record<'awayM' | 'alongM' | 'roadX' | 'roadY', number>;
+
+/** Works on a flat map with the point at its origin. A stretch is named by the index of its end. */
+function footOnStretch(
+  { lngs, lats, metres }: MeasuredLine,
+  to: number,
+  at: LatLng,
+  degreeEastM: number,
+): Foot {
+  const from = Math.max(0, to - 1);
+  const x = (nth(lngs, from) - at.lng) * degreeEastM;
+  const y = (nth(lats, from) - at.lat) * METRES_A_DEGREE;
+  const roadX = (nth(lngs, to) - nth(lngs, from)) * degreeEastM;
+  const roadY = (nth(lats, to) - nth(lats, from)) * METRES_A_DEGREE;
+  const share = Math.max(0, Math.min(1, -(x * roadX + y * roadY) / (roadX * roadX + roadY * roadY || 1)));
+  const nearX = x + share * roadX;
+  const nearY = y + share * roadY;
+  const alongM = nth(metres, from) + share * (nth(metres, to) - nth(metres, from));
+  return { awayM: Math.sqrt(nearX * nearX + nearY * nearY), alongM, roadX, roadY };
+}
+
 /** `placeOnRoute` without the parts that only a screen needs. */
-export function progressOnRoute(route: RoadRoute, vehicle: Vehicle, previousM: number): RouteProgress {
-  const { lngs, lats, metres, lengthM } = measureRoute(route);
-  const metresADegreeEast = METRES_A_DEGREE * Math.cos(vehicle.lat * RADIANS);
+export function progressOnRoute(route: MeasuredRoute, vehicle: Vehicle, previousM: number): RouteProgress {
+  const { metres, lengthM, durationMin } = route;
+  const degreeEastM = METRES_A_DEGREE * Math.cos(vehicle.lat * RADIANS);
   let travelledM = 0;
   let nearestM = Infinity;
   let lowestCost = Infinity;
 
-  // Each stretch of the line is tried on a flat map in metres, with the vehicle at its origin.
-  for (let from = 0, to = 0; to < metres.length; from = to++) {
-    const x = (nth(lngs, from) - vehicle.lng) * metresADegreeEast;
-    const y = (nth(lats, from) - vehicle.lat) * METRES_A_DEGREE;
-    const roadX = (nth(lngs, to) - nth(lngs, from)) * metresADegreeEast;
-    const roadY = (nth(lats, to) - nth(lats, from)) * METRES_A_DEGREE;
-    const share = Math.max(0, Math.min(1, -(x * roadX + y * roadY) / (roadX * roadX + roadY * roadY || 1)));
-    const nearX = x + share * roadX;
-    const nearY = y + share * roadY;
-    const awayM = Math.sqrt(nearX * nearX + nearY * nearY);
-    if (awayM >= lowestCost) continue;
-
-    const alongM = nth(metres, from) + share * (nth(metres, to) - nth(metres, from));
-    const cost = awayM + doubtOfFacing(vehicle, roadX, roadY) + doubtOfProgress(alongM - previousM);
-    if (cost < lowestCost) travelledM = alongM;
-    lowestCost = Math.min(lowestCost, cost);
-    nearestM = Math.min(nearestM, awayM);
+  // Onwards from the last place and then back, since a near stretch found early rules out most others.
+  const last = pointAhead(route, previousM);
+  for (let step = 1; step >= -1; step -= 2) {
+    for (let to = step > 0 ? last : last - 1; to >= 0 && to < metres.length; to += step) {
+      const foot = footOnStretch(route, to, vehicle, degreeEastM);
+      const { awayM, alongM } = foot;
+      if (awayM < lowestCost) {
+        const cost = awayM + doubtOfFacing(vehicle, foot) + doubtOfProgress(alongM - previousM);
+        if (cost < lowestCost) travelledM = alongM;
+        lowestCost = Math.min(lowestCost, cost);
+        nearestM = Math.min(nearestM, awayM);
+      } else {
+        // The road must run at least this far to come near enough, allowing for the flat map's error.
+        const next = pointAhead(route, alongM + step * 0.9 * (awayM - lowestCost));
+        if ((next - to) * step > 0) to = next - step;
+      }
+    }
   }
 
   const leftM = Math.max(0, lengthM - travelledM);
-  const leftMin = lengthM && (route.durationMin * leftM) / lengthM;
+  const leftMin = lengthM && (durationMin * leftM) / lengthM;
   return { travelledM, leftM, leftMin, offRoute: nearestM > OFF_ROUTE_M };
 }
 
@@ -76,7 +105,7 @@ function turnAfter(route: RoadRoute, travelledM: number): RoutePlace['nextTurn']
 
 /** Places a vehicle on a route. `previousM` is its last `travelledM` on this same route, if it has one. */
 export function placeOnRoute(route: RoadRoute, vehicle: Vehicle, previousM = 0): RoutePlace {
-  const progress = progressOnRoute(route, vehicle, previousM);
+  const progress = progressOnRoute(toMeasuredRoute(route), vehicle, previousM);
   const { travelledM } = progress;
   return { ...progress, point: pointAlong(route, travelledM), nextTurn: turnAfter(route, travelledM) };
 }

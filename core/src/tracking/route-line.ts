@@ -10,7 +10,7 @@ export interface PointOnLine extends LatLng {
 }
 
 /** Packed, because a server scans thousands of lines a second. */
-interface MeasuredLine {
+export interface MeasuredLine {
   lngs: Float64Array;
   lats: Float64Array;
   /** How far along the line each point is. */
@@ -40,14 +40,20 @@ export function measureRoute({ line }: HasLine): MeasuredLine {
 export const routeLengthM = (route: HasLine): number => measureRoute(route).lengthM;
 
 /** The index of the first point beyond that distance, or else of the point that ends the line. */
-function pointAhead(route: HasLine, reachedM: number): number {
-  const { metres, lengthM } = measureRoute(route);
-  return metres.findIndex((alongM) => alongM > Math.max(0, reachedM) || alongM === lengthM);
+export function pointAhead({ metres, lengthM }: MeasuredLine, reachedM: number): number {
+  let low = 0;
+  for (let high = metres.length - 1; low < high;) {
+    const middle = (low + high) >> 1;
+    const alongM = metres[middle] ?? lengthM;
+    if (alongM > Math.max(0, reachedM) || alongM === lengthM) high = middle;
+    else low = middle + 1;
+  }
+  return low;
 }
 
 /** The point that many metres along a route, held between its two ends. */
 export function pointAlong(route: HasLine, metres: number): PointOnLine {
-  const ahead = pointAhead(route, metres);
+  const ahead = pointAhead(measureRoute(route), metres);
   const behind = Math.max(0, ahead - 1);
   const [from, to = from] = route.line.slice(behind, ahead + 1).map(toLatLng);
   if (!from || !to) throw new RangeError('A route needs at least one point');
@@ -58,7 +64,7 @@ export function pointAlong(route: HasLine, metres: number): PointOnLine {
 
 /** Cuts a route's line in two. Each part has at least two points, as GeoJSON asks. */
 export function splitRoute(route: HasLine, metres: number): { travelled: LngLat[]; remaining: LngLat[] } {
-  const ahead = pointAhead(route, metres);
+  const ahead = pointAhead(measureRoute(route), metres);
   const cut = toLngLat(pointAlong(route, metres));
   return {
     travelled: [...route.line.slice(0, Math.max(1, ahead)), cut],

@@ -2,9 +2,11 @@ import {
   isActiveJob,
   type LatLng,
   type Leg,
+  type MeasuredRoute,
   type OrderStatus,
   type Position,
   stopAhead,
+  toMeasuredRoute,
   type Trail,
 } from '@frostlane/core';
 import { LRUCache } from 'lru-cache';
@@ -21,7 +23,8 @@ export interface ActiveJob {
   status: OrderStatus;
   /** Null while the vehicle stands at a stop. */
   ahead: (LatLng & { to: Leg['to'] }) | null;
-  leg: Leg | null;
+  /** The leg to that stop, once there is one. */
+  route: MeasuredRoute | null;
   /** How far along the leg the last ping was. */
   travelledM: number;
   /** To judge fixes by, until this process has seen one taken. */
@@ -49,7 +52,7 @@ async function loadJob(db: Db, orderId: string): Promise<ActiveJob | undefined> 
     driverId,
     status,
     ahead,
-    leg,
+    route: leg?.to === to ? toMeasuredRoute(leg.route) : null,
     travelledM: 0,
     trail: lastPing ? trailFrom(lastPing) : {},
   };

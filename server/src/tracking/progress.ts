@@ -5,6 +5,7 @@ import {
   OFF_ROUTE_M,
   type Ping,
   progressOnRoute,
+  toMeasuredRoute,
 } from '@frostlane/core';
 import type { Geo } from '../geo/geo';
 import type { ActiveJob } from './active-jobs';
@@ -17,11 +18,11 @@ interface Progress {
 
 /** Moves the job along its leg, or onto a new one if it has none or the vehicle has left the line. */
 export function advance(geo: Geo, job: ActiveJob, ping: Ping, routedFrom?: LatLng): Progress {
-  const { ahead, leg } = job;
+  const { ahead } = job;
   if (!ahead) return {};
 
-  if (leg?.to === ahead.to) {
-    const { offRoute, travelledM, leftMin } = progressOnRoute(leg.route, ping, job.travelledM);
+  if (job.route) {
+    const { offRoute, travelledM, leftMin } = progressOnRoute(job.route, ping, job.travelledM);
     job.travelledM = travelledM;
     if (!offRoute) return { leftMin };
     // In a yard, far from any road, each new route would be the same one.
@@ -30,7 +31,7 @@ export function advance(geo: Geo, job: ActiveJob, ping: Ping, routedFrom?: LatLn
 
   const route = geo.route(ping, ahead);
   if ('reason' in route) return {};
-  job.leg = { to: ahead.to, route };
+  job.route = toMeasuredRoute(route);
   job.travelledM = 0;
-  return { leftMin: route.durationMin, newLeg: job.leg };
+  return { leftMin: route.durationMin, newLeg: { to: ahead.to, route } };
 }
