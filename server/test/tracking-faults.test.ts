@@ -131,6 +131,18 @@ test('a row that the database refuses holds up no other', async ({ carrier }) =>
   await expect.poll(job.stored).toMatchObject([{ heading: 1 }, { heading: 3 }, { heading: 4 }]);
 });
 
+test('a ping that another process has stored already holds up no other', async ({ carrier }) => {
+  const job = await jobUnderWay(carrier, { status: 'at_pickup' });
+  await job.ping(0, { heading: 1 });
+  await expect.poll(job.stored).toHaveLength(1);
+
+  const { fleet } = carrier.server.services;
+  const [{ orderId, driverId }] = await job.stored();
+  fleet.report(fleet.lastSighting(orderId, driverId));
+  await job.ping(0, { heading: 2 });
+  await expect.poll(job.stored).toMatchObject([{ heading: 1 }, { heading: 2 }]);
+});
+
 test('through an outage only the newest items wait, and they are sent in order after it', async () => {
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());

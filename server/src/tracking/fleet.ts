@@ -36,6 +36,7 @@ export function openFleet(services: Omit<Services, 'fleet'>): Fleet {
   const jobs = cacheActiveJobs(db);
   const sightings = new LRUCache<string, Sighting>({ max: MOST_VEHICLES });
   const store = openPingStore(services);
+  const unsent: Sighting[] = [];
 
   function lastSighting(orderId: string, driverId: string | null): Sighting | undefined {
     const sighting = sightings.peek(orderId);
@@ -47,17 +48,21 @@ export function openFleet(services: Omit<Services, 'fleet'>): Fleet {
     here.adapter.rooms.get(room)?.forEach((id) => here.sockets.get(id)?.emit('ping', position));
   }
 
-  function relay(sighting: Sighting): void {
-    const { position, customerId, driverId } = sighting;
-    // A ping through another process can be overtaken by the next one through this.
-    if (position.at < (lastSighting(position.orderId, driverId)?.position.at ?? '')) return;
-    sightings.set(position.orderId, sighting);
+  function send({ customerId, position }: Sighting): void {
     emitPing(customerId, position);
     emitPing(STAFF, position);
   }
 
+  /** False if it is not the latest: a ping through another process can be overtaken by the next through this. */
+  function remember(sighting: Sighting): boolean {
+    const { position, driverId } = sighting;
+    if (position.at < (lastSighting(position.orderId, driverId)?.position.at ?? '')) return false;
+    sightings.set(position.orderId, sighting);
+    return true;
+  }
+
   peers.heard
-    .on('sighting', relay)
+    .on('sighting', (sighting) => remember(sighting) && send(sighting))
     .on('changedJob', jobs.forget)
     .on('lost', () => jobs.setHearing(false))
     .on('back', () => jobs.setHearing(true));
@@ -66,7 +71,9 @@ export function openFleet(services: Omit<Services, 'fleet'>): Fleet {
     jobs,
     lastSighting,
     report(sighting) {
-      relay(sighting);
+      // Sent once the rest of its run is checked, which is before anything else can end the job.
+      if (unsent.length === 0) process.nextTick(() => unsent.splice(0).forEach(send));
+      if (remember(sighting)) unsent.push(sighting);
       store.add(sighting);
       peers.tell('sighting', sighting);
     },
