@@ -61,7 +61,7 @@ test('a job arrives the same however its requests are dropped, repeated and dela
       if (restartsAfter.includes(index)) await phone.restart();
       expect(phone.shown().status).toBe(reached);
     }
-    while (phone.record.waiting.length > 0) await phone.queue.send();
+    await expect.poll(() => phone.queue.send().then(() => phone.record.waiting), { interval: 1 }).toEqual([]);
 
     const order = await job.view();
     expect(timeline(order)).toEqual(['requested', 'assigned', ...STAGES]);
