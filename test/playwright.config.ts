@@ -3,7 +3,11 @@ import { launchOptions } from './support/chromium';
 
 export default defineConfig({
   testDir: 'journeys',
-  globalSetup: ['./support/build-release.ts', './support/serve-app.ts'],
+  globalSetup: [
+    '../server/test/support/migrate-once.ts',
+    './support/build-release.ts',
+    './support/serve-app.ts',
+  ],
   fullyParallel: true,
   workers: 2,
   reporter: 'list',

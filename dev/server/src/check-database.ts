@@ -1,4 +1,4 @@
-import { runProgram } from '@frostlane/server';
+import { runProgram } from '@frostlane/server/startup';
 import { createThrowawayDatabase } from './databases';
 
 // One message that gives the fix, in place of the same failure from every test.

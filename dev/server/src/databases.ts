@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { StartupError } from '@frostlane/server';
+import { StartupError } from '@frostlane/server/startup';
 import pg from 'pg';
 
 export const DEV_DATABASE_URL =
@@ -55,10 +55,16 @@ export async function ensureDevDatabase(): Promise<void> {
   });
 }
 
-export async function createThrowawayDatabase(): Promise<{ url: string; drop(): Promise<void> }> {
+export interface ThrowawayDatabase {
+  name: string;
+  url: string;
+  drop(): Promise<void>;
+}
+
+function nameThrowawayDatabase(): ThrowawayDatabase {
   const name = `frostlane_test_${randomUUID().replaceAll('-', '')}`;
-  await onServer((client) => client.query(`create database ${name} ${IN_UTF8}`));
   return {
+    name,
     url: addressOf(name),
     drop: () =>
       onServer(async (client) => {
@@ -70,4 +76,20 @@ export async function createThrowawayDatabase(): Promise<{ url: string; drop(): 
         await client.query(`drop database ${name}`);
       }),
   };
+}
+
+export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+  const database = nameThrowawayDatabase();
+  await onServer((client) => client.query(`create database ${database.name} ${IN_UTF8}`));
+  return database;
+}
+
+/** Its commits don't wait for the disk, so it is no place to test durability or to measure speed. */
+export async function createThrowawayCopy(template: string): Promise<ThrowawayDatabase> {
+  const database = nameThrowawayDatabase();
+  await onServer(async (client) => {
+    await client.query(`create database ${database.name} template ${pg.escapeIdentifier(template)}`);
+    await client.query(`alter database ${database.name} set synchronous_commit = off`);
+  });
+  return database;
 }

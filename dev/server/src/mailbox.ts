@@ -37,6 +37,7 @@ export async function openMailbox(): Promise<Mailbox> {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     onData(stream, { envelope }, done) {
       simpleParser(stream)
         .then(({ subject = '', text = '' }) => {

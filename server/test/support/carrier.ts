@@ -7,7 +7,13 @@ import {
   userRoutes,
   vehicleRoutes,
 } from '@frostlane/core';
-import { apiClient, createThrowawayDatabase, openMailbox, startLocalServer } from '@frostlane/dev-server';
+import {
+  apiClient,
+  createThrowawayCopy,
+  createThrowawayDatabase,
+  openMailbox,
+  startLocalServer,
+} from '@frostlane/dev-server';
 import { FIXED_PLACES, fixedGeo } from '@frostlane/stand-ins/fixed-geo';
 import { io } from 'socket.io-client';
 
@@ -39,7 +45,11 @@ export async function startCarrier({
   settings = {},
   makeAdmin = undefined,
 } = {}) {
-  const [database, mailbox] = await Promise.all([createThrowawayDatabase(), openMailbox()]);
+  const [database, mailbox] = await Promise.all([
+    // An operator makes the first administrator on an empty database.
+    makeAdmin ? createThrowawayDatabase() : createThrowawayCopy(process.env.MIGRATED_DATABASE),
+    openMailbox(),
+  ]);
   const servers = [];
   const sockets = [];
   let people = 0;
