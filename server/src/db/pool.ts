@@ -10,6 +10,11 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
 const CONNECTION_WAIT_MS = 5 * SECOND;
+/**
+ * PostgreSQL's defaults suit long reports on spinning disks. With them it reads everyone's orders in
+ * sequence to find one big customer's, and spends longer starting workers or compiling than on the query.
+ */
+const PLANNING = '-c random_page_cost=1.1 -c max_parallel_workers_per_gather=0 -c jit=off';
 
 export interface Database {
   db: Db;
@@ -35,6 +40,7 @@ export function openPool(
   const pool = new pg.Pool({
     connectionString,
     types,
+    options: PLANNING,
     max: connections,
     connectionTimeoutMillis: CONNECTION_WAIT_MS,
     statement_timeout: patienceMs,
