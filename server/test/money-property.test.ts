@@ -1,4 +1,4 @@
-import { dispatchRoutes, orderRoutes, paymentRoutes } from '@frostlane/core';
+import { dispatchRoutes, orderRoutes, paymentRoutes, staffMoneyRoutes } from '@frostlane/core';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { backOffice } from './support/back-office';
@@ -123,6 +123,9 @@ test('no sequence of actions, two at a time, makes or loses money', async ({ car
     },
   );
   await fc.assert(property, { numRuns: 12, unbiased: true, endOnFailure: true });
+  const wallets = await carrier.db.selectFrom('wallets').selectAll().execute();
+  const shown = await carrier.admin.call(staffMoneyRoutes.totals);
+  for (const balance of ['available', 'held']) expect(cents(shown[balance])).toBe(total(wallets, balance));
   // Who wins a race varies, so this asks only that the run was not all refusals.
   expect(succeeded.size).toBeGreaterThanOrEqual(ACTIONS.length - 2);
 });

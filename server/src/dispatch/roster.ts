@@ -8,7 +8,7 @@ import {
   spellPlate,
   type StaffDriver,
 } from '@frostlane/core';
-import { type InferResult, sql } from 'kysely';
+import { type InferResult, sql, type SqlBool } from 'kysely';
 import { newestFirst } from '../db/page';
 import { hasEachWord } from '../db/search';
 import { notFound } from '../http/problems';
@@ -18,6 +18,9 @@ import { matchesPerson, toPerson } from '../users/people';
 const stateColumn = sql<DriverState | null>`
   to_jsonb(drivers) || to_jsonb(vehicles) || jsonb_build_object('vehicleType', vehicles.type)
 `.as('driver');
+
+/** A condition on `drivers` and `vehicles`, spelt as its index is. */
+export const awaitsApproval = sql<SqlBool>`not approved and not suspended`;
 
 /** A deleted account has no licence or vehicle any more. */
 const selectDrivers = ({ db }: Context) =>
@@ -44,7 +47,7 @@ export function listDrivers(
 ): Promise<Page<StaffDriver>> {
   const warnedUntil = dayIn(context.settings.TIME_ZONE, new Date(+context.now + LICENCE_WARNING_DAYS * DAY));
   let drivers = selectDrivers(context).where('erasedAt', 'is', null);
-  if (list === 'to_approve') drivers = drivers.where((row) => row.and({ approved: false, suspended: false }));
+  if (list === 'to_approve') drivers = drivers.where(awaitsApproval);
   if (list === 'licence') drivers = drivers.where('licenceExpiry', '<=', warnedUntil);
   if (list === 'online' || list === 'suspended') drivers = drivers.where(list, '=', true);
   if (q) {

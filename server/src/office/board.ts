@@ -11,6 +11,7 @@ import {
 } from '@frostlane/core';
 import { type Expression, type InferResult, type RawBuilder, sql } from 'kysely';
 import type { Db } from '../db/tables';
+import { awaitsApproval } from '../dispatch/roster';
 import type { Context } from '../services';
 import { listQueue } from '../support/queue';
 import { lastPingColumn, toLastPing, withLatestPing } from '../tracking/view';
@@ -90,7 +91,7 @@ export function countBadges({ db }: Context): Promise<Badges> {
   const vehicles = db
     .selectFrom('vehicles')
     .innerJoin('drivers', 'userId', 'driverId')
-    .where((row) => row.and({ approved: false, suspended: false }))
+    .where(awaitsApproval)
     .limit(MAX_BADGE_COUNT);
   const tickets = db.selectFrom('tickets').where('status', '=', 'open').limit(MAX_BADGE_COUNT);
   return db

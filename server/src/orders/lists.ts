@@ -31,6 +31,7 @@ export async function listOrders(
   const rows = await latestPickupFirst(context, { limit })
     .selectAll()
     .select([lastReadingColumn, lastPingColumn])
+    .where(own)
     .where('serial', '=', sql<number>`any(${found})`)
     .execute();
   return toPage(rows, limit, toItem);

@@ -1,16 +1,16 @@
-import { DAY, type PageQuery, parseOrderNumber } from '@frostlane/core';
+import { type PageQuery, parseOrderNumber } from '@frostlane/core';
 import { type Expression, expressionBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { numbersInCursor } from '../db/page';
-import { hasEachWord } from '../db/search';
-import type { Tables } from '../db/tables';
+import { hasEachWord, wordsOf } from '../db/search';
+import type { Db, Tables } from '../db/tables';
 import type { Context } from '../services';
 
-const PERIOD_MS = 28 * DAY;
+/** 28 days, in a unit whose length does not change with summer time. */
+const PERIOD = sql`interval '672 hours'`;
 /** Spelt as the search index has it. */
 const pickupPeriod = sql<Date>`date_bin('28 days', scheduled_at, 'epoch')`;
-
-const periodOf = (time: Date): number => Math.floor(+time / PERIOD_MS);
-const startOf = (period: number): Date => new Date(period * PERIOD_MS);
+/** Sorting more matches than this costs more than asking years of periods in turn. */
+const FEW_MATCHES = 200;
 
 export type PageOfOrders = SelectQueryBuilder<Tables, 'orders', object>;
 
@@ -29,15 +29,70 @@ export function latestPickupFirst({ db }: Context, { cursor, limit }: PageQuery)
 
 function matches(typed: string): Expression<SqlBool> {
   const order = expressionBuilder<Tables, 'orders'>();
-  const hasWords = hasEachWord(order.ref('searchText'), typed);
+  const fragments = sql`covering_fragments(fold_text(${wordsOf(typed).join(' ')}))`;
+  // Short words have no fragments, and asking the index for none would read all of it.
+  const isCandidate = sql<SqlBool>`(${fragments} = '{}' or all_fragments(search_text) @> ${fragments})`;
+  const hasWords = order.and([isCandidate, hasEachWord(order.ref('searchText'), typed)]);
   const serial = parseOrderNumber(typed);
   return serial === undefined ? hasWords : order.or([hasWords, order('orders.serial', '=', serial)]);
 }
 
+interface Search {
+  db: Db;
+  /** In no order, and with no limit. */
+  matching: SelectQueryBuilder<Tables, 'orders', { serial: number; scheduledAt: Date }>;
+  wanted: number;
+}
+
+/** The latest matches with a pickup from `since` on, which is the start of a period. */
+interface Findings {
+  since: Date;
+  serials: number[];
+}
+
 /**
- * The serials of enough orders to fill the page, whose number is the text or whose reference, places and
- * cargo have each word. The text index keeps no order, so recent periods are asked first: otherwise every
- * match there has ever been would be read and sorted.
+ * Asks one period after another until it has enough. `start` selects what has been found so far and a
+ * time to go back to. Each match takes the walk one period further than that.
+ */
+async function walkBack(
+  { db, matching, wanted }: Search,
+  start: Expression<unknown>,
+): Promise<Findings | undefined> {
+  // "offset 0" keeps the planner from reading along the pickup times in the hope of an early match.
+  const inPeriod = matching.where(pickupPeriod, '=', sql<Date>`since - ${PERIOD}`).offset(sql.lit(0));
+  const { rows } = await sql<Findings>`
+    with recursive walk (since, serials, until) as (
+      ${start}
+      union all
+      select since - ${PERIOD}, serials || array(
+        select serial from ${inPeriod} as found
+        order by scheduled_at desc, serial desc limit ${wanted} - cardinality(serials)
+      ), until
+      from walk
+      where cardinality(serials) < ${wanted} and since + cardinality(serials) * ${PERIOD} > until
+        and since > (select scheduled_at from orders order by scheduled_at limit 1)
+    )
+    select since, to_json(serials) as serials from walk order by since limit 1
+  `.execute(db);
+  return rows[0];
+}
+
+/** Every match before a time, latest first. Undefined if there are more than a few. */
+async function fewBefore({ db, matching }: Search, time: Date): Promise<number[] | undefined> {
+  const older = matching.where('scheduledAt', '<', time).limit(FEW_MATCHES + 1);
+  const rows = await db
+    .selectFrom(older.as('older'))
+    .select('serial')
+    .orderBy('scheduledAt', 'desc')
+    .orderBy('serial', 'desc')
+    .execute();
+  return rows.length > FEW_MATCHES ? undefined : rows.map(({ serial }) => serial);
+}
+
+/**
+ * The serials of the orders on a page, and one more, whose number is the text or whose reference, places
+ * and cargo have each word. The text index keeps no order, so a common word is followed back period by
+ * period until the page is full, and only a rare one is looked for in the whole history at once.
  */
 export async function searchOrders(
   { db, now }: Context,
@@ -45,20 +100,20 @@ export async function searchOrders(
   typed: string,
   limit: number,
 ): Promise<number[]> {
-  const latest = await page.select('scheduledAt').limit(1).executeTakeFirst();
-  if (!latest) return [];
-  const last = periodOf(latest.scheduledAt);
-  const first = Math.min(last, periodOf(now)) - 1;
-  const starts = Array.from({ length: last - first + 1 }, (_, back) => startOf(last - back));
-  const matching = page.select(['orders.serial', 'scheduledAt']).where(matches(typed));
+  const matching = page.clearOrderBy().clearLimit().select(['serial', 'scheduledAt']).where(matches(typed));
+  const search = { db, matching, wanted: limit + 1 };
 
-  const inPeriod = matching.where(pickupPeriod, '=', sql.ref<Date>('start')).clearOrderBy().clearLimit();
-  // "offset 0" keeps the planner from merging the periods into one scan.
-  const { rows } = await sql<{ serial: number }>`
-    select serial from unnest(${starts}::timestamptz[]) with ordinality as periods (start, place),
-      lateral ${inPeriod.offset(sql.lit(0))} as found
-    order by place, scheduled_at desc, serial desc limit ${limit + 1}
-  `.execute(db);
-  const older = matching.where('scheduledAt', '<', startOf(first));
-  return [...rows, ...(rows.length > limit ? [] : await older.execute())].map(({ serial }) => serial);
+  const latestPeriods = sql`
+    select ${pickupPeriod} + ${PERIOD}, '{}'::bigint[], least(scheduled_at, ${now}) - ${PERIOD}
+    from ${page.select('scheduledAt').limit(1)} as latest`;
+  const recent = await walkBack(search, latestPeriods);
+  if (!recent) return [];
+  const { since, serials } = recent;
+  if (serials.length === search.wanted) return serials;
+
+  const older = await fewBefore(search, since);
+  if (older) return [...serials, ...older].slice(0, search.wanted);
+
+  const allTheRest = sql`select ${since}::timestamptz, ${serials}::bigint[], '-infinity'::timestamptz`;
+  return (await walkBack(search, allTheRest))?.serials ?? serials;
 }

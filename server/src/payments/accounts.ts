@@ -61,7 +61,7 @@ export function listDeletions(context: Context, page: PageQuery): Promise<Page<A
 
 export function totalOfAccounts({ db }: Context): Promise<Balance & Pick<Account, 'unpaid'>> {
   return db
-    .selectFrom('wallets')
+    .selectFrom('walletTotals')
     .select(sql<Money>`coalesce(sum(available), 0.00)`.as('available'))
     .select([sql<Money>`coalesce(sum(held), 0.00)`.as('held'), unpaidWhere(sql`true`).as('unpaid')])
     .executeTakeFirstOrThrow();

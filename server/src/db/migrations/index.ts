@@ -8,6 +8,7 @@ import { messages } from './006-messages';
 import { places } from './007-places';
 import { office } from './008-office';
 import { jobs } from './009-jobs';
+import { longHistory } from './010-long-history';
 
 const running = (script: string): Migration => ({
   up: async (db) => void (await sql.raw(script).execute(db)),
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   '007-places': running(places),
   '008-office': running(office),
   '009-jobs': running(jobs),
+  '010-long-history': running(longHistory),
 };
