@@ -15,21 +15,21 @@ export interface ButtonLook {
   label: string;
   tone?: keyof typeof TONES;
   icon?: string;
-  /** Shows the icon alone. The label becomes its name and tooltip. */
-  round?: boolean;
   tooltip?: string;
 }
 
-function dressed({ label, tone = 'plain', icon, round, tooltip }: ButtonLook, busy = false): object {
+const SHAPE =
+  'inline-flex h-10 shrink-0 items-center justify-center gap-1.5 whitespace-nowrap rounded-full border text-[14px] font-semibold transition-colors active:scale-[0.98] aria-disabled:cursor-default aria-disabled:opacity-50';
+
+function dressed({ label, tone = 'plain', icon, tooltip }: ButtonLook, busy = false): object {
   const path = busy ? mdiLoading : icon;
   return {
-    className: `inline-flex h-10 shrink-0 items-center justify-center gap-1.5 whitespace-nowrap rounded-full border text-[14px] font-semibold transition-colors active:scale-[0.98] aria-disabled:cursor-default aria-disabled:opacity-50 ${round ? 'w-10' : 'px-4'} ${TONES[tone]}`,
+    className: `${SHAPE} px-4 ${TONES[tone]}`,
     title: tooltip,
-    ...(round && { 'aria-label': label, title: label }),
     children: (
       <>
-        {path && <Icon path={path} size={round ? 22 : 18} className={busy ? 'animate-spin' : ''} />}
-        {!round && label}
+        {path && <Icon path={path} size={18} className={busy ? 'animate-spin' : ''} />}
+        {label}
       </>
     ),
   };
@@ -51,6 +51,26 @@ export function Button({ onClick, submits, busy, ...look }: ButtonProps): ReactN
       aria-disabled={idle || undefined}
       onClick={(event) => (idle ? event.preventDefault() : onClick?.())}
     />
+  );
+}
+
+/** The label is its name and tooltip. */
+export function IconButton({
+  icon,
+  label,
+  onClick,
+}: Pick<ButtonProps, 'label' | 'onClick'> & { icon: string }): ReactNode {
+  return (
+    <button
+      type="button"
+      aria-label={label}
+      title={label}
+      aria-disabled={!onClick || undefined}
+      onClick={() => onClick?.()}
+      className={`${SHAPE} w-10 ${TONES.quiet}`}
+    >
+      <Icon path={icon} size={22} />
+    </button>
   );
 }
 

@@ -2,8 +2,8 @@ import { mdiChevronLeft } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import type { Read } from '../store/use-read';
-import { Button } from './Button';
-import { Failed, PageSkeleton } from './states';
+import { IconButton } from './Button';
+import { PageSkeleton, Pending } from './states';
 
 const LONG_TITLE = 48;
 
@@ -28,9 +28,7 @@ export function Page({ title, parent, chips, actions, fills, children }: PagePro
       <title>{`${title} · Frostlane`}</title>
       <div className="flex min-h-11 shrink-0 flex-wrap items-center justify-between gap-x-4 gap-y-3">
         <div className="flex items-center gap-2">
-          {parent && (
-            <Button round tone="quiet" icon={mdiChevronLeft} label="Back" onClick={() => goBack(parent)} />
-          )}
+          {parent && <IconButton icon={mdiChevronLeft} label="Back" onClick={() => goBack(parent)} />}
           <h1
             className={`font-semibold ${title.length > LONG_TITLE ? 'text-title' : 'text-display'} ${parent ? 'mx-1.5' : ''}`}
           >
@@ -51,6 +49,8 @@ export function PendingPage({
   ...page
 }: Pick<PageProps, 'title' | 'parent'> & { read: Read<unknown> }): ReactNode {
   return (
-    <Page {...page}>{read.error ? <Failed error={read.error} retry={read.retry} /> : <PageSkeleton />}</Page>
+    <Page {...page}>
+      <Pending read={read} skeleton={<PageSkeleton />} />
+    </Page>
   );
 }

@@ -5,7 +5,7 @@ import type { Read } from '../store/use-read';
 import { Button } from './Button';
 import { CARD } from './Card';
 import { Page } from './Page';
-import { Failed, RowsSkeleton } from './states';
+import { Pending } from './states';
 
 interface PrintPageProps {
   title: string;
@@ -15,12 +15,8 @@ interface PrintPageProps {
 }
 
 /** Shows one of the server's documents. The browser's print dialog also saves it as a PDF. */
-export function PrintPage({
-  title,
-  parent,
-  read: { data, error, retry },
-  controls,
-}: PrintPageProps): ReactNode {
+export function PrintPage({ title, parent, read, controls }: PrintPageProps): ReactNode {
+  const { data } = read;
   const sheet = useRef<HTMLIFrameElement>(null);
   const print = data && (() => sheet.current?.contentWindow?.print());
   return (
@@ -46,7 +42,7 @@ export function PrintPage({
             className="size-full"
           />
         )}
-        {!data && (error ? <Failed error={error} retry={retry} /> : <RowsSkeleton />)}
+        {!data && <Pending read={read} />}
       </div>
     </Page>
   );

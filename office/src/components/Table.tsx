@@ -3,9 +3,9 @@ import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
 import { type MouseEvent, type ReactNode, useRef } from 'react';
 import { Link, useNavigate } from 'react-router';
 import type { Paged } from '../store/use-paged';
-import { Button } from './Button';
+import { IconButton } from './Button';
 import { CARD } from './Card';
-import { Empty, type EmptyWords, Failed, RowsSkeleton } from './states';
+import { Empty, type EmptyWords, Pending } from './states';
 
 export interface Column<Item> {
   heading: string;
@@ -80,14 +80,13 @@ function Rows<Item extends { id: string }>({
 }
 
 export function Table<Item extends { id: string }>(props: TableProps<Item>): ReactNode {
-  const { data, earlier, error, retry, pageNumber, goBack, goOn } = props.list;
+  const { data, earlier, error, pageNumber, goBack, goOn } = props.list;
   const frame = useRef<HTMLDivElement>(null);
 
   function body(): ReactNode {
-    if (error && !data) return <Failed error={error} retry={retry} />;
-    const items = (data ?? earlier)?.items ?? [];
+    const items = (error ? data : (data ?? earlier))?.items ?? [];
     if (items.length > 0) return <Rows {...props} items={items} />;
-    return data ? <Empty {...props.empty} /> : <RowsSkeleton />;
+    return data ? <Empty {...props.empty} /> : <Pending read={props.list} />;
   }
 
   function turn(go: () => void): void {
@@ -103,21 +102,9 @@ export function Table<Item extends { id: string }>(props: TableProps<Item>): Rea
           aria-label={`Pages of ${props.name}`}
           className="flex items-center justify-end gap-3 border-t px-[18px] py-2.5"
         >
-          <Button
-            round
-            tone="quiet"
-            icon={mdiChevronLeft}
-            label="Previous page"
-            onClick={goBack && (() => turn(goBack))}
-          />
+          <IconButton icon={mdiChevronLeft} label="Previous page" onClick={goBack && (() => turn(goBack))} />
           <span className="text-label text-muted">Page {pageNumber}</span>
-          <Button
-            round
-            tone="quiet"
-            icon={mdiChevronRight}
-            label="Next page"
-            onClick={goOn && (() => turn(goOn))}
-          />
+          <IconButton icon={mdiChevronRight} label="Next page" onClick={goOn && (() => turn(goOn))} />
         </nav>
       )}
     </div>

@@ -1,5 +1,5 @@
 import { mdiChevronDown, mdiMagnify } from '@mdi/js';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { useAddress } from '../store/use-address';
 import { Icon } from './Icon';
 
@@ -7,6 +7,15 @@ const PILL =
   'flex shrink-0 items-center gap-2 rounded-full border border-input-line bg-white text-label outline-2 outline-offset-2 outline-frozen focus-within:outline [&_*]:outline-none';
 
 const TYPING_PAUSE_MS = 250;
+
+/** An input follows the address, except while it is typed in: what is half typed is not in the address yet. */
+function useFollowing(value: string): RefObject<HTMLInputElement | null> {
+  const input = useRef<HTMLInputElement>(null);
+  useEffect(() => {
+    if (input.current && input.current !== document.activeElement) input.current.value = value;
+  }, [value]);
+  return input;
+}
 
 interface SearchProps {
   hint: string;
@@ -17,13 +26,8 @@ interface SearchProps {
 /** The "/" key puts the cursor here. */
 export function SearchBox({ hint, onEnter }: SearchProps): ReactNode {
   const address = useAddress();
-  const searched = address.text('q') ?? '';
-  const input = useRef<HTMLInputElement>(null);
+  const input = useFollowing(address.text('q') ?? '');
   const pause = useRef<number>(undefined);
-
-  useEffect(() => {
-    if (input.current && input.current !== document.activeElement) input.current.value = searched;
-  }, [searched]);
 
   useEffect(() => {
     function jumpHere(event: KeyboardEvent): void {
@@ -95,19 +99,24 @@ export function Tabs(props: FilterProps & Options): ReactNode {
   );
 }
 
-export function SelectFilter(props: FilterProps & Options): ReactNode {
-  const [chosen, choose] = useChosen(props);
+interface SelectProps extends Options {
+  label: string;
+  chosen?: string;
+  onChoose(value: string): void;
+}
+
+export function Select({ label, options, chosen, onChoose }: SelectProps): ReactNode {
   return (
     <div className={`${PILL} relative h-10`}>
       <select
-        aria-label={props.label}
+        aria-label={label}
         value={chosen}
-        onChange={({ target }) => choose(target.value)}
+        onChange={({ target }) => onChoose(target.value)}
         className="h-full max-w-64 cursor-pointer appearance-none truncate bg-transparent pl-4 pr-9"
       >
-        {Object.entries(props.options).map(([value, label]) => (
+        {Object.entries(options).map(([value, text]) => (
           <option key={value} value={value}>
-            {label}
+            {text}
           </option>
         ))}
       </select>
@@ -116,15 +125,15 @@ export function SelectFilter(props: FilterProps & Options): ReactNode {
   );
 }
 
+export function SelectFilter(props: FilterProps & Options): ReactNode {
+  const [chosen, choose] = useChosen(props);
+  return <Select {...props} chosen={chosen} onChoose={choose} />;
+}
+
 export function DayFilter({ name, label, initial }: FilterProps & { initial?: string }): ReactNode {
   const address = useAddress();
   const day = address.text(name) ?? initial ?? '';
-  const input = useRef<HTMLInputElement>(null);
-  // Not controlled, since a day that is half typed has no value yet.
-  useEffect(() => {
-    if (input.current && input.current !== document.activeElement) input.current.value = day;
-  }, [day]);
-
+  const input = useFollowing(day);
   return (
     <label className={`${PILL} h-10 pl-4 pr-3`}>
       <span className="text-muted">{label}</span>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useSpelling } from '../shell/context';
 import { Notice } from './Card';
+import { type Column, Lines } from './Table';
 
 export const ROLE_WORDS: Record<Role, string> = {
   customer: 'Customer',
@@ -38,6 +39,15 @@ export const phoneLink = (phone?: string | null): ReactNode =>
 
 export const orderLink = (about: { orderId: string | null; orderNumber: string | null }): ReactNode =>
   about.orderId && <TextLink to={`/orders/${about.orderId}`}>{about.orderNumber}</TextLink>;
+
+export const nameAndRole = (party: Party): ReactNode => (
+  <Lines first={nameOf(party)} second={party.role && ROLE_WORDS[party.role]} />
+);
+
+export const contactColumn: Column<Person> = {
+  heading: 'Contact',
+  cell: ({ phone, authSubject }) => <Lines first={formatPhone(phone)} second={authSubject} />,
+};
 
 export const contactFacts = (person: Person): Record<string, ReactNode> => ({
   Contact: nameOf(person) !== person.name && person.name,

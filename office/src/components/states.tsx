@@ -1,6 +1,7 @@
 import type { Problem } from '@frostlane/core';
 import { roadClosed, toImageUrl, VEHICLE_ART } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
+import type { Read } from '../store/use-read';
 import { Button } from './Button';
 
 export interface EmptyWords {
@@ -24,6 +25,10 @@ export function Empty({
   );
 }
 
+export function Blocked(props: EmptyWords & { children?: ReactNode }): ReactNode {
+  return <Empty art={roadClosed} {...props} />;
+}
+
 export const describeProblem = ({ fields = {}, message }: Problem): string =>
   Object.values(fields)[0] ?? message;
 
@@ -31,8 +36,7 @@ export function Failed({ error, retry }: { error: Problem; retry(): void }): Rea
   const hint = `${describeProblem(error)}.`;
   if (error.code === 'not_found' || error.fields?.id) {
     return (
-      <Empty
-        art={roadClosed}
+      <Blocked
         title="We can’t find that"
         hint="Check the address. It may also have gone with a deleted account."
       />
@@ -41,40 +45,47 @@ export function Failed({ error, retry }: { error: Problem; retry(): void }): Rea
   if (error.code === 'invalid') return <Empty title="Check the search or filter" hint={hint} />;
   return (
     <div role="alert">
-      <Empty art={roadClosed} title="That didn’t load" hint={hint}>
+      <Blocked title="That didn’t load" hint={hint}>
         <Button tone="primary" label="Retry" onClick={retry} />
-      </Empty>
+      </Blocked>
     </div>
   );
 }
 
-export function RowsSkeleton({ rows = 5 }: { rows?: number }): ReactNode {
+function Skeleton({ blocks, className }: { blocks: number; className: string }): ReactNode {
   return (
     <div
       role="progressbar"
       aria-label="Loading"
-      className="flex flex-col gap-3 p-4 motion-safe:animate-pulse"
+      className={`grid *:bg-tile motion-safe:animate-pulse ${className}`}
     >
-      {Array.from({ length: rows }, (_, row) => (
-        <div key={row} className="h-12 rounded-xl bg-tile" />
+      {Array.from({ length: blocks }, (_, block) => (
+        <div key={block} />
       ))}
     </div>
   );
 }
 
+export function RowsSkeleton({ rows = 5 }: { rows?: number }): ReactNode {
+  return <Skeleton blocks={rows} className="gap-3 p-4 *:h-12 *:rounded-xl" />;
+}
+
 export function PageSkeleton(): ReactNode {
   return (
-    <div
-      role="progressbar"
-      aria-label="Loading"
-      className="grid grid-cols-4 grid-rows-[76px_420px] gap-4 *:rounded-card *:bg-tile motion-safe:animate-pulse"
-    >
-      <div />
-      <div />
-      <div />
-      <div />
-      <div className="col-span-3" />
-      <div />
-    </div>
+    <Skeleton
+      blocks={6}
+      className="grid-cols-4 grid-rows-[76px_420px] gap-4 *:rounded-card [&>:nth-child(5)]:col-span-3"
+    />
   );
+}
+
+/** Stands in for what has not come: a skeleton, or why it failed. */
+export function Pending({
+  read: { error, retry },
+  skeleton = <RowsSkeleton />,
+}: {
+  read: Read<unknown>;
+  skeleton?: ReactNode;
+}): ReactNode {
+  return error ? <Failed error={error} retry={retry} /> : skeleton;
 }

@@ -1,10 +1,9 @@
 import type { LatLng } from '@frostlane/core';
-import { roadClosed } from '@frostlane/core/art';
 import { mdiFitToScreenOutline, mdiMinus, mdiPlus } from '@mdi/js';
 import type { Map as MapLibre } from 'maplibre-gl';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Button } from '../components/Button';
-import { Empty } from '../components/states';
+import { IconButton } from '../components/Button';
+import { Blocked } from '../components/states';
 import { MapContext, type OpenMap, openMap } from './open-map';
 
 interface MapProps {
@@ -51,11 +50,9 @@ export function MapView({ label, points, subject, coveredAtTop, className, child
     <div className={`relative isolate overflow-hidden rounded-card border bg-tile ${className}`}>
       {map && (
         <div className="absolute right-3 top-3 z-10 flex flex-col gap-2">
-          <Button round tone="quiet" icon={mdiPlus} label="Zoom in" onClick={() => map.zoomIn()} />
-          <Button round tone="quiet" icon={mdiMinus} label="Zoom out" onClick={() => map.zoomOut()} />
-          <Button
-            round
-            tone="quiet"
+          <IconButton icon={mdiPlus} label="Zoom in" onClick={() => map.zoomIn()} />
+          <IconButton icon={mdiMinus} label="Zoom out" onClick={() => map.zoomOut()} />
+          <IconButton
             icon={mdiFitToScreenOutline}
             label="Show all"
             onClick={() => frame(map, points(), coveredAtTop)}
@@ -64,8 +61,7 @@ export function MapView({ label, points, subject, coveredAtTop, className, child
       )}
       <MapContext value={open}>{children}</MapContext>
       {failed && (
-        <Empty
-          art={roadClosed}
+        <Blocked
           title="The map can’t be drawn"
           hint="Reload the page, and check that this browser has WebGL switched on."
         />

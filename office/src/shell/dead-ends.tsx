@@ -1,15 +1,14 @@
-import { roadClosed } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { Button, LinkButton } from '../components/Button';
 import { Page } from '../components/Page';
-import { Empty } from '../components/states';
+import { Blocked } from '../components/states';
 
 export function NoSuchPage(): ReactNode {
   return (
     <Page title="Page not found">
-      <Empty art={roadClosed} title="This address leads nowhere" hint="Check it for a typing slip.">
+      <Blocked title="This address leads nowhere" hint="Check it for a typing slip.">
         <LinkButton to="/" tone="primary" label="Go to the live board" />
-      </Empty>
+      </Blocked>
     </Page>
   );
 }
@@ -17,9 +16,9 @@ export function NoSuchPage(): ReactNode {
 export function Crashed(): ReactNode {
   return (
     <main className="grid h-screen place-items-center">
-      <Empty art={roadClosed} title="Something went wrong" hint="Nothing that you saved is lost.">
+      <Blocked title="Something went wrong" hint="Nothing that you saved is lost.">
         <Button tone="primary" label="Reload" onClick={() => location.reload()} />
-      </Empty>
+      </Blocked>
     </main>
   );
 }

@@ -1,4 +1,14 @@
-import { DAY, dayIn, formatDay, formatMoney, HOUR, MINUTE, type Money, type Operator } from '@frostlane/core';
+import {
+  DAY,
+  dayIn,
+  formatDay,
+  formatMoney,
+  HOUR,
+  MINUTE,
+  type Money,
+  type Operator,
+  type OrderSummary,
+} from '@frostlane/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -18,6 +28,10 @@ export interface Spelling {
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 export const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY;
+
+/** In the currency that the order was booked in. */
+export const formatPrice = ({ priceQuote, currency }: OrderSummary): string =>
+  formatMoney(priceQuote, currency);
 
 export function formatAgo(instant: string, now: Date): string {
   const age = +now - Date.parse(instant);

@@ -1,9 +1,10 @@
 import { type BoardOrder, type LatLng, type Order, staffOrderRoutes } from '@frostlane/core';
 import { mdiClose } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
-import { Button, LinkButton } from '../../components/Button';
+import { IconButton, LinkButton } from '../../components/Button';
 import { CARD } from '../../components/Card';
 import { OrderChips } from '../../components/Chip';
+import { Select } from '../../components/filters';
 import { Lines } from '../../components/Table';
 import { useClock } from '../../live/clock';
 import { latestPosition } from '../../live/positions';
@@ -15,6 +16,11 @@ import { useRead } from '../../store/use-read';
 
 const CROWD = 30;
 const TRIP_CARD_HEIGHT = 110;
+
+const byPlate = (vehicles: BoardOrder[]): Record<string, string> => ({
+  '': 'All vehicles',
+  ...Object.fromEntries(vehicles.map(({ id, plate, number }) => [id, `${plate} · ${number}`])),
+});
 
 interface ChosenProps {
   vehicle: BoardOrder;
@@ -34,7 +40,7 @@ function ChosenTrip({ vehicle, trip, onClose }: ChosenProps): ReactNode {
           <Lines first={vehicle.number} second={`${vehicle.plate} · ${vehicle.driverName}`} />
         </div>
         <LinkButton to={`/orders/${vehicle.id}`} label="Open order" />
-        <Button round tone="quiet" icon={mdiClose} label="Close" onClick={onClose} />
+        <IconButton icon={mdiClose} label="Close" onClick={onClose} />
       </div>
       <div className="flex flex-wrap gap-1.5">
         <OrderChips order={vehicle} />
@@ -76,17 +82,9 @@ export function FleetMap({ vehicles }: { vehicles: BoardOrder[] }): ReactNode {
       )}
       {isCrowded && <Crowd vehicles={vehicles.filter((vehicle) => !standsOut(vehicle))} onChoose={choose} />}
       {isCrowded && (
-        <select
-          aria-label="Choose a vehicle"
-          value={id}
-          onChange={({ target }) => choose(target.value)}
-          className="absolute bottom-3 right-3 z-10 h-10 rounded-full border bg-white px-3 text-label font-medium"
-        >
-          <option value="">All vehicles</option>
-          {vehicles.map((vehicle) => (
-            <option key={vehicle.id} value={vehicle.id}>{`${vehicle.plate} · ${vehicle.number}`}</option>
-          ))}
-        </select>
+        <div className="absolute bottom-3 right-3 z-10">
+          <Select label="Choose a vehicle" options={byPlate(vehicles)} chosen={id} onChoose={choose} />
+        </div>
       )}
       {vehicles.filter(standsOut).map((vehicle) => (
         <VehicleMarker key={vehicle.id} order={vehicle} chosen={vehicle === chosen} onChoose={choose} />

@@ -1,9 +1,9 @@
-import { formatPhone, staffCustomerRoutes } from '@frostlane/core';
+import { staffCustomerRoutes } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { Chip } from '../../components/Chip';
 import { SearchBox } from '../../components/filters';
 import { Page } from '../../components/Page';
-import { nameOf, pageOf } from '../../components/people';
+import { contactColumn, nameOf, pageOf } from '../../components/people';
 import { Lines, Table } from '../../components/Table';
 import { useSpelling } from '../../shell/context';
 import { useAddress } from '../../store/use-address';
@@ -33,10 +33,7 @@ export function CustomersPage(): ReactNode {
               <Lines first={nameOf(customer)} second={customer.businessName && customer.name} />
             ),
           },
-          {
-            heading: 'Contact',
-            cell: ({ phone, authSubject }) => <Lines first={formatPhone(phone)} second={authSubject} />,
-          },
+          contactColumn,
           {
             heading: 'Reference',
             className: 'w-[15%]',

@@ -1,5 +1,4 @@
 import { staffDriverRoutes, words } from '@frostlane/core';
-import { toImageUrl, VEHICLE_ART } from '@frostlane/core/art';
 import { mdiTruckCheckOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { Card, Notice } from '../../components/Card';
@@ -7,7 +6,7 @@ import { Facts } from '../../components/Facts';
 import { Page, PendingPage } from '../../components/Page';
 import { Panels } from '../../components/Panels';
 import { contactFacts, DeletedNotice } from '../../components/people';
-import { limitFacts } from '../../components/vehicles';
+import { limitFacts, VehiclePicture } from '../../components/vehicles';
 import { useSpelling } from '../../shell/context';
 import { useRecordId } from '../../store/use-address';
 import { useRead } from '../../store/use-read';
@@ -54,11 +53,7 @@ export function DriverPage(): ReactNode {
         {driver && (
           <Card title={words.vehicleType[driver.vehicleType]}>
             <div className="grid grid-cols-[36%_1fr] items-center gap-5">
-              <img
-                src={toImageUrl(VEHICLE_ART[driver.vehicleType])}
-                alt=""
-                className="h-[100px] w-full rounded-xl bg-brand-tint p-2"
-              />
+              <VehiclePicture type={driver.vehicleType} />
               <Facts facts={{ Plate: driver.plate, ...limitFacts(driver) }} />
             </div>
           </Card>

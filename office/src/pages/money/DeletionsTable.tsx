@@ -1,14 +1,8 @@
-import {
-  type Account,
-  compareMoney,
-  ERASED_WITHIN_DAYS,
-  formatPhone,
-  staffMoneyRoutes,
-} from '@frostlane/core';
+import { type Account, compareMoney, ERASED_WITHIN_DAYS, staffMoneyRoutes } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { Chip } from '../../components/Chip';
-import { nameOf, pageOf, ROLE_WORDS } from '../../components/people';
-import { Lines, Table } from '../../components/Table';
+import { contactColumn, nameAndRole, pageOf } from '../../components/people';
+import { Table } from '../../components/Table';
 import { useSpelling } from '../../shell/context';
 import { usePaged } from '../../store/use-paged';
 
@@ -39,16 +33,8 @@ export function DeletionsTable(): ReactNode {
       }}
       linkTo={pageOf}
       columns={[
-        {
-          heading: 'Account',
-          cell: (account) => (
-            <Lines first={nameOf(account)} second={account.role && ROLE_WORDS[account.role]} />
-          ),
-        },
-        {
-          heading: 'Contact',
-          cell: ({ phone, authSubject }) => <Lines first={formatPhone(phone)} second={authSubject} />,
-        },
+        { heading: 'Account', cell: nameAndRole },
+        contactColumn,
         { heading: 'Erased on', className: 'w-[120px]', cell: ({ erasesAt }) => erasesAt && date(erasesAt) },
         { heading: 'Left to settle', cell: (account) => <LeftToSettle account={account} /> },
       ]}

@@ -1,10 +1,11 @@
-import { formatMoney, mayRefund, type OrderSummary, paymentActions, staffOrderRoutes } from '@frostlane/core';
+import { mayRefund, type OrderSummary, paymentActions, staffOrderRoutes } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { Action } from '../../components/Action';
 import { Field } from '../../components/form';
+import { formatPrice } from '../../shell/spelling';
 
 export function RefundOrder({ order }: { order: OrderSummary }): ReactNode {
-  const price = formatMoney(order.priceQuote, order.currency);
+  const price = formatPrice(order);
   return (
     <Action
       route={staffOrderRoutes.refund}
@@ -29,7 +30,7 @@ export function MarkPaid({ order }: { order: OrderSummary }): ReactNode {
       offered={order.paymentMethod === 'invoice' && paymentActions(order).includes('settle')}
       label="Mark paid"
       title={`Mark ${order.number} paid`}
-      effect={`Do this once ${formatMoney(order.priceQuote, order.currency)} has reached the bank. It frees that much credit, and leaves the wallet alone.`}
+      effect={`Do this once ${formatPrice(order)} has reached the bank. It frees that much credit, and leaves the wallet alone.`}
       confirm="Mark paid"
       done={`${order.number} is paid`}
     >

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { Action } from '../../components/Action';
 import { Chip } from '../../components/Chip';
 import { Choice } from '../../components/form';
-import { Empty, Failed, RowsSkeleton } from '../../components/states';
+import { Empty, Pending, RowsSkeleton } from '../../components/states';
 import { useRead } from '../../store/use-read';
 
 function DriverChoice({ orderId }: { orderId: string }): ReactNode {
-  const { data, error, retry } = useRead(staffOrderRoutes.fittingDrivers, { id: orderId });
-  if (!data) return error ? <Failed error={error} retry={retry} /> : <RowsSkeleton rows={2} />;
-  if (data.items.length === 0) {
+  const read = useRead(staffOrderRoutes.fittingDrivers, { id: orderId });
+  const drivers = read.data?.items;
+  if (!drivers) return <Pending read={read} skeleton={<RowsSkeleton rows={2} />} />;
+  if (drivers.length === 0) {
     return (
       <Empty
         title="No driver fits"
@@ -17,7 +18,7 @@ function DriverChoice({ orderId }: { orderId: string }): ReactNode {
       />
     );
   }
-  const options = data.items.map(({ id, name, plate, phone, online, clash }) => ({
+  const options = drivers.map(({ id, name, plate, phone, online, clash }) => ({
     value: id,
     label: name,
     hint: `${plate} · ${clash?.message ?? formatPhone(phone)}`,

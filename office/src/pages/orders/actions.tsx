@@ -1,7 +1,6 @@
 import {
   canMove,
   collectsCash,
-  formatMoney,
   isLoaded,
   type OrderSummary,
   type StaffOrder,
@@ -10,6 +9,7 @@ import {
 import type { ReactNode } from 'react';
 import { Action } from '../../components/Action';
 import { Choice, Field } from '../../components/form';
+import { formatPrice } from '../../shell/spelling';
 
 export function CancelOrder({ order: { id, number, status } }: { order: OrderSummary }): ReactNode {
   const cargo = isLoaded(status) ? ' The cargo is on board, so tell the driver where to take it.' : '';
@@ -33,7 +33,7 @@ export function CancelOrder({ order: { id, number, status } }: { order: OrderSum
 export function FinishDelivery({ order }: { order: StaffOrder }): ReactNode {
   const { id, number, status, startedAt, lateReports } = order;
   const report = lateReports.findLast((each) => each.status !== 'at_pickup');
-  const price = formatMoney(order.priceQuote, order.currency);
+  const price = formatPrice(order);
   const when =
     status === 'cancelled' ? 'the load was delivered after all' : 'the driver’s phone can’t report it';
   return (

@@ -1,9 +1,10 @@
-import { formatMoney, type ListedOrder, type OrderSummary, words } from '@frostlane/core';
+import { type ListedOrder, type OrderSummary, words } from '@frostlane/core';
 import { mdiThermometerAlert } from '@mdi/js';
 import { StatusChip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { nameOf } from '../../components/people';
 import { type Column, Lines } from '../../components/Table';
+import { formatPrice } from '../../shell/spelling';
 
 export const numberColumn = (timeOf: (order: OrderSummary) => string | null): Column<OrderSummary> => ({
   heading: 'Order',
@@ -39,10 +40,5 @@ export const statusColumn: Column<OrderSummary> = {
 export const priceColumn: Column<OrderSummary> = {
   heading: 'Price',
   className: 'w-[108px] !text-end font-medium',
-  cell: (order) => (
-    <Lines
-      first={formatMoney(order.priceQuote, order.currency)}
-      second={words.paymentMethod[order.paymentMethod]}
-    />
-  ),
+  cell: (order) => <Lines first={formatPrice(order)} second={words.paymentMethod[order.paymentMethod]} />,
 };

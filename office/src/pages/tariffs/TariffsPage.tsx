@@ -1,10 +1,9 @@
 import { FROZEN_SURCHARGE_PERCENT, staffTariffRoutes, words } from '@frostlane/core';
-import { toImageUrl, VEHICLE_ART } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { Card, Section } from '../../components/Card';
 import { Facts, Figures } from '../../components/Facts';
 import { Page, PendingPage } from '../../components/Page';
-import { limitFacts } from '../../components/vehicles';
+import { limitFacts, VehiclePicture } from '../../components/vehicles';
 import { useMe, useSpelling } from '../../shell/context';
 import { useRead } from '../../store/use-read';
 import { EditTariff, EditTerms } from './actions';
@@ -24,11 +23,7 @@ export function TariffsPage(): ReactNode {
       <div className="grid grid-cols-3 gap-4">
         {types.map((tariff) => (
           <Card key={tariff.vehicleType} title={words.vehicleType[tariff.vehicleType]}>
-            <img
-              src={toImageUrl(VEHICLE_ART[tariff.vehicleType])}
-              alt=""
-              className="h-32 w-full rounded-xl bg-brand-tint p-3"
-            />
+            <VehiclePicture type={tariff.vehicleType} />
             <p className="text-display font-semibold">
               {money(tariff.base)}{' '}
               <span className="whitespace-nowrap text-label font-normal text-muted">

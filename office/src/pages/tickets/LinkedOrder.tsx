@@ -1,21 +1,27 @@
-import { describePayment, formatMoney, formatTemperature, staffOrderRoutes } from '@frostlane/core';
+import { describePayment, formatTemperature, staffOrderRoutes } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { LinkButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { OrderChips } from '../../components/Chip';
 import { Facts } from '../../components/Facts';
 import { partyLink } from '../../components/people';
-import { Failed, RowsSkeleton } from '../../components/states';
+import { Pending } from '../../components/states';
 import { useSpelling } from '../../shell/context';
+import { formatPrice } from '../../shell/spelling';
 import { useRead } from '../../store/use-read';
 import { OrderMap } from '../orders/OrderMap';
 import { driverLink } from '../orders/TripCard';
 
 export function LinkedOrder({ id }: { id: string }): ReactNode {
   const { when } = useSpelling();
-  const { data: order, error, retry } = useRead(staffOrderRoutes.get, { id }, { follows: [id] });
+  const read = useRead(staffOrderRoutes.get, { id }, { follows: [id] });
+  const order = read.data;
   if (!order)
-    return <Card title="Order">{error ? <Failed error={error} retry={retry} /> : <RowsSkeleton />}</Card>;
+    return (
+      <Card title="Order">
+        <Pending read={read} />
+      </Card>
+    );
 
   return (
     <>
@@ -31,7 +37,7 @@ export function LinkedOrder({ id }: { id: string }): ReactNode {
             Customer: partyLink(order.customer),
             Driver: driverLink(order),
             'Last reading': order.lastReading && formatTemperature(order.lastReading.valueC),
-            Price: formatMoney(order.priceQuote, order.currency),
+            Price: formatPrice(order),
             Payment: describePayment(order),
           }}
         />

@@ -1,7 +1,7 @@
 import { staffTicketRoutes, type TicketsQuery } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { TicketChip } from '../../components/Chip';
-import { nameOf, orderLink, ROLE_WORDS } from '../../components/people';
+import { nameAndRole, orderLink } from '../../components/people';
 import { Lines, Table } from '../../components/Table';
 import { useSpelling } from '../../shell/context';
 import { usePaged } from '../../store/use-paged';
@@ -26,7 +26,7 @@ export function TicketsTable({ filter }: { filter: Pick<TicketsQuery, 'status' |
         !filter.userId && {
           heading: 'From',
           className: 'w-[20%]',
-          cell: ({ user }) => <Lines first={nameOf(user)} second={user.role && ROLE_WORDS[user.role]} />,
+          cell: ({ user }) => nameAndRole(user),
         },
         { heading: 'Order', className: 'w-[96px]', cell: orderLink },
         { heading: 'Last change', className: 'w-[132px]', cell: ({ updatedAt }) => when(updatedAt) },
