@@ -6,6 +6,7 @@ import {
   paymentRoutes,
   supportRoutes,
   trackingRoutes,
+  userRoutes,
 } from '@frostlane/core';
 import { COLD_STORE } from '../../server/test/support/carrier';
 import { jobAt, timeIn } from '../../server/test/support/driving';
@@ -162,8 +163,7 @@ test('money is handled by keyboard, and a lost answer costs nothing', async ({ c
   await desk.sees('This page couldn’t refresh.');
   await desk.control('Retry').click();
   await desk.sees('$5.00');
-  await desk.routeWebSocket(/socket\.io/, (socket) => socket.close());
-  await desk.goto('/office/');
+  await desk.context().setOffline(true);
   await desk.sees('Offline.');
   await desk.look('offline');
 });
@@ -212,4 +212,65 @@ test('administrators manage staff and tariffs, and a removed member is out at on
   await admin.control('Sign out').click();
   await admin.sees('Back office');
   await expect(admin.getByRole('alert')).toHaveCount(0);
+});
+
+test('staff suspend a driver, change a licence date, a credit limit and a role, and close a ticket', async ({
+  carrier,
+  openOffice,
+}) => {
+  const [customer, driver] = [await carrier.customer(), await carrier.driver()];
+  const { id } = await customer.call(supportRoutes.open, { subject: 'More credit', message: 'Please' });
+  await carrier.server.signInStaff('night-desk@frostlane.test');
+  const desk = await openOffice(carrier.admin, { path: `/office/drivers/${driver.id}` });
+  /** A slip is refused beside its field, and the correction goes through. */
+  async function correct(action, label, [slip, refusal, text]) {
+    await desk.begin(action, { [label]: slip });
+    await desk.field(label).press('Control+Enter');
+    await expect(desk.field(label)).toHaveAccessibleDescription(refusal);
+    await desk.field(label).fill(text);
+    await desk.field(label).press('Control+Enter');
+    await expect(desk.dialog).toBeHidden();
+  }
+
+  await correct('Change licence date', 'Licence expiry', ['', /^Pick the day/, '2061-12-31']);
+  await desk.sees('31 Dec 2061');
+  await correct('Suspend', 'Reason', ['  ', /reason/, 'The cooling unit failed']);
+  await desk.sees('Suspended');
+  expect((await driver.call(userRoutes.me)).driver).toMatchObject({
+    licenceExpiry: '2061-12-31',
+    suspended: true,
+    online: false,
+  });
+
+  await desk.section('Tickets 1 waiting');
+  await desk.control(/^More credit/).click();
+  await desk.begin('Close ticket');
+  await desk.confirm('Close ticket');
+  await desk.sees('Closed');
+  expect(await customer.call(supportRoutes.get, { id })).toMatchObject({ status: 'closed' });
+
+  await desk.control('Sample Bistro').click();
+  await correct('Change limit', 'Credit limit', ['-5', /^Enter an amount from 0/, ' $7 500,5 ']);
+  await expect(desk.getByText('$7,500.50')).toHaveCount(2);
+  await desk.begin('Change limit');
+  await desk.keyboard.type('800\n');
+  await desk.sees('$800.00');
+
+  await desk.section('Staff and log');
+  await correct('Add staff', 'Work e-mail', [
+    'Night-Desk@frostlane.test',
+    /already/,
+    'relief@frostlane.test',
+  ]);
+  await desk.control('Change role', desk.rows('Staff').filter({ hasText: 'You' })).click();
+  await desk.getByRole('radio', { name: /^Staff/ }).check();
+  await desk.confirm('Save');
+  await expect(desk.rows('Staff')).toHaveText([/YouStaff/, /Administrator/, /^relief.*Staff/]);
+  await expect(desk.control('Add staff')).toBeHidden();
+  await expect(desk.rows('Staff actions')).toContainText([
+    'Set a credit limit$7,500.50',
+    'Closed a ticket',
+    'Suspended a driverThe cooling unit failed',
+    'Changed a licence dateUntil 31 Dec 2061',
+  ]);
 });

@@ -21,6 +21,19 @@ interface ActionProps<Route extends ApiRoute> extends ButtonLook {
   children?: ReactNode;
 }
 
+/** What is typed first replaces the value that the field starts with, rather than adding digits to it. */
+function show(dialog: HTMLDialogElement): void {
+  dialog.showModal();
+  const first = dialog.querySelector<HTMLInputElement>('input:not([type=radio]), input:checked');
+  first?.focus();
+  first?.select();
+}
+
+/** Stands in for a dialog's fields while there is nothing to confirm, and takes its button away. */
+export function NothingToConfirm({ children }: { children: ReactNode }): ReactNode {
+  return <div className="[&~*_[type=submit]]:hidden">{children}</div>;
+}
+
 function ActionDialog<Route extends ApiRoute>({
   onClosed,
   ...action
@@ -33,7 +46,7 @@ function ActionDialog<Route extends ApiRoute>({
     dispatch(toastChanged({ text: action.done }));
     dialog.current?.close();
   });
-  useEffect(() => dialog.current?.showModal(), []);
+  useEffect(() => void (dialog.current && show(dialog.current)), []);
 
   function leave(escape?: SyntheticEvent): void {
     escape?.preventDefault();
@@ -66,7 +79,7 @@ function ActionDialog<Route extends ApiRoute>({
           </p>
           <Button
             tone={typed === 'warned' ? 'danger' : 'plain'}
-            label={typed === 'warned' ? 'Discard' : 'Close'}
+            label={typed === 'warned' ? 'Discard' : 'Not now'}
             onClick={leave}
           />
           <Submit tone={action.tone === 'danger' ? 'destroy' : 'primary'} label={action.confirm} />

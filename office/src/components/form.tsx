@@ -5,6 +5,9 @@ import type { RouteForm } from '../store/use-route-form';
 import { Button, type ButtonLook } from './Button';
 import { Icon } from './Icon';
 
+/** With no last day, a date field takes years of six digits. */
+export const LAST_DAY = '2199-12-31';
+
 export function Fault({ id, message }: { id?: string; message?: string }): ReactNode {
   if (!message) return null;
   return (
@@ -46,7 +49,7 @@ export function Submit(look: ButtonLook): ReactNode {
 
 type InputTraits = Pick<
   InputHTMLAttributes<HTMLElement>,
-  'type' | 'inputMode' | 'autoComplete' | 'autoFocus'
+  'type' | 'max' | 'inputMode' | 'autoComplete' | 'autoFocus'
 >;
 
 interface FieldProps extends InputTraits {

@@ -21,14 +21,16 @@ function monthsSince(joined: string, today: string): Record<string, string> {
 export function StatementPage(): ReactNode {
   const id = useRecordId();
   const { today } = useSpelling();
-  const month = useAddress().text('month') ?? today.slice(0, 7);
-  const joined = useRead(staffCustomerRoutes.get, { id }).data?.createdAt ?? today;
+  const customer = useRead(staffCustomerRoutes.get, { id });
+  const months = monthsSince(customer.data?.createdAt ?? today, today);
+  const month = useAddress().choice('month', Object.keys(months)) ?? today.slice(0, 7);
+  const isWaiting = !customer.data && !customer.error;
   return (
     <PrintPage
       title="Monthly statement"
       parent={`/customers/${id}`}
-      read={useRead(staffCustomerRoutes.statement, { id, month })}
-      controls={<SelectFilter name="month" label="Month" options={monthsSince(joined, today)} />}
+      read={useRead(staffCustomerRoutes.statement, { id, month }, { skip: isWaiting })}
+      controls={<SelectFilter name="month" label="Month" options={months} />}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { type DriverState, staffDriverRoutes } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { Action } from '../../components/Action';
-import { Field } from '../../components/form';
+import { Field, LAST_DAY } from '../../components/form';
 import { LimitFields } from '../../components/vehicles';
 
 export function DriverActions({ id, driver }: { id: string; driver: DriverState }): ReactNode {
@@ -48,7 +48,7 @@ export function DriverActions({ id, driver }: { id: string; driver: DriverState 
         confirm="Save"
         done="The licence date was changed"
       >
-        <Field name="licenceExpiry" label="Licence expiry" type="date" />
+        <Field name="licenceExpiry" label="Licence expiry" type="date" max={LAST_DAY} />
       </Action>
       <Action
         {...approval}

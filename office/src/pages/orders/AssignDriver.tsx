@@ -1,21 +1,24 @@
 import { formatPhone, type OrderSummary, staffOrderRoutes, words } from '@frostlane/core';
 import type { ReactNode } from 'react';
-import { Action } from '../../components/Action';
+import { Action, NothingToConfirm } from '../../components/Action';
 import { Chip } from '../../components/Chip';
 import { Choice } from '../../components/form';
 import { Empty, Pending, RowsSkeleton } from '../../components/states';
 import { useRead } from '../../store/use-read';
 
+const NONE_FITS = {
+  title: 'No driver fits',
+  hint: 'It takes an approved driver with a valid licence, whose vehicle is of the booked type and can take the load.',
+};
+
 function DriverChoice({ orderId }: { orderId: string }): ReactNode {
   const read = useRead(staffOrderRoutes.fittingDrivers, { id: orderId });
   const drivers = read.data?.items;
-  if (!drivers) return <Pending read={read} skeleton={<RowsSkeleton rows={2} />} />;
-  if (drivers.length === 0) {
+  if (!drivers?.length) {
     return (
-      <Empty
-        title="No driver fits"
-        hint="It takes an approved driver with a valid licence, whose vehicle is of the booked type and can take the load."
-      />
+      <NothingToConfirm>
+        {drivers ? <Empty {...NONE_FITS} /> : <Pending read={read} skeleton={<RowsSkeleton rows={2} />} />}
+      </NothingToConfirm>
     );
   }
   const options = drivers.map(({ id, name, plate, phone, online, clash }) => ({

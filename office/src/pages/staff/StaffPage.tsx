@@ -23,7 +23,7 @@ export function StaffPage(): ReactNode {
   const staffId = useAddress().choice('by', Object.keys(addresses));
 
   return (
-    <Page title="Staff and log" actions={isAdmin && <AddMember />}>
+    <Page title="Staff and log" actions={isAdmin && <AddMember addresses={Object.values(addresses)} />}>
       <Table
         name="Staff"
         list={members}
@@ -36,11 +36,11 @@ export function StaffPage(): ReactNode {
           },
           {
             heading: 'Role',
-            className: 'w-[18%]',
+            className: 'w-[132px] xl:w-[18%]',
             cell: ({ role }) =>
               role && <Chip tone={role === 'admin' ? 'brand' : 'neutral'} label={ROLE_WORDS[role]} />,
           },
-          { heading: 'Since', className: 'w-[15%]', cell: ({ createdAt }) => date(createdAt) },
+          { heading: 'Since', className: 'w-[15%] max-md:hidden', cell: ({ createdAt }) => date(createdAt) },
           isAdmin && {
             heading: 'Access',
             className: 'w-[250px] !text-end',

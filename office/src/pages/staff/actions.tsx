@@ -10,10 +10,15 @@ const ROLES = [
   { value: 'admin', label: ROLE_WORDS.admin, hint: 'All of that, and tariffs and staff' },
 ];
 
-export function AddMember(): ReactNode {
+export function AddMember({ addresses }: { addresses: string[] }): ReactNode {
+  // The route also changes roles, so adding an administrator again would make them plain staff.
+  const body = staffMemberRoutes.add.body.refine(({ email }) => !addresses.includes(email), {
+    path: ['email'],
+    message: 'They are on the staff already. Use Change role in the list',
+  });
   return (
     <Action
-      route={staffMemberRoutes.add}
+      route={{ ...staffMemberRoutes.add, body }}
       start={{ role: 'staff' }}
       tone="primary"
       icon={mdiPlus}
