@@ -3,6 +3,7 @@ import { largeTruck } from './large-truck';
 import { mediumTruck } from './medium-truck';
 import { smallVan } from './small-van';
 
+export { chequeredFlag } from './chequered-flag';
 export { logo } from './logo';
 export { heroTruck } from './medium-truck';
 export { roadClosed } from './road-closed';

@@ -34,7 +34,7 @@ export function Card(props: Titled): ReactNode {
 /** A main column and a narrower one beside it. */
 export function Columns({ side, children }: { side: ReactNode; children: ReactNode }): ReactNode {
   return (
-    <div className="grid grid-cols-[1fr_clamp(300px,34%,420px)] items-start gap-[18px] *:flex *:flex-col *:gap-[18px]">
+    <div className="grid md:grid-cols-[1fr_clamp(300px,34%,420px)] items-start gap-[18px] *:flex *:flex-col *:gap-[18px]">
       <div>{children}</div>
       <div>{side}</div>
     </div>

@@ -1,6 +1,6 @@
 import { type OrderStatus, type TempClass, type Ticket, words } from '@frostlane/core';
 import { STATUS_TONES, TICKET_TONES } from '@frostlane/core/theme';
-import { mdiAlert, mdiSnowflake, mdiThermometer, mdiThermometerAlert } from '@mdi/js';
+import { mdiAlert, mdiSnowflake, mdiThermometer } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 
@@ -51,7 +51,7 @@ export function OrderChips({
         icon={tempClass === 'frozen' ? mdiSnowflake : mdiThermometer}
         label={words.tempClass[tempClass]}
       />
-      {flagged && <Chip tone="danger" icon={mdiThermometerAlert} label="Flagged" />}
+      {flagged && <Chip tone="danger" icon={mdiAlert} label="Flagged" />}
     </>
   );
 }

@@ -23,11 +23,11 @@ export function Facts({ facts }: { facts: Pairs }): ReactNode {
 /** A row of tiles. A figure that has not come yet shows as a dash. */
 export function Figures({ figures }: { figures: Pairs }): ReactNode {
   return (
-    <dl className="grid auto-cols-fr grid-flow-col gap-4">
+    <dl className="grid auto-cols-fr grid-flow-col gap-2 md:gap-4">
       {Object.entries(figures).map(([label, value]) => (
-        <div key={label} className="rounded-card bg-tile px-[18px] py-3">
-          <dt className="text-label text-muted">{label}</dt>
-          <dd className="text-title font-semibold leading-8 xl:text-display">{value ?? '–'}</dd>
+        <div key={label} className="flex flex-col justify-between rounded-card bg-tile p-3 md:px-[18px]">
+          <dt className="text-caption text-muted md:text-label">{label}</dt>
+          <dd className="text-heading/8 font-semibold md:text-title/8 xl:text-display">{value ?? '–'}</dd>
         </div>
       ))}
     </dl>

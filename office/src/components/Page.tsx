@@ -23,7 +23,7 @@ export function Page({ title, parent, chips, actions, fills, children }: PagePro
   const goBack = (to: string): void => void (history.state?.idx > 0 ? navigate(-1) : navigate(to));
   return (
     <div
-      className={`flex flex-col gap-[18px] px-7 py-6 ${fills ? 'h-screen min-h-[600px]' : 'mx-auto max-w-[1500px]'}`}
+      className={`flex flex-col gap-[18px] px-7 py-6 ${fills ? 'min-h-[600px] grow md:basis-0' : 'mx-auto w-full max-w-[1500px]'}`}
     >
       <title>{`${title} · Frostlane`}</title>
       <div className="flex min-h-11 shrink-0 flex-wrap items-center justify-between gap-x-4 gap-y-3">

@@ -116,12 +116,8 @@ export function Lines({ first, second }: { first: string | null; second?: string
   return [first, second].map(
     (text, index) =>
       text && (
-        <p
-          key={index}
-          title={text}
-          className={`truncate ${index ? 'text-caption font-normal text-muted' : ''}`}
-        >
-          <bdi>{text}</bdi>
+        <p key={index} title={text} className={index ? 'text-caption font-normal text-muted' : ''}>
+          <bdi className="inline-block max-w-full truncate align-top">{text}</bdi>
         </p>
       ),
   );

@@ -1,6 +1,7 @@
 import { mdiChevronDown, mdiMagnify } from '@mdi/js';
 import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { useAddress } from '../store/use-address';
+import { LAST_DAY } from './form';
 import { Icon } from './Icon';
 
 const PILL =
@@ -40,7 +41,7 @@ export function SearchBox({ hint, onEnter }: SearchProps): ReactNode {
       removeEventListener('keydown', jumpHere);
       clearTimeout(pause.current);
     };
-  }, []);
+  }, [input]);
 
   function searchSoon(typed: string): void {
     clearTimeout(pause.current);
@@ -130,7 +131,7 @@ export function SelectFilter(props: FilterProps & Options): ReactNode {
   return <Select {...props} chosen={chosen} onChoose={choose} />;
 }
 
-export function DayFilter({ name, label, initial }: FilterProps & { initial?: string }): ReactNode {
+function DayFilter({ name, label, initial }: FilterProps & { initial?: string }): ReactNode {
   const address = useAddress();
   const day = address.text(name) ?? initial ?? '';
   const input = useFollowing(day);
@@ -141,11 +142,20 @@ export function DayFilter({ name, label, initial }: FilterProps & { initial?: st
         ref={input}
         type="date"
         min="2000-01-01"
-        max="2199-12-31"
+        max={LAST_DAY}
         className="w-[116px] bg-transparent"
         onChange={({ target }) => target.validity.valid && address.change({ [name]: target.value })}
         onBlur={({ target }) => (target.value = day)}
       />
     </label>
+  );
+}
+
+export function DaysFilter({ from, to }: { from?: string; to?: string }): ReactNode {
+  return (
+    <div className="flex gap-2">
+      <DayFilter name="from" label="From" initial={from} />
+      <DayFilter name="to" label="To" initial={to} />
+    </div>
   );
 }

@@ -19,7 +19,7 @@ export function Empty({
     <div className="flex flex-col items-center px-6 py-10 text-center">
       <img src={toImageUrl(art)} alt="" className="mb-4 size-32 rounded-full bg-brand-tint p-3" />
       <p className="text-heading font-semibold">{title}</p>
-      <p className="mt-1 max-w-md text-label text-muted">{hint}</p>
+      <p className="mt-1 max-w-md text-balance text-label text-muted">{hint}</p>
       {children && <div className="mt-5">{children}</div>}
     </div>
   );
@@ -30,7 +30,7 @@ export function Blocked(props: EmptyWords & { children?: ReactNode }): ReactNode
 }
 
 export const describeProblem = ({ fields = {}, message }: Problem): string =>
-  Object.values(fields)[0] ?? message;
+  fields.cursor ? 'This page of the list is gone. Go back a page' : (Object.values(fields)[0] ?? message);
 
 export function Failed({ error, retry }: { error: Problem; retry(): void }): ReactNode {
   const hint = `${describeProblem(error)}.`;

@@ -10,7 +10,7 @@ interface MapProps {
   label: string;
   /** What "Show all" brings into view. */
   points(): LatLng[];
-  /** The camera moves by itself only when this changes, so a map stays where staff put it. */
+  /** A map stays where staff put it until this changes. */
   subject: string;
   /** In pixels, by something that lies over the map. */
   coveredAtTop?: number;
@@ -30,6 +30,8 @@ function frame(map: MapLibre, points: LatLng[], coveredAtTop = 0): void {
   });
 }
 
+const cameraOf = (map: MapLibre): string => `${map.getCenter()} ${map.getZoom()}`;
+
 export function MapView({ label, points, subject, coveredAtTop, className, children }: MapProps): ReactNode {
   const container = useRef<HTMLDivElement>(null);
   const [open, setOpen] = useState<OpenMap | null>(null);
@@ -43,8 +45,19 @@ export function MapView({ label, points, subject, coveredAtTop, className, child
     return () => life.abort();
   }, [label]);
 
-  const showSubject = useEffectEvent(() => map && frame(map, points(), coveredAtTop));
-  useEffect(() => showSubject(), [map, subject]);
+  const framed = useRef('');
+  function showAll(): void {
+    if (!map) return;
+    frame(map, points(), coveredAtTop);
+    framed.current = cameraOf(map);
+  }
+
+  const showSubject = useEffectEvent(showAll);
+  useEffect(() => {
+    showSubject();
+    const resizes = map?.on('resize', () => framed.current === cameraOf(map) && showSubject());
+    return () => resizes?.unsubscribe();
+  }, [map, subject]);
 
   return (
     <div className={`relative isolate overflow-hidden rounded-card border bg-tile ${className}`}>
@@ -52,19 +65,17 @@ export function MapView({ label, points, subject, coveredAtTop, className, child
         <div className="absolute right-3 top-3 z-10 flex flex-col gap-2">
           <IconButton icon={mdiPlus} label="Zoom in" onClick={() => map.zoomIn()} />
           <IconButton icon={mdiMinus} label="Zoom out" onClick={() => map.zoomOut()} />
-          <IconButton
-            icon={mdiFitToScreenOutline}
-            label="Show all"
-            onClick={() => frame(map, points(), coveredAtTop)}
-          />
+          <IconButton icon={mdiFitToScreenOutline} label="Show all" onClick={showAll} />
         </div>
       )}
       <MapContext value={open}>{children}</MapContext>
       {failed && (
-        <Blocked
-          title="The map can’t be drawn"
-          hint="Reload the page, and check that this browser has WebGL switched on."
-        />
+        <div className="grid h-full place-content-center">
+          <Blocked
+            title="The map can’t be drawn"
+            hint="Reload the page, and check that this browser has WebGL switched on."
+          />
+        </div>
       )}
       <div ref={container} className="isolate size-full" />
     </div>

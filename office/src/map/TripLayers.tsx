@@ -1,6 +1,7 @@
 import {
   freshnessOf,
   isActiveJob,
+  type LatLng,
   type LngLat,
   type Order,
   placeOnRoute,
@@ -8,14 +9,16 @@ import {
   splitRoute,
   staffOrderRoutes,
   stopAhead,
+  toLatLng,
   toLngLat,
 } from '@frostlane/core';
-import { mdiClockAlertOutline, mdiFlagCheckered, mdiPackageVariantClosed, mdiRadioboxMarked } from '@mdi/js';
+import { chequeredFlag, toImageUrl } from '@frostlane/core/art';
+import { mdiClockAlertOutline, mdiPackageVariantClosed, mdiRadioboxMarked } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { Chip } from '../components/Chip';
 import { Icon } from '../components/Icon';
 import { useNow } from '../live/clock';
-import { usePosition } from '../live/positions';
+import { latestPosition, usePosition } from '../live/positions';
 import { useSpelling } from '../shell/context';
 import { useRead } from '../store/use-read';
 import { MapLines, MapMarker } from './layers';
@@ -24,16 +27,22 @@ const PINS = [
   {
     stop: 'pickup',
     label: 'Pickup',
-    icon: mdiPackageVariantClosed,
+    sign: <Icon path={mdiPackageVariantClosed} size={16} />,
     look: 'rounded-full border-[3px] border-ink bg-white',
   },
   {
     stop: 'dropoff',
     label: 'Drop-off',
-    icon: mdiFlagCheckered,
+    sign: <img src={toImageUrl(chequeredFlag)} alt="" className="size-5" />,
     look: 'rounded-[10px] border-2 border-white bg-ink text-white',
   },
 ] as const;
+
+export function pointsOfTrip(order: Order): LatLng[] {
+  const position = isActiveJob(order) && latestPosition(order);
+  const road = order.route?.line.map(toLatLng) ?? [];
+  return [order.pickup, order.dropoff, ...road, ...(position ? [position] : [])];
+}
 
 /** An order's stops, its priced route dotted, the track that was driven, and the way still ahead. */
 export function TripLayers({ order }: { order: Order }): ReactNode {
@@ -57,10 +66,10 @@ export function TripLayers({ order }: { order: Order }): ReactNode {
       <MapLines dotted color="muted" lines={route ? [route.line] : []} />
       <MapLines color={active ? 'input-line' : 'ink'} lines={track.data?.lines ?? []} />
       <MapLines color="ink" lines={ahead} />
-      {PINS.map(({ stop, label, icon, look }) => (
+      {PINS.map(({ stop, label, sign, look }) => (
         <MapMarker key={stop} at={order[stop]} level={2}>
           <div role="img" aria-label={label} className={`grid size-8 place-items-center shadow-md ${look}`}>
-            <Icon path={icon} size={16} />
+            {sign}
           </div>
         </MapMarker>
       ))}

@@ -3,14 +3,12 @@ import { mdiCheckCircle, mdiWifiOff } from '@mdi/js';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { Icon } from '../components/Icon';
-import { PageSkeleton } from '../components/states';
 import { api } from '../store/api';
 import { toastChanged } from '../store/session';
 import { useOfficeDispatch, useSession } from '../store/store';
-import { Sidebar } from './Sidebar';
-import { Wordmark } from './Wordmark';
+import { Sidebar, SidebarHead } from './Sidebar';
 
-const COLUMNS = 'grid min-h-screen min-w-[1000px] grid-cols-[220px_1fr]';
+const COLUMNS = 'grid min-h-screen min-w-[680px] grid-cols-[76px_1fr] lg:grid-cols-[220px_1fr]';
 
 function Toast(): ReactNode {
   const dispatch = useOfficeDispatch();
@@ -69,7 +67,7 @@ export function Frame(): ReactNode {
   return (
     <div className={COLUMNS}>
       <Sidebar />
-      <main ref={main} tabIndex={-1} className="outline-none focus-visible:outline-none">
+      <main ref={main} tabIndex={-1} className="flex flex-col outline-none focus-visible:outline-none">
         <OutOfDate />
         <Outlet key={pathname} />
         <Toast />
@@ -79,15 +77,14 @@ export function Frame(): ReactNode {
   );
 }
 
-export function LoadingFrame(): ReactNode {
+/** With no sections, for when the office can't show itself yet. */
+export function BareFrame({ children }: { children: ReactNode }): ReactNode {
   return (
     <div className={COLUMNS}>
-      <div className="bg-ink p-[22px]">
-        <Wordmark />
+      <div className="bg-ink px-3.5">
+        <SidebarHead />
       </div>
-      <main className="px-7 pt-[86px]">
-        <PageSkeleton />
-      </main>
+      <main className="flex flex-col px-7 py-[86px]">{children}</main>
     </div>
   );
 }

@@ -1,6 +1,6 @@
 import { dayIn, isStaff, type Operator, operatorRoutes, type User, userRoutes } from '@frostlane/core';
 import { type ReactNode, useEffect, useMemo } from 'react';
-import { Failed } from '../components/states';
+import { PageSkeleton, Pending } from '../components/states';
 import { useClock } from '../live/clock';
 import { stayConnected } from '../live/connection';
 import { SignInPage } from '../pages/sign-in/SignInPage';
@@ -8,7 +8,7 @@ import { signedOut } from '../store/session';
 import { useOfficeDispatch, useSession } from '../store/store';
 import { useRead } from '../store/use-read';
 import { OfficeContext } from './context';
-import { Frame, LoadingFrame } from './Frame';
+import { BareFrame, Frame } from './Frame';
 import { spellingFor } from './spelling';
 
 function Office({ me, operator, token }: { me: User; operator: Operator; token: string }): ReactNode {
@@ -34,12 +34,11 @@ function StaffOnly({ token }: { token: string }): ReactNode {
 
   if (me.data && operator.data && !outsider)
     return <Office me={me.data} operator={operator.data} token={token} />;
-  const error = me.error ?? operator.error;
-  if (!error) return <LoadingFrame />;
+  const retry = (): void => [me, operator].forEach((read) => read.retry());
   return (
-    <main className="grid h-screen place-items-center">
-      <Failed error={error} retry={() => [me, operator].forEach((read) => read.retry())} />
-    </main>
+    <BareFrame>
+      <Pending read={{ error: me.error ?? operator.error, retry }} skeleton={<PageSkeleton />} />
+    </BareFrame>
   );
 }
 

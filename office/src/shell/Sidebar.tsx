@@ -40,15 +40,33 @@ const SECTIONS: { to: string; label: string; icon: string; badge?: keyof Badges 
 ];
 
 const ROW =
-  'group flex h-11 shrink-0 items-center gap-3 rounded-full px-3.5 text-[14px] font-medium text-night-muted hover:bg-night-top focus-visible:outline-white aria-[current]:bg-brand aria-[current]:text-ink';
+  'group relative flex h-11 shrink-0 items-center gap-3 rounded-full px-3.5 text-[14px] font-medium text-night-muted hover:bg-night-top focus-visible:outline-white aria-[current]:bg-brand aria-[current]:text-ink';
 
 function Badge({ count = 0 }: { count?: number }): ReactNode {
   if (count === 0) return null;
   return (
-    <span className="ml-auto shrink-0 rounded-full bg-brand px-2 text-caption font-semibold text-ink group-aria-[current]:bg-ink group-aria-[current]:text-white">
+    <span className="-right-2 -top-0.5 max-lg:absolute ml-auto shrink-0 rounded-full bg-brand px-2 text-caption font-semibold text-ink group-aria-[current]:bg-white lg:group-aria-[current]:bg-ink lg:group-aria-[current]:text-white">
       {count < MAX_BADGE_COUNT ? count : `${MAX_BADGE_COUNT - 1}+`}
       <span className="sr-only"> waiting</span>
     </span>
+  );
+}
+
+export function SidebarHead(): ReactNode {
+  return (
+    <div className="px-[5px] pb-6 pt-[22px] lg:px-2 max-lg:[&_span]:sr-only">
+      <Wordmark />
+    </div>
+  );
+}
+
+function RowLabel({ icon, label }: { icon: string; label: string }): ReactNode {
+  return (
+    <>
+      <Icon path={icon} />
+      <span className="max-lg:sr-only">{label}</span>
+      <span aria-hidden title={label} className="absolute inset-0 lg:hidden" />
+    </>
   );
 }
 
@@ -68,27 +86,23 @@ export function Sidebar(): ReactNode {
 
   return (
     <header className="sticky top-0 flex h-screen flex-col overflow-y-auto bg-ink px-3.5 pb-4">
-      <div className="px-2 pb-6 pt-[22px]">
-        <Wordmark />
-      </div>
+      <SidebarHead />
       <nav aria-label="Sections" className="flex flex-1 flex-col gap-0.5">
         {SECTIONS.map(({ to, label, icon, badge }) => (
           <NavLink key={to} to={to} end={to === '/'} className={ROW}>
-            <Icon path={icon} />
-            {label}
+            <RowLabel icon={icon} label={label} />
             {badge && <Badge count={badges.data?.[badge]} />}
           </NavLink>
         ))}
       </nav>
-      <div className="mx-3.5 mb-2 mt-4 border-t border-night-top pt-4 text-caption">
+      <div className="mx-3.5 mb-2 mt-4 border-t border-night-top pt-4 text-caption max-lg:hidden">
         <p className="truncate font-medium text-white" title={me.authSubject ?? ''}>
           {me.authSubject}
         </p>
         <p className="text-night-muted">{me.role && ROLE_WORDS[me.role]}</p>
       </div>
       <button type="button" className={ROW} onClick={() => void signOut()}>
-        <Icon path={mdiLogout} />
-        Sign out
+        <RowLabel icon={mdiLogout} label="Sign out" />
       </button>
     </header>
   );

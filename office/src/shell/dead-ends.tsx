@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Button, LinkButton } from '../components/Button';
 import { Page } from '../components/Page';
 import { Blocked } from '../components/states';
+import { BareFrame } from './Frame';
 
 export function NoSuchPage(): ReactNode {
   return (
@@ -13,12 +14,20 @@ export function NoSuchPage(): ReactNode {
   );
 }
 
-export function Crashed(): ReactNode {
+export function PageCrashed(): ReactNode {
   return (
-    <main className="grid h-screen place-items-center">
+    <div role="alert" className="m-auto">
       <Blocked title="Something went wrong" hint="Nothing that you saved is lost.">
         <Button tone="primary" label="Reload" onClick={() => location.reload()} />
       </Blocked>
-    </main>
+    </div>
+  );
+}
+
+export function OfficeCrashed(): ReactNode {
+  return (
+    <BareFrame>
+      <PageCrashed />
+    </BareFrame>
   );
 }

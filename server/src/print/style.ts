@@ -13,6 +13,7 @@ body {
   overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact;
 }
 @media screen { body { max-width: 210mm; margin: auto; padding: 12mm 14mm; } }
+@media screen and (max-width: 190mm) { body { padding: 6mm; zoom: 0.85; } }
 h1, h2, strong, th { font-weight: 600; }
 bdi { white-space: pre-wrap; }
 header {
@@ -27,7 +28,7 @@ main > *, footer { margin-top: 4mm; }
 footer { padding-top: 2mm; border-top: 1px solid ${colors.line}; font-size: 7.5pt; color: ${colors.muted}; break-inside: avoid; break-before: avoid; }
 table { width: 100%; border-collapse: collapse; font: inherit; }
 tr { break-inside: avoid; }
-th, td { padding: 0.5mm 0; text-align: left; vertical-align: top; }
+th, td { padding: 0.5mm 0; text-align: left; vertical-align: top; text-wrap: pretty; }
 tfoot { display: table-row-group; border-top: 1px solid ${colors['input-line']}; font-size: 10pt; }
 .figure { padding-left: 2mm; text-align: right; white-space: nowrap; }
 .muted { color: ${colors.muted}; }

@@ -34,7 +34,7 @@ export function BoardPage(): ReactNode {
         }}
       />
       {/* The problems come first for the keyboard, ahead of a stop for every vehicle. */}
-      <div className="flex min-h-0 flex-1 flex-row-reverse gap-[18px]">
+      <div className="flex min-h-0 flex-1 flex-col gap-[18px] md:flex-row-reverse">
         <NeedsAttention board={board} />
         <FleetMap vehicles={board.vehicles} />
       </div>

@@ -63,6 +63,8 @@ function describe(
   }
 }
 
+const unbroken = (fact: string | null): string | undefined => fact?.replaceAll(' ', '\u00A0');
+
 function Remedy({ concern: { kind, about } }: { concern: Concern }): ReactNode {
   if (kind === 'ticket') return <LinkButton tone="primary" to={`/tickets/${about.id}`} label="Answer" />;
   if (kind === 'unassigned') return <AssignDriver order={about} />;
@@ -82,12 +84,14 @@ export function ConcernCard({ concern, now }: { concern: Concern; now: Date }): 
   const isGrave = concern.kind === 'temperature' || concern.kind === 'ticket';
   const orderId = concern.kind === 'ticket' ? concern.about.orderId : concern.about.id;
   return (
-    <li className={`${CARD} p-4 ${isGrave ? 'border-danger' : ''}`}>
+    <li className={`${CARD} flex flex-col justify-between p-4 ${isGrave ? 'border-danger' : ''}`}>
       <div className="mb-3 flex items-center gap-2.5">
         <Icon path={ICONS[concern.kind]} size={28} className={isGrave ? 'text-danger' : ''} />
         <div>
-          <h3 className="font-semibold">{title}</h3>
-          <p className="line-clamp-2 text-label text-muted">{facts.join(' · ')}</p>
+          <h3 className="line-clamp-3 font-semibold">
+            <bdi>{title}</bdi>
+          </h3>
+          <p className="line-clamp-2 text-label text-muted">{facts.map(unbroken).join(' · ')}</p>
         </div>
       </div>
       <div className="grid auto-cols-fr grid-flow-col gap-3">

@@ -10,7 +10,7 @@ import { useClock } from '../../live/clock';
 import { latestPosition } from '../../live/positions';
 import { Crowd } from '../../map/Crowd';
 import { MapView } from '../../map/MapView';
-import { FreshnessChip, TripLayers } from '../../map/TripLayers';
+import { FreshnessChip, pointsOfTrip, TripLayers } from '../../map/TripLayers';
 import { VehicleMarker } from '../../map/VehicleMarker';
 import { useRead } from '../../store/use-read';
 
@@ -61,15 +61,15 @@ export function FleetMap({ vehicles }: { vehicles: BoardOrder[] }): ReactNode {
   const whole = useClock(() => (vehicles.some(latestPosition) ? 'fleet' : 'region'));
 
   function points(): LatLng[] {
+    if (!chosen) return vehicles.map(latestPosition).filter((point) => point !== null);
     // None while a trip loads, so that the camera waits for it and moves once.
-    const ofTrip = trip ? [trip.pickup, trip.dropoff, latestPosition(trip)] : [];
-    return (chosen ? ofTrip : vehicles.map(latestPosition)).filter((point) => point !== null);
+    return trip ? pointsOfTrip(trip) : [];
   }
 
   return (
     <MapView
       label="Map of the vehicles under way"
-      className="flex-1"
+      className="max-md:h-[460px] md:flex-1"
       subject={trip?.id ?? whole}
       points={points}
       coveredAtTop={trip ? TRIP_CARD_HEIGHT : 0}

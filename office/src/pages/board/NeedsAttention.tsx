@@ -31,7 +31,7 @@ export function NeedsAttention({ board }: { board: Board }): ReactNode {
   );
 
   return (
-    <Section title="Needs attention" aside={count} className="w-[clamp(310px,34%,420px)] shrink-0">
+    <Section title="Needs attention" aside={count} className="shrink-0 md:w-[clamp(310px,34%,420px)]">
       {concerns.length === 0 ? (
         <div className={`${CARD} grid flex-1 place-items-center`}>
           <Empty
@@ -40,12 +40,12 @@ export function NeedsAttention({ board }: { board: Board }): ReactNode {
           />
         </div>
       ) : (
-        <ol className="flex flex-col gap-3 overflow-y-auto pb-2">
+        <ol className="grid gap-3 max-md:grid-cols-2 md:overflow-y-auto md:pb-2">
           {concerns.slice(0, shown).map((concern) => (
             <ConcernCard key={concern.kind + concern.about.id} concern={concern} now={now} />
           ))}
           {concerns.length > shown && (
-            <li className="grid">
+            <li className="col-span-full grid">
               <Button tone="quiet" label="Show more" onClick={() => setShown(shown + AT_A_TIME)} />
             </li>
           )}

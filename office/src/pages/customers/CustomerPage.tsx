@@ -47,7 +47,7 @@ export function CustomerPage(): ReactNode {
           'Transfer reference': customer.transferReference,
         }}
       />
-      <div className="grid grid-cols-2 gap-4">
+      <div className="grid gap-4 md:grid-cols-2">
         <Card title="Profile">
           <Facts facts={{ ...contactFacts(customer), Joined: date(customer.createdAt) }} />
         </Card>

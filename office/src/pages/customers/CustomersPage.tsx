@@ -36,18 +36,18 @@ export function CustomersPage(): ReactNode {
           contactColumn,
           {
             heading: 'Reference',
-            className: 'w-[15%]',
+            className: 'w-[104px] md:w-[15%]',
             cell: (customer) =>
               customer.deletionRequestedAt ? <Chip label="Deleted" /> : customer.transferReference,
           },
           {
             heading: 'Wallet',
-            className: 'w-[16%] !text-end font-medium',
+            className: 'w-[104px] md:w-[16%] !text-end font-medium',
             cell: ({ available }) => money(available),
           },
           {
             heading: 'Owes',
-            className: 'w-[15%] !text-end font-medium',
+            className: 'w-[108px] md:w-[15%] !text-end font-medium',
             cell: ({ unpaid }) => (unpaid.count > 0 ? money(unpaid.total) : '–'),
           },
         ]}

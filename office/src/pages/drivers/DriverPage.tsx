@@ -40,7 +40,7 @@ export function DriverPage(): ReactNode {
           Check the plate, the licence and the cooling unit. The driver can’t go online until you approve.
         </Notice>
       )}
-      <div className="grid auto-cols-fr grid-flow-col gap-4">
+      <div className="grid auto-cols-fr gap-4 md:grid-flow-col">
         <Card title="Profile">
           <Facts
             facts={{

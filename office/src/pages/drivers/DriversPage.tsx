@@ -40,7 +40,7 @@ export function DriversPage(): ReactNode {
         columns={[
           {
             heading: 'Driver',
-            className: 'w-[38%]',
+            className: 'w-[32%] md:w-[38%]',
             cell: ({ name, phone }) => <Lines first={name} second={formatPhone(phone)} />,
           },
           {

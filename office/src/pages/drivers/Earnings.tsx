@@ -2,7 +2,7 @@ import { formatCount, staffDriverRoutes } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { Section } from '../../components/Card';
 import { Figures } from '../../components/Facts';
-import { DayFilter } from '../../components/filters';
+import { DaysFilter } from '../../components/filters';
 import { Table } from '../../components/Table';
 import { useSpelling } from '../../shell/context';
 import { useAddress } from '../../store/use-address';
@@ -18,15 +18,7 @@ export function Earnings({ driverId }: { driverId: string }): ReactNode {
   const totals = useRead(staffDriverRoutes.earnings, days, { follows: ['order'] }).data;
   const page = usePaged(staffDriverRoutes.jobs, days, ['order']);
   return (
-    <Section
-      title="Earnings and cash"
-      aside={
-        <>
-          <DayFilter name="from" label="From" initial={monthStart} />
-          <DayFilter name="to" label="To" initial={today} />
-        </>
-      }
-    >
+    <Section title="Earnings and cash" aside={<DaysFilter from={monthStart} to={today} />}>
       <Figures
         figures={{
           'Fees earned': totals && money(totals.fees),

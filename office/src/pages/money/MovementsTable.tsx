@@ -38,7 +38,7 @@ export function MovementsTable({ customerId }: { customerId?: string }): ReactNo
           heading: 'Movement',
           cell: ({ kind, note }) => <Lines first={words.ledgerKind[kind]} second={note} />,
         },
-        { heading: 'Order', className: 'w-[108px]', cell: orderLink },
+        { heading: 'Order', className: `w-[108px] ${customerId ? '' : 'max-md:hidden'}`, cell: orderLink },
         {
           heading: 'Amount',
           className: 'w-[148px] !text-end',

@@ -1,21 +1,20 @@
-import { isActiveJob, isUpcomingJob, type LatLng, type Order } from '@frostlane/core';
+import { isActiveJob, isUpcomingJob, type Order } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { Chip } from '../../components/Chip';
 import { usePosition } from '../../live/positions';
 import { MapView } from '../../map/MapView';
-import { FreshnessChip, TripLayers } from '../../map/TripLayers';
+import { FreshnessChip, pointsOfTrip, TripLayers } from '../../map/TripLayers';
 import { VehicleMarker } from '../../map/VehicleMarker';
 
 export function OrderMap({ order, className }: { order: Order; className: string }): ReactNode {
   const active = isActiveJob(order);
   const position = usePosition(order);
-  const points: LatLng[] = [order.pickup, order.dropoff, ...(active && position ? [position] : [])];
   return (
     <MapView
       label={`Map of ${order.number}`}
       className={className}
-      subject={`${points.length} points`}
-      points={() => points}
+      subject={active && position ? 'vehicle' : 'route'}
+      points={() => pointsOfTrip(order)}
     >
       <div className="absolute left-3 top-3 z-10 flex rounded-full border-4 border-white shadow-card empty:hidden">
         {active && <FreshnessChip order={order} />}

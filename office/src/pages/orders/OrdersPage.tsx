@@ -9,7 +9,7 @@ import {
 import { mdiTrayArrowDown } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import { DayFilter, SearchBox, SelectFilter, Tabs } from '../../components/filters';
+import { DaysFilter, SearchBox, SelectFilter, Tabs } from '../../components/filters';
 import { Fault } from '../../components/form';
 import { Page } from '../../components/Page';
 import { describeProblem } from '../../components/states';
@@ -32,6 +32,7 @@ export function OrdersPage(): ReactNode {
     from: address.text('from'),
     to: address.text('to'),
   };
+  const csv = toRequest(staffOrderRoutes.csv, filter);
 
   return (
     <Page
@@ -43,12 +44,12 @@ export function OrdersPage(): ReactNode {
             icon={mdiTrayArrowDown}
             label="Export CSV"
             busy={exporting.isLoading}
-            onClick={() => void download(toRequest(staffOrderRoutes.csv, filter))}
+            onClick={() => void download(csv)}
           />
         </>
       }
     >
-      {exporting.error && (
+      {exporting.error && exporting.originalArgs?.url === csv.url && (
         <Fault message={`The export failed. ${describeProblem(exporting.error as Problem)}`} />
       )}
       <div className="flex flex-wrap justify-between gap-2.5">
@@ -64,8 +65,7 @@ export function OrdersPage(): ReactNode {
             label="Payment"
             options={{ '': 'Any payment', ...words.paymentMethod }}
           />
-          <DayFilter name="from" label="From" />
-          <DayFilter name="to" label="To" />
+          <DaysFilter />
         </div>
       </div>
       {filter.q && <PeopleFound q={filter.q} />}

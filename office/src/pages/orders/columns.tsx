@@ -1,5 +1,5 @@
 import { type ListedOrder, type OrderSummary, words } from '@frostlane/core';
-import { mdiThermometerAlert } from '@mdi/js';
+import { mdiAlert } from '@mdi/js';
 import { StatusChip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { nameOf } from '../../components/people';
@@ -19,6 +19,7 @@ export const customerColumn: Column<ListedOrder> = {
 
 export const routeColumn: Column<OrderSummary> = {
   heading: 'Route',
+  className: 'max-md:hidden',
   cell: ({ pickup, dropoff }) => <Lines first={pickup.label} second={`to ${dropoff.label}`} />,
 };
 
@@ -30,7 +31,7 @@ export const statusColumn: Column<OrderSummary> = {
       <StatusChip status={status} />
       {flagged && (
         <span role="img" aria-label="Flagged" title="A reading was out of range">
-          <Icon path={mdiThermometerAlert} className="text-danger" />
+          <Icon path={mdiAlert} size={18} className="text-danger" />
         </span>
       )}
     </div>

@@ -59,7 +59,7 @@ function CodeForm({ email, onBack }: { email: string; onBack(): void }): ReactNo
 export function SignInPage(): ReactNode {
   const [step, setStep] = useState({ email: useAddress().text('email') ?? '', sent: false });
   return (
-    <main className="grid min-h-screen grid-cols-[1fr_480px] bg-brand">
+    <main className="grid min-h-screen grid-cols-[1fr_min(480px,60%)] bg-brand">
       <title>Sign in · Frostlane</title>
       <div className="flex flex-col items-center justify-center gap-8 p-12">
         <img src={toImageUrl(heroTruck)} alt="" className="w-full max-w-lg" />

@@ -20,7 +20,7 @@ export function TariffsPage(): ReactNode {
       title="Tariffs"
       actions={!isAdmin && <p className="text-label text-muted">Only an administrator can change these.</p>}
     >
-      <div className="grid grid-cols-3 gap-4">
+      <div className="grid gap-4 md:grid-cols-3">
         {types.map((tariff) => (
           <Card key={tariff.vehicleType} title={words.vehicleType[tariff.vehicleType]}>
             <VehiclePicture type={tariff.vehicleType} />

@@ -28,7 +28,7 @@ export function TicketsTable({ filter }: { filter: Pick<TicketsQuery, 'status' |
           className: 'w-[20%]',
           cell: ({ user }) => nameAndRole(user),
         },
-        { heading: 'Order', className: 'w-[96px]', cell: orderLink },
+        { heading: 'Order', className: 'w-[96px] max-md:hidden', cell: orderLink },
         { heading: 'Last change', className: 'w-[132px]', cell: ({ updatedAt }) => when(updatedAt) },
         { heading: 'Status', className: 'w-[112px]', cell: (ticket) => <TicketChip ticket={ticket} /> },
       ]}
