@@ -4,8 +4,28 @@ import { look } from './look';
 
 export { expect };
 
-const NARROWEST = { width: 1024, height: 768 };
-const DESK_SIZES = [{ width: 1440, height: 900 }, NARROWEST];
+const WIDE = { width: 1440, height: 900 };
+const LAPTOP = { width: 1024, height: 768 };
+/** Half of a wide screen, or the whole of it zoomed to 200 %. */
+const NARROW = { width: 720, height: 768 };
+
+/** Each size is made as tall as the page, so that a picture shows all of it. */
+async function sizesOf(page, name, oneSize) {
+  const isDialog = await page.getByRole('dialog').count();
+  const pictured = isDialog ? [NARROW] : [WIDE, LAPTOP, NARROW];
+  const original = page.viewportSize();
+  const sizes = [];
+  for (const size of process.env.SCREENS && !oneSize ? pictured : [original]) {
+    await page.setViewportSize(size);
+    const [overflow, height] = await page
+      .locator('html')
+      .evaluate((html) => [html.scrollWidth - html.clientWidth, html.scrollHeight]);
+    expect.soft(overflow, `sideways scrolling on ${name} at ${size.width} px`).toBe(0);
+    sizes.push(isDialog ? size : { ...size, height });
+  }
+  await page.setViewportSize(original);
+  return sizes;
+}
 
 /** A page, with the few things that staff do at a desk. */
 function asDesk(page) {
@@ -31,22 +51,23 @@ function asDesk(page) {
       await control(label, dialog).click();
       await expect(dialog).toBeHidden();
     },
-    async look(name) {
-      await expect(page.getByRole('progressbar')).toHaveCount(0);
-      const overflow = await page.locator('html').evaluate((html) => html.scrollWidth - html.clientWidth);
-      expect.soft(overflow, `sideways scrolling on ${name}`).toBe(0);
-      await look(page, `office-${name}`, DESK_SIZES);
+    async look(name, { loading = false, oneSize = false } = {}) {
+      await expect(page.getByRole('progressbar').first()).toBeVisible({ visible: loading });
+      await look(page, `office-${name}`, await sizesOf(page, name, oneSize));
     },
   });
   return desk;
 }
 
 export const test = base.extend({
+  /** What a test causes in the console on purpose. */
+  expectedErrors: [null, { option: true }],
+
   /** Opens the back office in a browser context of its own, signed in if a user is given. */
-  openOffice: async ({ browser, carrier }, provide) => {
+  openOffice: async ({ browser, carrier, expectedErrors }, provide) => {
     const contexts = [];
     const errors = [];
-    await provide(async (user, { path = '/', viewport = NARROWEST } = {}) => {
+    await provide(async (user, { path = '/', viewport = LAPTOP } = {}) => {
       const localStorage = user ? [{ name: 'frostlane-office-token', value: user.token }] : [];
       const storageState = { cookies: [], origins: [{ origin: carrier.url, localStorage }] };
       // Not the operator's zone, which is the one that staff must see.
@@ -59,6 +80,7 @@ export const test = base.extend({
       return asDesk(page);
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(errors, 'errors in the back office’s console').toEqual([]);
+    const unexpected = errors.filter((error) => !expectedErrors?.test(error));
+    expect(unexpected, 'errors in the back office’s console').toEqual([]);
   },
 });
