@@ -23,7 +23,10 @@ export function StaffPage(): ReactNode {
   const staffId = useAddress().choice('by', Object.keys(addresses));
 
   return (
-    <Page title="Staff and log" actions={isAdmin && <AddMember addresses={Object.values(addresses)} />}>
+    <Page
+      title="Staff and log"
+      actions={isAdmin && members.data && <AddMember addresses={Object.values(addresses)} />}
+    >
       <Table
         name="Staff"
         list={members}
