@@ -2,7 +2,7 @@ interface BatchRules<Item> {
   /** How long an item may wait for company. */
   everyMs: number;
   size: number;
-  /** Past this many waiting items, the oldest are given up. */
+  /** Past this many waiting items, the oldest tenth is given up. */
   backlog: number;
   /** If it rejects, the batch is tried again. */
   send(batch: Item[]): Promise<unknown>;
@@ -19,7 +19,7 @@ const RETRY_MS = 1000;
 
 /** Sends items in order, one batch at a time. */
 export function inBatches<Item>({ everyMs, size, backlog, send, onError }: BatchRules<Item>): Batches<Item> {
-  const waiting: Item[] = [];
+  let waiting: Item[] = [];
   let timer: NodeJS.Timeout | undefined;
   let sending: Promise<boolean> | undefined;
   let closed = false;
@@ -30,7 +30,7 @@ export function inBatches<Item>({ everyMs, size, backlog, send, onError }: Batch
       await send(batch);
       return true;
     } catch (error) {
-      waiting.unshift(...batch);
+      waiting = batch.concat(waiting);
       onError(error as Error);
       return false;
     }
@@ -48,7 +48,7 @@ export function inBatches<Item>({ everyMs, size, backlog, send, onError }: Batch
 
   return {
     add(item) {
-      if (waiting.length >= backlog) waiting.splice(0, waiting.length - backlog + size);
+      if (waiting.length >= backlog) waiting.splice(0, waiting.length - 0.9 * backlog);
       waiting.push(item);
       sendAfter(everyMs);
     },
