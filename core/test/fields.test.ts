@@ -3,6 +3,7 @@ import {
   amountField,
   cargoInput,
   emailField,
+  expiryField,
   parseOrderNumber,
   phoneField,
   plateField,
@@ -16,6 +17,12 @@ const problemOf = (field, typed) => field.safeParse(typed).error?.issues[0].mess
 test('an e-mail address is the same in any case and spacing', () => {
   expect(emailField.parse(' Ana.Diaz@Example.COM ')).toBe('ana.diaz@example.com');
   expect(problemOf(emailField, 'a@example.com\nBcc: b@example.com')).toMatch(/e-mail address like/);
+});
+
+test('a date with a two-digit year is told so', () => {
+  const expiry = expiryField('Pick a day');
+  expect(problemOf(expiry, '0029-03-01')).toMatch(/year, and give it in full/);
+  expect(expiry.safeParse('').error.issues).toMatchObject([{ message: 'Pick a day' }]);
 });
 
 describe('phone numbers', () => {

@@ -13,7 +13,10 @@ export const instantField = z
   .check(z.iso.datetime({ offset: true, error: INSTANT_HINT }))
   .refine(hasPlausibleYear, INSTANT_HINT);
 
-export const dayField = (missing: string) => z.iso.date(missing).refine(hasPlausibleYear, missing);
+export const dayField = (missing: string) =>
+  z.iso
+    .date({ error: missing, abort: true })
+    .refine(hasPlausibleYear, 'Check the year, and give it in full, like 2027');
 
 /** One end of a range of days in a query. */
 export const dayFilter = dayField('Pick a day, like 2027-01-31').optional();
