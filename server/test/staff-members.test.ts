@@ -25,7 +25,7 @@ test('a removed member is out at once, and the log still names them', async ({ c
   expect(await allPages(admin, log)).toMatchObject([
     { action: 'Removed staff access', by: admin.email, user: { name: desk.email } },
     { action: 'Cancelled an order', by: desk.email },
-    { action: 'Gave staff access', user: { id }, details: { role: 'staff' } },
+    { action: 'Set a staff role', user: { id }, details: { role: 'staff' } },
   ]);
   expect(await allPages(admin, log, { staffId: id })).toHaveLength(1);
 });

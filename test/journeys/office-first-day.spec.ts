@@ -115,6 +115,6 @@ test('from an empty database, staff run a first day, and the phones show each st
     /Answered a ticket/,
     /Assigned a driver/,
     /Credited a wallet\$120.50 · Bank 4471/,
-    /Approved a vehicleSmall van · 750 kg/,
+    /Approved a vehicle’s limitsSmall van · 750 kg/,
   ]);
 });

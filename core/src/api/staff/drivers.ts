@@ -64,7 +64,7 @@ export const staffDriverRoutes = defineRoutes({
     ...staffAction,
     path: '/staff/drivers/:id/approve',
     summary: "Approve a driver. Limits that are left out are those of the vehicle's type",
-    logged: { as: 'Approved a vehicle', user: 'id' },
+    logged: { as: 'Approved a vehicle’s limits', user: 'id' },
     body: approvalInput,
     response: userSchema,
   },

@@ -39,7 +39,7 @@ export const staffMemberRoutes = defineRoutes({
     path: '/staff/members',
     summary: 'Add a member of staff, or change their role',
     access: ['admin'],
-    logged: { as: 'Gave staff access', user: 'id' },
+    logged: { as: 'Set a staff role', user: 'id' },
     body: z.object({ email: emailField, role: z.enum(STAFF_ROLES, 'Choose a role') }),
     response: idParams,
   },
