@@ -7,6 +7,7 @@ import {
   type PageQuery,
   words,
 } from '@frostlane/core';
+import { sql } from 'kysely';
 import type { Caller } from '../auth/sessions';
 import { newestFirst } from '../db/page';
 import { notify } from '../notifications/notify';
@@ -24,9 +25,11 @@ export async function listOffers(context: Context, driver: Caller, page: PageQue
     .select('orders.id')
     .where('userId', '=', driver.id)
     .where('status', '=', 'requested');
+  // An array is worked out once. Open orders are so few in a long history that the planner may expect
+  // none, and would then work out a subquery again for each.
   const offers = selectSummaries(context.db)
     .where('orders.status', '=', 'requested')
-    .where('orders.id', 'in', offered);
+    .where('orders.id', '=', sql<string>`any(array${offered})`);
   return newestFirst(offers, 'orders.serial', page, (row) => ({
     ...toSummary(row, driver),
     clash: findClash(driver.id, row),
