@@ -29,7 +29,7 @@ export default defineConfig(
   },
   {
     // Metro, Babel, Jest and Tailwind load their settings as CommonJS.
-    files: ['**/{metro,babel,jest,tailwind}.config.js'],
+    files: ['**/{metro,babel,jest,tailwind}.config.js', 'app/test/support/*.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
