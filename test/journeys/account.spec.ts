@@ -1,6 +1,8 @@
 import { userRoutes } from '@frostlane/core';
 import { jobAt } from '../../server/test/support/driving';
-import { expect, test } from '../support/fixtures';
+import { BARE_MAPS, expect, test } from '../support/fixtures';
+
+test.use(BARE_MAPS);
 
 const stored = (phone) => phone.evaluate(() => JSON.stringify(localStorage));
 

@@ -3,7 +3,9 @@ import { moveAsStaff } from '../../server/test/support/back-office';
 import { MARKET } from '../../server/test/support/carrier';
 import { jobAt, noticesOf, ticketsOf, timeIn } from '../../server/test/support/driving';
 import { PARKED, ROUND_THE_CORNER, tapEach, viewAs } from '../support/driver-job';
-import { expect, test } from '../support/fixtures';
+import { BARE_MAPS, expect, test } from '../support/fixtures';
+
+test.use(BARE_MAPS);
 
 const A_TURN = /^(Turn|Bear|Continue|Make).* onto /;
 

@@ -1,7 +1,9 @@
 import { DAY, MINUTE, paymentRoutes, userRoutes } from '@frostlane/core';
 import { chooseSavedPlaces, customerWithPlaces, openedOrder, ordersOf } from '../support/booking';
 import { tapEach } from '../support/driver-job';
-import { expect, test } from '../support/fixtures';
+import { BARE_MAPS, expect, test } from '../support/fixtures';
+
+test.use(BARE_MAPS);
 
 const setVanBase = (carrier, base) =>
   carrier.db.updateTable('vehicleTariffs').set({ base }).where('vehicleType', '=', 'small_van').execute();

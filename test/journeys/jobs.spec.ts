@@ -1,6 +1,8 @@
 import { DAY, dayIn, dispatchRoutes, HOUR, orderRoutes, staffDriverRoutes } from '@frostlane/core';
 import { COLD_STORE, MARKET } from '../../server/test/support/carrier';
-import { expect, test } from '../support/fixtures';
+import { BARE_MAPS, expect, test } from '../support/fixtures';
+
+test.use(BARE_MAPS);
 
 const cardOf = (phone, order) => phone.getByRole('group', { name: order.number });
 const buttonOn = (phone, order, name) => cardOf(phone, order).getByRole('button', { name });

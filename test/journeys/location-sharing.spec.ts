@@ -1,5 +1,7 @@
 import { metresBetween, SECOND } from '@frostlane/core';
-import { expect, test } from '../support/fixtures';
+import { BARE_MAPS, expect, test } from '../support/fixtures';
+
+test.use(BARE_MAPS);
 
 test('a driver’s phone shares its location by itself, and says why when it can’t', async ({
   carrier,

@@ -1,8 +1,10 @@
 import { dispatchRoutes, orderRoutes } from '@frostlane/core';
 import { jobAt, timeIn } from '../../server/test/support/driving';
 import { PARKED } from '../support/driver-job';
-import { expect, test } from '../support/fixtures';
+import { BARE_MAPS, expect, test } from '../support/fixtures';
 import { openOrder } from '../support/orders';
+
+test.use(BARE_MAPS);
 
 const ASSIGNED = 'Your driver is on the way';
 const TOO_WARM = 'Your load is too warm: 9.0 °C';

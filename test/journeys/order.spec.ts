@@ -1,6 +1,8 @@
 import { dispatchRoutes, MINUTE, OFFER_LASTS_MS, orderRoutes, paymentRoutes } from '@frostlane/core';
-import { expect, test } from '../support/fixtures';
+import { BARE_MAPS, expect, test } from '../support/fixtures';
 import { offersOnly, openOrder, rowOf, seesTimeline } from '../support/orders';
+
+test.use(BARE_MAPS);
 
 test('acceptance check 8: an order finds a driver on Retry, and cancelling it releases the hold', async ({
   carrier,

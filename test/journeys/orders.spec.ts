@@ -1,8 +1,10 @@
 import { DAY, orderRoutes, SECOND } from '@frostlane/core';
 import { MARKET } from '../../server/test/support/carrier';
-import { expect, test } from '../support/fixtures';
+import { BARE_MAPS, expect, test } from '../support/fixtures';
 import { openOrder, rowOf } from '../support/orders';
 import { installPageClock } from '../support/page-clock';
+
+test.use(BARE_MAPS);
 
 test('acceptance check 1: Orders starts empty, and then follows each order by itself', async ({
   carrier,

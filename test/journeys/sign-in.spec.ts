@@ -1,5 +1,7 @@
 import { authRoutes, userRoutes } from '@frostlane/core';
-import { expect, test } from '../support/fixtures';
+import { BARE_MAPS, expect, test } from '../support/fixtures';
+
+test.use(BARE_MAPS);
 
 test('a new customer signs in by e-mail and sets up a profile', async ({ carrier, openPhone }) => {
   const phone = await openPhone();

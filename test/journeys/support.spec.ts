@@ -1,6 +1,8 @@
 import { staffTicketRoutes, supportRoutes } from '@frostlane/core';
 import { noticesOf, ticketsOf } from '../../server/test/support/driving';
-import { expect, test } from '../support/fixtures';
+import { BARE_MAPS, expect, test } from '../support/fixtures';
+
+test.use(BARE_MAPS);
 
 test('a customer gets help with an order, and the answer appears live', async ({ carrier, openPhone }) => {
   const customer = await carrier.customer();

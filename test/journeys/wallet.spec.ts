@@ -1,6 +1,8 @@
 import { dispatchRoutes, paymentRoutes, subtractMoney } from '@frostlane/core';
-import { expect, test } from '../support/fixtures';
+import { BARE_MAPS, expect, test } from '../support/fixtures';
 import { offersOnly, openOrder, rowOf } from '../support/orders';
+
+test.use(BARE_MAPS);
 
 test('a short wallet is topped up for one order, another goes on invoice, and the invoice is settled', async ({
   carrier,

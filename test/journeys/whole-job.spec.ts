@@ -1,7 +1,9 @@
 import { formatMoney, STAGES } from '@frostlane/core';
 import { jobAt, timeline } from '../../server/test/support/driving';
 import { PARKED, ROUND_THE_CORNER, tapEach, viewAs, waitingOn } from '../support/driver-job';
-import { expect, test } from '../support/fixtures';
+import { BARE_MAPS, expect, test } from '../support/fixtures';
+
+test.use(BARE_MAPS);
 
 async function offeredJob({ carrier, openPhone }, paymentMethod) {
   const [customer, driver] = await Promise.all([carrier.customer({ wallet: '100.00' }), carrier.driver()]);

@@ -1,9 +1,9 @@
 import { userRoutes } from '@frostlane/core';
 import { addSampleWeek, openDesk } from '@frostlane/dev-server';
 import { collectErrors } from '../support/errors';
-import { expect, test } from '../support/fixtures';
+import { BARE_MAPS, expect, test } from '../support/fixtures';
 
-test.use({ viewport: { width: 1536, height: 920 } });
+test.use({ ...BARE_MAPS, viewport: { width: 1536, height: 920 } });
 
 test('the workbench signs test logins in, names the vehicle to use, and stands in for staff', async ({
   carrier,

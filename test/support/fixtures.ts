@@ -8,12 +8,19 @@ import { asPhone } from './phone';
 
 export { expect };
 
+/** For journeys that only pass by maps. With no graphics card, drawing streets takes much of their time. */
+export const BARE_MAPS = { streets: Boolean(process.env.SCREENS), reducedMotion: 'reduce' };
+
+const withoutStreets = (region) => Object.assign(Object.create(region), { tile: () => undefined });
+
 export const test = base.extend({
   region: [({ geoFile }, provide) => loadRegion(geoFile).then(provide), { scope: 'worker' }],
   geoFile: [BUNDLED_REGION, { scope: 'worker', option: true }],
+  streets: [true, { option: true }],
 
-  carrier: async ({ region }, provide) => {
-    const carrier = await startCarrier({ clock: runningClock(), geo: region });
+  carrier: async ({ region, streets }, provide) => {
+    const geo = streets ? region : withoutStreets(region);
+    const carrier = await startCarrier({ clock: runningClock(), geo });
     await provide(carrier);
     await carrier.close();
   },

@@ -4,19 +4,19 @@ import { look } from './look';
 
 const TAPPABLE = ['button', 'tab', 'radio', 'switch', 'checkbox', 'link'];
 
+/** Screens that are covered or on another tab stay in the page, hidden from assistive technology. */
+const onScreen = (found) =>
+  found.locator('xpath=self::*[not(ancestor::*[@aria-hidden="true"])]').filter({ visible: true });
+
 /** A page, with the few things that a person does to a phone. */
 export function asPhone(page, link) {
-  // Screens that are covered or on another tab stay in the page, hidden from assistive technology.
-  const onScreen = page.locator(':not([aria-hidden="true"] *)').filter({ visible: true });
-
   const phone = Object.assign(page, {
     link,
     taps: 0,
-    text: (text) => page.getByText(text, { exact: true }).and(onScreen),
+    text: (text) => onScreen(page.getByText(text, { exact: true })),
     control: (name, roles = TAPPABLE) =>
       roles.map((role) => page.getByRole(role, { name, exact: true })).reduce((any, next) => any.or(next)),
-    field: (label) =>
-      page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).and(onScreen),
+    field: (label) => onScreen(page.getByLabel(label, { exact: true }).and(page.locator('input, textarea'))),
     async tap(name, role) {
       phone.taps++;
       await phone.control(name, role && [role]).click();
