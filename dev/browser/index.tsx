@@ -1,5 +1,8 @@
+import './src/phone/inputs.css';
 import { App } from '@frostlane/app/src/App';
+import { FigureBinder } from '@frostlane/app/src/components/figures';
 import { registerRootComponent } from 'expo';
+import { bindFigures } from './src/phone/bind-figures';
 import { browserDevice } from './src/phone/device';
 import { Workbench } from './src/workbench/Workbench';
 
@@ -8,7 +11,11 @@ const phone = address.get('phone');
 
 if (phone) {
   const device = browserDevice(phone, address.get('api') ?? '');
-  registerRootComponent(() => <App device={device} />);
+  registerRootComponent(() => (
+    <FigureBinder value={bindFigures}>
+      <App device={device} />
+    </FigureBinder>
+  ));
 } else {
   const deskUrl = address.get('desk') ?? process.env.EXPO_PUBLIC_DESK_URL ?? '';
   registerRootComponent(() => <Workbench deskUrl={deskUrl} />);

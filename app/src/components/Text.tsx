@@ -1,6 +1,7 @@
 import { type ColorName, colors } from '@frostlane/core/theme';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { useBoundFigures } from './figures';
 import { useTextLimit } from './text-size';
 
 const VARIANTS = {
@@ -32,12 +33,15 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = 'ink', className = '', style, ...props }: Props): ReactNode {
   const limit = useTextLimit(props.maxFontSizeMultiplier ?? MOST_GROWTH[variant]);
+  const children = useBoundFigures(props.children);
   return (
     <NativeText
       className={`${VARIANTS[variant]} ${className}`}
       style={[{ color: colors[color] }, style]}
       {...props}
       maxFontSizeMultiplier={limit}
-    />
+    >
+      {children}
+    </NativeText>
   );
 }

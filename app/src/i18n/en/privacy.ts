@@ -41,6 +41,7 @@ export const privacy = {
       'Totals, timelines, ratings and temperature readings stay, without your name.',
     ],
   },
-  mapCredit: 'Map © Mapbox. Addresses, routes and map data © OpenStreetMap contributors, under the ODbL.',
+  mapCredit:
+    'Map ©\u00a0Mapbox. Addresses, routes and map data ©\u00a0OpenStreetMap contributors, under the ODbL.',
   version: 'Frostlane {{version}}',
 } as const;

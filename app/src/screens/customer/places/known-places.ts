@@ -12,9 +12,8 @@ export function asStop({ name, ...place }: Stop & { name: string }): Stop {
 }
 
 export function describeContact({ contactName, contactPhone }: Stop): string {
-  const unbroken = formatPhone(contactPhone ?? '').replaceAll(' ', '\u00A0');
   // The mark keeps the number in order after a name that is written right to left.
-  return `${contactName}\u200E · ${unbroken}`;
+  return `${contactName}\u200E · ${formatPhone(contactPhone ?? '')}`;
 }
 
 const fold = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
