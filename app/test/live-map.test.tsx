@@ -135,6 +135,13 @@ test('a position that aged while the phone was not listening is stale only once 
   expect(screen.getByText('Location last updated 2 min ago')).toBeTruthy();
 });
 
+/** The focus is drawn 8 points above the centre, clear of the map's credit. */
+function metresOffCentre(focus) {
+  const { center, zoom } = drawingsOf('canvas').at(-1).camera;
+  const degreesAPoint = (360 / 512 / 2 ** zoom) * Math.cos((center.lat * Math.PI) / 180);
+  return metresBetween(focus, { ...center, lat: center.lat + 8 * degreesAPoint });
+}
+
 test('the driver’s camera keeps to the road just ahead', async () => {
   const mapAt = (alongM) => (
     <NavigationMap {...stops} to="dropoff" route={route} position={pointAlong(route, alongM)} />
@@ -143,5 +150,11 @@ test('the driver’s camera keeps to the road just ahead', async () => {
   screen.rerender(mapAt(2000));
   pass(SECOND + 100);
   expect(metresFrom(2000)).toBeLessThan(1);
-  expect(metresBetween(drawingsOf('canvas').at(-1).camera.center, pointAlong(route, 2100))).toBeLessThan(1);
+  expect(metresOffCentre(pointAlong(route, 2100))).toBeLessThan(1);
+});
+
+test('off the route, the driver’s camera also holds the line to rejoin', async () => {
+  const { lat, lng } = pointAlong(route, 500);
+  await show(<NavigationMap {...stops} to="dropoff" route={route} position={{ lat, lng: lng - 0.002 }} />);
+  expect(metresOffCentre({ lat, lng: lng - 0.001 })).toBeLessThan(1);
 });

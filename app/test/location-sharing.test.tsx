@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { phoneDevice } from '../src/device';
-import { shareLocation, SharingStatus, useOwnPosition } from '../src/features/location-sharing';
+import { shareLocation, SharingLine, SharingWarning, useOwnPosition } from '../src/features/location-sharing';
 import { SessionProvider, useSession } from '../src/features/session';
 import { EMPTY_RECORD } from '../src/features/stage-queue/record';
 import { recordShown } from '../src/features/stage-queue/slice';
@@ -20,7 +20,12 @@ async function openApp(job) {
   const app = {};
   function Driver() {
     Object.assign(app, { session: useSession(), position: useOwnPosition() });
-    return <SharingStatus />;
+    return (
+      <>
+        <SharingWarning />
+        <SharingLine />
+      </>
+    );
   }
   const { unmount } = render(
     <SessionProvider device={phoneDevice({ apiUrl: 'https://api.frostlane.test' })}>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from './OfflineBanner';
 import { Pinned } from './text-size';
+import { useOverflow } from './use-overflow';
 
 interface Props {
   header?: ReactNode;
@@ -21,6 +22,7 @@ export function Screen({ header, footer, fill, offlineDetail, scrollRef, childre
   const insets = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottom = aboveTabBar ? 0 : insets.bottom;
+  const [overflows, measuring] = useOverflow();
   return (
     // The keyboard covers the home bar, so the room kept for that goes under it.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} className="flex-1 bg-white">
@@ -32,6 +34,7 @@ export function Screen({ header, footer, fill, offlineDetail, scrollRef, childre
         ) : (
           <ScrollView
             ref={scrollRef}
+            {...measuring}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow gap-3 px-edge pb-4 pt-1"
           >
@@ -39,7 +42,9 @@ export function Screen({ header, footer, fill, offlineDetail, scrollRef, childre
           </ScrollView>
         )}
         {footer && (
-          <View className="gap-2 px-edge pb-3 pt-2">
+          <View
+            className={`gap-2 border-t px-edge pb-3 pt-2 ${fill || overflows ? 'border-line' : 'border-white'}`}
+          >
             <Pinned>{footer}</Pinned>
           </View>
         )}

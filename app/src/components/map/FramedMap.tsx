@@ -6,6 +6,8 @@ import { RoundButton } from '../RoundButton';
 import { cameraOn, type Insets } from './camera';
 import { MapSurface } from './MapSurface';
 
+const CREDIT_CLEARANCE = 16;
+
 interface Props {
   /** What the camera keeps in view. It moves for each new array. */
   focus: LngLat[];
@@ -24,7 +26,7 @@ export const FramedMap = memo(function FramedMap(props: Props): ReactNode {
   const [panned, setPanned] = useState(false);
   const ready = width > 0 && focus.length > 0;
   const above = top + (clearance?.top ?? 0);
-  const below = bottom + (clearance?.bottom ?? 0);
+  const below = bottom + (clearance?.bottom ?? CREDIT_CLEARANCE);
   const camera = useMemo(
     () => (ready && !panned ? cameraOn(focus, { width, height, top: above, bottom: below }) : null),
     [ready, panned, focus, width, height, above, below],

@@ -18,7 +18,7 @@ const PACE: Pace = { ms: 2 * SECOND, easing: Easing.out(Easing.quad) };
 const CLEARANCES = {
   held: { top: 48, bottom: 56 },
   heldLarge: { top: 48, bottom: 92 },
-  other: { top: 48, bottom: 8 },
+  other: { top: 48 },
 };
 const CAMERA_STEP_M = 100;
 

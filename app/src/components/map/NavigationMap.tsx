@@ -30,8 +30,10 @@ export function NavigationMap({ pickup, dropoff, to, route, position, insets }: 
   const stop = to === 'pickup' ? pickup : dropoff;
   const focus = useMemo(() => {
     if (!vehicle) return [toLngLat(stop), ...(route?.line ?? [])];
-    const ahead = route && place && !place.offRoute && pointAlong(route, place.travelledM + LOOK_AHEAD_M);
-    return [vehicle, ahead || vehicle].map(toLngLat);
+    if (!route || !place) return [toLngLat(vehicle)];
+    // Off the route, the frame holds the line that is to be rejoined.
+    const ahead = place.offRoute ? place.point : pointAlong(route, place.travelledM + LOOK_AHEAD_M);
+    return [vehicle, ahead].map(toLngLat);
   }, [vehicle, place, stop, route]);
   return (
     <FramedMap focus={focus} insets={insets}>

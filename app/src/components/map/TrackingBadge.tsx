@@ -38,7 +38,7 @@ export function TrackingBadge({ order, insets }: { order: OrderSummary; insets?:
   return (
     <View
       role="status"
-      className={`pointer-events-none absolute items-center ${at === 'head' ? 'inset-x-16' : 'inset-x-2'}`}
+      className={`pointer-events-none absolute items-center ${at === 'head' ? 'inset-x-16' : 'inset-x-1'}`}
       style={at === 'head' ? { top: top + 14 } : { bottom: bottom + 28 }}
     >
       <View

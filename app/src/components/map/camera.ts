@@ -17,7 +17,7 @@ const WORLD = 512;
 /** Keeps a pin at the frame's edge whole. */
 const MARGIN = 32;
 /** On a small map, a route that runs under a button is better than one shrunk to a dot. */
-const LEAST_SHARE = 0.3;
+const LEAST_SHARE = 0.2;
 const CLOSEST_ZOOM = 15.2;
 
 // Web Mercator, in degrees of longitude.

@@ -1,7 +1,7 @@
 export const job = {
   title: 'Active job',
   emptyTitle: 'No job under way',
-  emptyBody: 'Accept an offer or start an upcoming job, and its route and contacts will be here.',
+  emptyBody: 'Accept or start a job, and its route and contacts will be here.',
   seeJobs: 'See jobs',
   stop: { pickup: 'Pickup', dropoff: 'Drop-off' },
   stage: {
@@ -15,6 +15,8 @@ export const job = {
   collect: 'Collect {{amount}}',
   collectLater: '{{amount}} cash at drop-off',
   noCash: 'No cash to collect',
+  showDetails: 'Show the job’s details',
+  hideDetails: 'Hide the job’s details',
   call: 'Call',
   navigate: 'Navigate',
   log: 'Log °C',
@@ -39,6 +41,7 @@ export const job = {
     exit: 'At the roundabout, take exit {{exit}}',
     onto: '{{turn}} onto {{street}}',
     arrive: 'Arrive at {{stop}}',
+    there: 'You’re here',
     headFor: 'Head for {{stop}}',
     away: '{{distance}} away',
     finding: 'Finding your position',

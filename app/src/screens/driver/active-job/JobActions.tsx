@@ -25,7 +25,7 @@ function Action({ icon, label, onPress }: { icon: IconName; label: string; onPre
       >
         <Icon name={icon} size={26} />
       </View>
-      <Text variant="label" maxFontSizeMultiplier={1.1} className="-mx-1.5  text-center">
+      <Text variant="label" maxFontSizeMultiplier={1.1} className="-mx-1.5 text-center">
         {label}
       </Text>
     </Touchable>
@@ -46,7 +46,7 @@ export function JobActions({ job, stop, onLog }: { job: Order; stop: Stop; onLog
 
   return (
     <>
-      <View className="flex-row">
+      <View className="-mx-2 flex-row">
         {phone !== null && (
           <Action
             icon="phone"

@@ -14,20 +14,22 @@ import type { Way } from './use-way';
 
 /** The panel's rounded corners lie over the map's foot. */
 const UNDER_PANEL = 24;
+const ROOM_FOR_VEHICLE = 80;
 
 export function JobMap({ job, way }: { job: Order; way: Way }): ReactNode {
   const { icon, title, detail } = instructionFor(job, way, useOnline());
   const waiting = useWaitingCount() > 0;
   const [top, setTop] = useState(0);
   const short = useShortScreen();
-  // With large text the chip would cover the instruction, so the panel says it.
+  // With large text the chip would cover the vehicle, so the panel says it.
   const large = useLargeText();
   // Where room is short, the map gets it on the road and the panel gets it at a stop.
-  const flexShrink = way.driving ? 1 : 3;
+  const flexBasis = way.driving && !short ? 360 : 0;
+  const belowInstruction = way.driving || !large ? ROOM_FOR_VEHICLE : 8;
   return (
     <View
-      className="grow basis-[300px]"
-      style={{ marginBottom: -UNDER_PANEL, minHeight: top + 8 + UNDER_PANEL, flexShrink }}
+      className="shrink grow"
+      style={{ marginBottom: -UNDER_PANEL, minHeight: top + belowInstruction + UNDER_PANEL, flexBasis }}
     >
       <NavigationMap
         pickup={job.pickup}
@@ -60,7 +62,7 @@ export function JobMap({ job, way }: { job: Order; way: Way }): ReactNode {
         </View>
       </View>
       {waiting && !large && (
-        <View role="status" className="absolute bottom-12 right-3">
+        <View role="status" className="absolute left-3" style={{ top: top + 8 }}>
           <Chip tone="brand" icon="cloud-upload-outline" label={t('job.waiting.chip')} />
         </View>
       )}

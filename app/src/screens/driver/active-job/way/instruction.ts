@@ -1,4 +1,11 @@
-import { formatDistance, formatPallets, formatWeight, type Order, type Turn } from '@frostlane/core';
+import {
+  formatDistance,
+  formatPallets,
+  formatWeight,
+  type Order,
+  type RoutePlace,
+  type Turn,
+} from '@frostlane/core';
 import type { IconName } from '../../../../components/Icon';
 import { t } from '../../../../i18n';
 import type { Way } from './use-way';
@@ -32,6 +39,11 @@ export function describeLoad({ weightKg, pallets }: Order): string {
   return pallets ? `${formatWeight(weightKg)} · ${formatPallets(pallets)}` : formatWeight(weightKg);
 }
 
+/** Any nearer, and the way left would read "0 m" or "10 m". */
+const THERE_M = 15;
+
+export const isThere = ({ leftM }: RoutePlace): boolean => leftM < THERE_M;
+
 /** What the driver should do next. Only the server can find a new route, so that needs `online`. */
 export function instructionFor(job: Order, way: Way, online: boolean): Instruction {
   const { to, stop, driving, place, awayM } = way;
@@ -43,6 +55,8 @@ export function instructionFor(job: Order, way: Way, online: boolean): Instructi
     const detail = t(online ? 'job.way.rerouting' : 'job.way.rejoin');
     return { icon: 'sign-direction', title: t('job.way.offRoute'), detail };
   }
+  if (place && isThere(place))
+    return { icon: TURN_ICONS.arrive, title: t('job.way.there'), detail: stop.label };
   const turn = place?.nextTurn;
   if (turn) {
     return {
