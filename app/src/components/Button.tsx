@@ -34,7 +34,9 @@ export interface ButtonProps {
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, kind = 'primary', size = 'regular', icon, busy, disabled, className = '' } = props;
   const { ground, ink } = KINDS[kind];
-  const look = `${ground} ${SIZES[size].box} ${disabled ? 'opacity-50' : ''}`;
+  // A button that is only words fades less, or they could not be read.
+  const faded = ground ? 'opacity-50' : 'opacity-75';
+  const look = `${ground} ${SIZES[size].box} ${disabled ? faded : ''}`;
   return (
     <Touchable
       aria-label={label}

@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { Pinned, useLargeText } from './text-size';
+import { useOverflow } from './use-overflow';
 
 interface Props {
   icon: IconName;
@@ -22,14 +23,21 @@ export function Dialog({ icon, title, body, confirm, dismiss, children }: Props)
   const grave = confirm?.kind === 'danger';
   const { top, bottom } = useSafeAreaInsets();
   const large = useLargeText();
+  const [overflows, measuring] = useOverflow();
   return (
     <Overlay title={title} onClose={dismiss.onPress}>
       <View
-        className="flex-1 justify-center bg-ink/50 px-edge"
+        className={`flex-1 justify-center bg-ink/50 ${large ? 'px-2' : 'px-edge'}`}
         style={{ paddingTop: top + 16, paddingBottom: bottom + 16 }}
       >
         <View className="w-full max-w-[400px] shrink gap-3 self-center rounded-sheet bg-white p-5">
-          <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerClassName="gap-3">
+          <ScrollView
+            {...measuring}
+            className={`border-b ${overflows ? 'border-input-line' : 'border-white'}`}
+            alwaysBounceVertical={false}
+            persistentScrollbar
+            contentContainerClassName="gap-3"
+          >
             {!large && (
               <View
                 className={`size-16 items-center justify-center self-center rounded-full ${grave ? 'bg-danger-tint' : 'bg-brand-soft'}`}

@@ -10,11 +10,13 @@ interface Props {
   title: string;
   body: string;
   action?: ButtonProps;
+  /** It shares the page with cards. */
+  compact?: boolean;
 }
 
 /** The drawing shrinks, and then goes, before it would push the action out of sight. */
-export function EmptyState({ art, title, body, action }: Props): ReactNode {
-  const short = useShortScreen();
+export function EmptyState({ art, title, body, action, compact }: Props): ReactNode {
+  const short = useShortScreen() || compact;
   const large = useLargeText();
   return (
     <View className={`grow items-center justify-center gap-2 ${short ? 'py-2' : 'px-edge py-6'}`}>
@@ -28,7 +30,7 @@ export function EmptyState({ art, title, body, action }: Props): ReactNode {
       <Text role="heading" variant={short ? 'title' : 'display'} className="text-center">
         {title}
       </Text>
-      <Text color="muted" className="w-full max-w-[320px] text-center">
+      <Text color="muted" className="w-full max-w-[288px] text-center">
         {body}
       </Text>
       {action && <Button className="mt-3 min-w-[216px]" {...action} />}

@@ -22,7 +22,7 @@ export class ErrorBoundary extends Component<{ storage: Storage; children: React
   override render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
     return (
-      <ScrollView className="bg-white" contentContainerClassName="grow py-12">
+      <ScrollView className="bg-white" contentContainerClassName="grow px-edge py-12">
         <EmptyState
           art={<Art svg={roadClosed} width={160} />}
           title={t('common.crashed')}

@@ -51,5 +51,9 @@ export function Loadable<Data>({ query, fill, children }: Props<Data>): ReactNod
     ) : (
       <Skeleton />
     );
-  return fill ? <ScrollView contentContainerClassName="grow px-edge py-4">{waiting}</ScrollView> : waiting;
+  return fill ? (
+    <ScrollView contentContainerClassName="grow px-edge pb-4 pt-1">{waiting}</ScrollView>
+  ) : (
+    waiting
+  );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { useLargeText } from './text-size';
+import { useLargeText, useNarrowScreen } from './text-size';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './use-announcement';
 
@@ -26,6 +26,7 @@ interface Props {
 export function Notice({ tone, title, detail, icon, action }: Props): ReactNode {
   const look = TONES[tone];
   const large = useLargeText();
+  const crowded = useNarrowScreen() && action !== undefined;
   // On a phone, neither role makes a screen reader speak.
   useAnnouncement(title);
   return (
@@ -33,7 +34,7 @@ export function Notice({ tone, title, detail, icon, action }: Props): ReactNode 
       role={tone === 'danger' ? 'alert' : 'status'}
       className={`min-h-touch rounded-card border px-4 py-2.5 ${large ? '' : 'flex-row items-center gap-3'} ${look.ground}`}
     >
-      {!large && <Icon name={icon ?? look.icon} color={look.ink} />}
+      {!large && !crowded && <Icon name={icon ?? look.icon} color={look.ink} />}
       <View className={large ? '' : 'flex-1'}>
         <Text variant={detail ? 'strong' : 'label'} color={look.ink}>
           {title}
@@ -47,7 +48,7 @@ export function Notice({ tone, title, detail, icon, action }: Props): ReactNode 
       {action && (
         <Touchable
           onPress={() => action.onPress()}
-          className={`min-h-touch min-w-touch justify-center ${large ? '-mb-2 self-start' : 'max-w-[35%]'}`}
+          className={`min-h-touch min-w-touch justify-center ${large ? '-mb-2 self-start' : '-my-2.5 max-w-[35%]'}`}
         >
           <Text variant="label" className="text-right underline">
             {action.label}

@@ -21,6 +21,8 @@ interface Props<Item> {
   header?: ReactNode;
   /** Leaves room at the end for a floating button. */
   underButton?: boolean;
+  /** Leaves room at the start, which a header would bring itself. */
+  underTabs?: boolean;
 }
 
 /** A list from an infinite query, with pull to refresh. It goes in a `fill` screen. */
@@ -30,6 +32,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   underButton,
+  underTabs,
 }: Props<Item>): ReactNode {
   const [refreshing, setRefreshing] = useState(false);
   const items = useMemo(() => query.currentData?.pages.flatMap((page) => page.items), [query.currentData]);
@@ -71,7 +74,7 @@ export function PagedList<Item extends { id: string }>({
       initialNumToRender={6}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName={`grow gap-3 px-edge pt-4 ${underButton ? 'pb-24' : 'pb-4'}`}
+      contentContainerClassName={`grow gap-3 px-edge ${underTabs ? 'pt-4' : 'pt-1'} ${underButton ? 'pb-24' : 'pb-4'}`}
       refreshing={refreshing}
       onRefresh={refresh}
       onEndReached={() => setWantsMore(query.hasNextPage)}

@@ -23,13 +23,13 @@ interface Props {
 export function PermissionPage({ icon, title, note, action, dismiss, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const roomy = !useShortScreen();
-  const large = useLargeText();
+  const pictured = !useLargeText() && (roomy || !note);
   useAnnouncement(note);
   return (
     <View className="flex-1 bg-night" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <LightStatusBar />
-      <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-3 px-6 py-4">
-        {!large && (
+      <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-3 px-edge py-4">
+        {pictured && (
           <View
             className={`items-center justify-center self-center rounded-full bg-brand/10 ${roomy ? 'size-[150px]' : 'size-20'}`}
           >
@@ -46,7 +46,7 @@ export function PermissionPage({ icon, title, note, action, dismiss, children }:
         </Text>
         {children}
       </ScrollView>
-      <View className="gap-2 px-6 pb-3 pt-2">
+      <View className="gap-2 px-edge pb-3 pt-2">
         <Pinned>
           {note && (
             <Text role="status" variant="detail" color="night-muted" className="text-center">

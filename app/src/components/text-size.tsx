@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 const LIMITS = { scrolling: 2, pinned: 1.4 };
 /** In points of unscaled text. */
 const ROOM_FOR_A_ROW = 270;
+const ROOM_FOR_FULL_WORDS = 360;
 const ROOM_FOR_PICTURES = 730;
 
 const TextLimit = createContext(LIMITS.scrolling);
@@ -25,6 +26,12 @@ export const useTextLimit = (own = Infinity): number => Math.min(own, use(TextLi
 export function useLargeText(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / useTextLimit(fontScale) < ROOM_FOR_A_ROW;
+}
+
+/** So few words fit a line that a row keeps only what it needs. */
+export function useNarrowScreen(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < ROOM_FOR_FULL_WORDS;
 }
 
 /** So few lines fit on this screen that pictures shrink. */

@@ -2,9 +2,11 @@ import { setHomeRegion, type User } from '@frostlane/core';
 import { colors } from '@frostlane/core/theme';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
+import { Header } from '../components/Header';
 import { Loadable } from '../components/Loadable';
 import { Screen } from '../components/Screen';
 import { useSession } from '../features/session';
+import { t } from '../i18n';
 import { WithNotifications } from '../screens/common/notifications/WithNotifications';
 import { CodeScreen } from '../screens/common/sign-in/CodeScreen';
 import { ProfileSetupScreen } from '../screens/common/sign-in/ProfileSetupScreen';
@@ -42,7 +44,7 @@ function SignedIn(): ReactNode {
   if (home) return <WithNotifications>{home}</WithNotifications>;
   if (me.data) return SET_UP;
   return (
-    <Screen fill>
+    <Screen fill header={<Header title={t('signIn.name')} />}>
       <Loadable fill query={me}>
         {() => null}
       </Loadable>

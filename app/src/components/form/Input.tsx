@@ -22,7 +22,7 @@ export function Input({ label, icon, unit, invalid, className = '', ...input }: 
   const resting = focused ? palette.ink : 'input-line';
   return (
     <View
-      className={`flex-row items-center gap-2.5 border px-5 ${input.multiline ? 'rounded-sheet' : 'rounded-full'} ${className}`}
+      className={`flex-row items-center gap-2.5 border ${large ? 'px-4' : 'px-5'} ${input.multiline ? 'rounded-sheet' : 'rounded-full'} ${className}`}
       style={{ borderColor: colors[invalid ? palette.error : resting] }}
     >
       {icon && !large && <Icon name={icon} size={22} color={palette.accent} />}

@@ -1,6 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { OnDark } from './Field';
+
+const LOOKS = {
+  chosen: { ground: 'border-ink bg-brand', ink: 'ink' },
+  onWhite: { ground: 'border-chip bg-chip', ink: 'slate' },
+  onDark: { ground: 'border-night-line', ink: 'white' },
+} as const;
 
 interface Props {
   label: string;
@@ -10,14 +17,16 @@ interface Props {
 }
 
 export function Pill({ label, onPress, chosen }: Props): ReactNode {
+  const resting = use(OnDark) ? LOOKS.onDark : LOOKS.onWhite;
+  const { ground, ink } = chosen ? LOOKS.chosen : resting;
   return (
     <Touchable
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
       onPress={() => onPress()}
-      className={`min-h-touch max-w-full justify-center rounded-sheet border px-3.5 ${chosen ? 'border-ink bg-brand' : 'border-chip bg-chip'}`}
+      className={`min-h-touch max-w-full justify-center rounded-sheet border px-3.5 ${ground}`}
     >
-      <Text variant="label" color={chosen ? 'ink' : 'slate'}>
+      <Text variant="label" color={ink}>
         {label}
       </Text>
     </Touchable>

@@ -28,7 +28,7 @@ function onTheWay(to: Leg['to'], { order, tracking: { state, position }, place }
 
 export function headlineOf(situation: Situation): Headline {
   const { order, tracking, now } = situation;
-  const pickupTime = t('map.detail.pickup', { when: formatWhen(order.scheduledAt, now) });
+  const pickupTime = t('map.detail.pickup', { when: formatWhen(order.scheduledAt, now, 'inSentence') });
   switch (order.status) {
     case 'requested':
       return [t(isCovered(order) ? 'map.title.requested' : 'map.title.unpaid'), pickupTime];

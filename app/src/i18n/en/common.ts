@@ -10,6 +10,7 @@ export const common = {
   hi: 'Hi, {{name}}',
   offline: 'Offline',
   showingSaved: 'Showing the saved copy',
+  sendLater: 'Send it when you’re online',
   needsConnection: 'Needs a connection',
   unreachable: 'We can’t reach Frostlane. Check your connection and try again.',
   timedOut: 'Frostlane is taking too long to answer. Try again.',
@@ -21,9 +22,10 @@ export const common = {
   discardBody: 'It is not saved yet.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
-  today: 'Today',
-  yesterday: 'Yesterday',
-  tomorrow: 'Tomorrow',
+  day: {
+    leading: { today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow' },
+    inSentence: { today: 'today', yesterday: 'yesterday', tomorrow: 'tomorrow' },
+  },
   tabs: {
     NewOrder: 'New order',
     Orders: 'Orders',

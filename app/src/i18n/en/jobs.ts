@@ -7,6 +7,8 @@ export const jobs = {
   locked: 'You stay online until your job is done',
   today_one: 'Today: {{count}} job · {{fees}} earned',
   today_other: 'Today: {{count}} jobs · {{fees}} earned',
+  todayBrief_one: 'Today: {{count}} job · {{fees}}',
+  todayBrief_other: 'Today: {{count}} jobs · {{fees}}',
   underWay: 'Your job',
   upcoming: 'Upcoming',
   offers: 'Offers',

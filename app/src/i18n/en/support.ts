@@ -2,8 +2,8 @@ export const support = {
   title: 'Support',
   none: 'How can we help?',
   noneBody: {
-    customer: 'Ask about an order, a payment or your account. Our answer appears here.',
-    driver: 'Ask about a job, your earnings or your vehicle. Our answer appears here.',
+    customer: 'Ask about an order, a payment or your account. We answer here.',
+    driver: 'Ask about a job, your earnings or your vehicle. We answer here.',
   },
   newTicket: 'New ticket',
   subject: 'Subject',

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useTextLimit } from '../../../components/text-size';
+
+/** Of a point's text. Its dot sits in the middle of the first line. */
+const LINE_HEIGHT = 19;
 
 interface Props {
   icon: IconName;
@@ -11,6 +15,7 @@ interface Props {
 }
 
 export function Points({ icon, title, points }: Props): ReactNode {
+  const lineHeight = LINE_HEIGHT * useTextLimit(useWindowDimensions().fontScale);
   return (
     <Card tabIndex={0} className="gap-2">
       <View className="flex-row items-center gap-2">
@@ -21,7 +26,9 @@ export function Points({ icon, title, points }: Props): ReactNode {
       </View>
       {points.map((point) => (
         <View key={point} className="flex-row gap-2">
-          <View className="mx-2 mt-[7px] size-1.5 rounded-full bg-brand-deep" />
+          <View className="px-2 justify-center" style={{ height: lineHeight }}>
+            <View className="size-1.5 rounded-full bg-brand-deep" />
+          </View>
           <Text variant="detail" color="slate" className="flex-1">
             {point}
           </Text>

@@ -37,14 +37,15 @@ export function InboxScreen(): ReactNode {
   const role = useRole();
   const unread = useUnreadQuery().data?.unread ?? 0;
   useShortenInboxOnLeaving();
+  const inbox = useInboxInfiniteQuery({});
   return (
     <Screen
       fill
       header={<Header back title={t('notifications.title')} />}
-      footer={unread > 0 && <MarkAllRead />}
+      footer={inbox.data && unread > 0 && <MarkAllRead />}
     >
       <PagedList<Notification>
-        query={useInboxInfiniteQuery({})}
+        query={inbox}
         renderItem={(each) => <NotificationRow notification={each} onPress={() => open(each)} />}
         empty={
           <EmptyState

@@ -41,6 +41,7 @@ export function NewTicketScreen({ route: { params = {} } }: ScreenProps<'NewTick
 
   return (
     <Screen
+      offlineDetail={t('common.sendLater')}
       header={<Header back title={t('support.newTicket')} />}
       footer={<Submit label={t('support.send')} busy={isSubmitting} error={errors.root} onPress={send} />}
     >

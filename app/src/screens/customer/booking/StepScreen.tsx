@@ -3,7 +3,7 @@ import { type ScrollView, View } from 'react-native';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { useLargeText } from '../../../components/text-size';
+import { useLargeText, useNarrowScreen } from '../../../components/text-size';
 import { STEPS } from '../../../features/booking';
 import { t } from '../../../i18n';
 
@@ -20,6 +20,7 @@ interface Props {
 export function StepScreen({ step, header, above, children, ...screen }: Props): ReactNode {
   const reached = STEPS.indexOf(step);
   const large = useLargeText();
+  const narrow = useNarrowScreen();
   return (
     <Screen
       header={header ?? <Header back title={t('booking.title')} />}
@@ -29,7 +30,7 @@ export function StepScreen({ step, header, above, children, ...screen }: Props):
       {above}
       <View className="gap-2">
         <View className={large ? '' : 'flex-row items-center justify-between gap-2'}>
-          <Text role="heading" variant="title" className="shrink">
+          <Text role="heading" variant={narrow ? 'heading' : 'title'} className="shrink">
             {t(`booking.steps.${step}`)}
           </Text>
           <Text variant="detail" color="muted" className="shrink-0">

@@ -1,4 +1,4 @@
-import { isActiveJob, type Order } from '@frostlane/core';
+import { isActiveJob, isUpcomingJob, type Order } from '@frostlane/core';
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,8 +10,8 @@ import { useOnline } from '../../../features/connection';
 
 const SHEET_OVERLAP = 24;
 const LEAST_MAP_HEIGHT = 216;
-/** Of the window's height. The map gives way to the details while there is no vehicle to watch. */
-const MAP_SHARE = { live: 0.44, still: 0.3 };
+/** Of the window's height. The map gives way to the details while no driver holds the order. */
+const MAP_SHARE = { held: 0.44, other: 0.3 };
 
 interface Props {
   order: Order;
@@ -26,7 +26,7 @@ export function MapPage({ order, footer, children }: Props): ReactNode {
   // The map runs under the status bar, unless the Offline banner comes between them.
   const top = useOnline() ? safe.top : 0;
   const insets = useMemo(() => ({ top, bottom: SHEET_OVERLAP }), [top]);
-  const share = MAP_SHARE[isActiveJob(order) ? 'live' : 'still'];
+  const share = MAP_SHARE[isActiveJob(order) || isUpcomingJob(order) ? 'held' : 'other'];
 
   const sheet = useRef<ScrollView>(null);
   // A new flag shows at the top of the sheet, and must not go unseen.

@@ -1,5 +1,4 @@
 import {
-  formatMoney,
   formatTemperature,
   isActiveJob,
   isFinished,
@@ -14,6 +13,7 @@ import { CardTop } from '../../../components/CardTop';
 import { Chip } from '../../../components/Chip';
 import { ClassChip, StatusChip } from '../../../components/order/chips';
 import { FlagChip } from '../../../components/order/FlagChip';
+import { OrderPrice } from '../../../components/order/OrderPrice';
 import { RouteStops } from '../../../components/order/RouteStops';
 import { TrackingLine } from '../../../components/order/TrackingLine';
 import { Text } from '../../../components/Text';
@@ -55,13 +55,14 @@ export const OrderRow = memo(function OrderRow({ order }: { order: OrderSummary 
   const now = useNow(MINUTE);
   const active = isActiveJob(order);
   const ahead = !active && !isFinished(order.status) && new Date(order.scheduledAt) > now;
-  const figure = (
-    <Text variant="strong">
-      {ahead && order.scheduledAt !== order.createdAt
-        ? t('orders.pickupAt', { when: formatWhen(order.scheduledAt, now) })
-        : formatMoney(order.priceQuote, order.currency)}
-    </Text>
-  );
+  const figure =
+    ahead && order.scheduledAt !== order.createdAt ? (
+      <Text variant="strong">
+        {t('orders.pickupAt', { when: formatWhen(order.scheduledAt, now, 'inSentence') })}
+      </Text>
+    ) : (
+      <OrderPrice order={order} variant="strong" />
+    );
   return (
     <Card
       tone={toneOf(order)}

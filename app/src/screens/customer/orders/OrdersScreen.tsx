@@ -19,7 +19,7 @@ function OrderList({
   empty,
   ...which
 }: Pick<OrderListQuery, 'list' | 'q'> & { empty: ReactElement }): ReactNode {
-  return <PagedList query={useOrdersInfiniteQuery(which)} renderItem={drawRow} empty={empty} />;
+  return <PagedList underTabs query={useOrdersInfiniteQuery(which)} renderItem={drawRow} empty={empty} />;
 }
 
 export function OrdersScreen(): ReactNode {

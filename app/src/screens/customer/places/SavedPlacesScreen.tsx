@@ -62,7 +62,11 @@ export function SavedPlacesScreen(): ReactNode {
   return (
     <Screen
       header={<Header back title={t('places.saved')} />}
-      footer={<Button icon="plus" label={t('places.add')} onPress={() => navigation.push('FindPlace', {})} />}
+      footer={
+        saved.data && (
+          <Button icon="plus" label={t('places.add')} onPress={() => navigation.push('FindPlace', {})} />
+        )
+      }
     >
       <Loadable query={saved}>
         {({ items }) => (items.length > 0 ? <PlaceList places={items} /> : empty)}

@@ -60,7 +60,7 @@ function UpcomingCard({
         <Dialog
           icon="clock-fast"
           title={t('jobs.early.title')}
-          body={t('jobs.early.body', { when: formatWhen(job.scheduledAt, now) })}
+          body={t('jobs.early.body', { when: formatWhen(job.scheduledAt, now, 'inSentence') })}
           confirm={{ label: t('jobs.early.confirm'), onPress: start }}
           dismiss={{ label: t('jobs.early.dismiss'), onPress: () => setAsking(false) }}
         />

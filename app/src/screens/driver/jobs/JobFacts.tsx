@@ -13,7 +13,7 @@ export const isDue = (job: OrderSummary, now: Date): boolean => new Date(job.sch
 export function describePickup(job: OrderSummary, now: Date): string {
   return isDue(job, now)
     ? t('jobs.pickupNow')
-    : t('jobs.pickupAt', { when: formatWhen(job.scheduledAt, now) });
+    : t('jobs.pickupAt', { when: formatWhen(job.scheduledAt, now, 'inSentence') });
 }
 
 /** What a driver decides by: the fee, the time, the route and the load. */

@@ -8,6 +8,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { useOnline } from '../../../features/connection';
 import { t } from '../../../i18n';
 import { useAppNavigation } from '../../../routes/navigators';
+import { HELD_JOBS, useHeldJobsQuery } from '../../../store/endpoints/held-jobs';
 import type { JobActions } from './use-job-actions';
 
 type Reason = 'suspended' | 'unapproved' | 'offline' | 'waiting';
@@ -15,9 +16,13 @@ type Reason = 'suspended' | 'unapproved' | 'offline' | 'waiting';
 export function NoOffers({ driver, actions }: { driver: DriverState; actions: JobActions }): ReactNode {
   const navigation = useAppNavigation();
   const connected = useOnline();
+  const holdsJobs = Boolean(
+    useHeldJobsQuery(HELD_JOBS, { refetchOnMountOrArgChange: false }).data?.items.length,
+  );
 
   const explain = (reason: Reason, art: ReactNode, action?: ButtonProps): ReactNode => (
     <EmptyState
+      compact={holdsJobs}
       art={art}
       title={t(`jobs.empty.${reason}.title`)}
       body={t(`jobs.empty.${reason}.body`)}

@@ -2,7 +2,7 @@ import { type DriverState, formatMoney } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
-import { useLargeText } from '../../../components/text-size';
+import { useLargeText, useNarrowScreen } from '../../../components/text-size';
 import { Toggle } from '../../../components/Toggle';
 import { Touchable } from '../../../components/Touchable';
 import { useOnline } from '../../../features/connection';
@@ -16,11 +16,12 @@ export function OnlineCard({ driver, actions }: { driver: DriverState; actions: 
   const navigation = useAppNavigation();
   const connected = useOnline();
   const large = useLargeText();
+  const summary = useNarrowScreen() ? 'jobs.todayBrief' : 'jobs.today';
   const locked = useActiveJob() !== null;
   const today = useEarningsQuery({ period: 'today' }).data;
   const online = actions.pending.online ?? driver.online;
   const earned = today
-    ? t('jobs.today', { count: today.jobs, fees: formatMoney(today.fees, today.currency) })
+    ? t(summary, { count: today.jobs, fees: formatMoney(today.fees, today.currency) })
     : t('earnings.title');
   return (
     <Card tone="dark" className="flex-row flex-wrap items-center gap-x-3 py-3">

@@ -63,7 +63,7 @@ export function Summary(props: Props): ReactNode {
   ];
   return (
     <Card className="gap-2.5">
-      <View className="flex-row items-center">
+      <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <RouteStops pickup={pickup} dropoff={dropoff} />
         </View>

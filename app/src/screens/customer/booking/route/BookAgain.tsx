@@ -24,7 +24,7 @@ function RepeatCard({ trip }: { trip: RepeatTrip }): ReactNode {
     weight,
   });
   return (
-    <Card aria-label={label} onPress={() => bookAgain(trip)} className={`gap-2 py-3 ${width}`}>
+    <Card aria-label={label} onPress={() => bookAgain(trip)} className={`grow gap-2 py-3 ${width}`}>
       <RouteStops pickup={trip.pickup} dropoff={trip.dropoff} />
       <View className="flex-row items-center gap-1">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
@@ -49,7 +49,7 @@ export const BookAgain = memo(function BookAgain(): ReactNode {
         horizontal
         showsHorizontalScrollIndicator={false}
         className="-mx-edge"
-        contentContainerClassName="gap-3 px-edge pb-1"
+        contentContainerClassName="grow gap-3 px-edge pb-1"
       >
         {trips.map((trip) => (
           <RepeatCard key={trip.id} trip={trip} />

@@ -20,7 +20,11 @@ export function StartOver(): ReactNode {
           icon="trash-can-outline"
           title={t('booking.route.clearTitle')}
           body={t('booking.route.clearBody')}
-          confirm={{ label: t('booking.route.clearConfirm'), onPress: () => dispatch(draftCleared()) }}
+          confirm={{
+            kind: 'danger',
+            label: t('booking.route.clearConfirm'),
+            onPress: () => dispatch(draftCleared()),
+          }}
           dismiss={{ label: t('booking.route.keep'), onPress: () => setAsking(false) }}
         />
       )}

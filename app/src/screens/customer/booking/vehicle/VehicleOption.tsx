@@ -30,14 +30,14 @@ export function VehicleOption({ item, currency, best, chosen, onPress }: Props):
   const { width, fontScale } = useWindowDimensions();
   const roomy = width / fontScale >= ROOM_FOR_THREE_COLUMNS;
   const large = useLargeText();
-  const art = <VehicleArt type={item.vehicleType} width={100} />;
+  const art = <VehicleArt type={item.vehicleType} width={96} />;
   return (
     <OptionCard
       chosen={chosen}
       onPress={onPress}
       className={`gap-1.5 py-3.5 ${large ? '' : 'flex-row items-center'}`}
     >
-      {roomy && <View className="-ml-2">{art}</View>}
+      {roomy && <View className="-ml-2 mr-1.5">{art}</View>}
       <View className={large ? '' : 'flex-1'}>
         <View className="flex-row items-center gap-1">
           <Text variant="strong" className="shrink">

@@ -82,7 +82,11 @@ export function ReasonPage({ kind, onSend, blocked, children }: Props): ReactNod
   );
 
   return (
-    <Screen header={<Header back title={t(`job.trouble.${kind}.title`)} />} footer={footer}>
+    <Screen
+      header={<Header back title={t(`job.trouble.${kind}.title`)} />}
+      footer={footer}
+      offlineDetail={t('common.sendLater')}
+    >
       <View>
         <Text variant="title">{t(`job.trouble.${kind}.question`)}</Text>
         <Text variant="detail" color="muted">
