@@ -178,6 +178,7 @@ test('Confirm that gets no answer makes one order, also after a restart or a cha
   await phone.tap(/^Cash/);
   await phone.tap(/^Confirm ·/);
   await phone.sees('Your earlier order went through');
+  await phone.look('booking-went-through');
   await phone.tap('See Orders');
   await expect(phone.control('Orders', ['tab'])).toHaveAttribute('aria-selected', 'true');
   expect(await ordersOf(customer)).toHaveLength(3);

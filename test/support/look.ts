@@ -9,6 +9,8 @@ const PHONE_SIZES = [
   { width: 430, height: 932 },
 ];
 
+const WITHOUT_SYSTEM_NOTES = 'body > output { display: none }';
+
 const settle = (page) =>
   page.evaluate(() => {
     const ending = document
@@ -33,7 +35,11 @@ const hiddenHeight = (page) =>
 async function save(page, name) {
   // Only for the picture's sake: maps and lists redraw for a moment after a resize.
   await page.waitForTimeout(500);
-  await page.screenshot({ path: join(process.env.SCREENS, `${name}.png`) });
+  // The map of a moving vehicle may never rest.
+  await expect(page.locator('[data-drawing]:visible'))
+    .toHaveCount(0, { timeout: 5000 })
+    .catch(() => {});
+  await page.screenshot({ path: join(process.env.SCREENS, `${name}.png`), style: WITHOUT_SYSTEM_NOTES });
 }
 
 /** Unrolls a screen that scrolls, while the app still believes in the phone's own height. */

@@ -33,6 +33,11 @@ export function Canvas(props: MapCanvasProps & { styleUrl: string }): ReactNode 
     opened.on('move', ({ originalEvent }) => report(opened, Boolean(originalEvent)));
     opened.on('wheel', () => interactive && report(opened, true));
     opened.on('error', ({ error }) => console.warn(error.message));
+    // A picture of the screen waits for this mark to go.
+    const markDrawing = (): boolean =>
+      opened.getContainer().toggleAttribute('data-drawing', opened.isMoving() || !opened.loaded());
+    for (const event of ['dataloading', 'movestart', 'render', 'idle'] as const)
+      opened.on(event, markDrawing);
     opened.on('style.load', () => setMap(opened));
     // After the lines and markers, whose clean-up runs later and still needs the map.
     return () => void setTimeout(() => opened.remove());
@@ -46,7 +51,11 @@ export function Canvas(props: MapCanvasProps & { styleUrl: string }): ReactNode 
   }, [map, online, styleUrl]);
 
   useEffect(() => {
-    if (camera) map?.easeTo({ ...camera, duration: moveMs });
+    if (!map || !camera) return undefined;
+    const move = (): unknown => map.easeTo({ ...camera, duration: moveMs });
+    move();
+    // A move that began before a resize would end off centre.
+    return map.on('resize', move).unsubscribe;
   }, [map, camera, moveMs]);
 
   return (
