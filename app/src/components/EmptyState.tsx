@@ -30,7 +30,7 @@ export function EmptyState({ art, title, body, action, compact }: Props): ReactN
       <Text role="heading" variant={short ? 'title' : 'display'} className="text-center">
         {title}
       </Text>
-      <Text color="muted" className="w-full max-w-[288px] text-center">
+      <Text color="muted" className={`w-full text-center ${large ? '' : 'max-w-[288px]'}`}>
         {body}
       </Text>
       {action && <Button className="mt-3 min-w-[216px]" {...action} />}

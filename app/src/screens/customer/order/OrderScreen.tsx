@@ -7,6 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { StatusChip } from '../../../components/order/chips';
 import { TrackingHeadline } from '../../../components/order/TrackingHeadline';
 import { Screen } from '../../../components/Screen';
+import { useLargeText } from '../../../components/text-size';
 import { useAnnouncement } from '../../../components/use-announcement';
 import { useOnline } from '../../../features/connection';
 import { t } from '../../../i18n';
@@ -27,7 +28,7 @@ function Status({ order }: { order: Order }): ReactNode {
   useAnnouncement(t('order.statusNow', { number: order.number, status: t(`words.status.${order.status}`) }));
   return (
     <View className="flex-row flex-wrap-reverse items-center gap-x-2 gap-y-1">
-      <View className="grow basis-[210px] flex-row">
+      <View className={`flex-row ${useLargeText() ? 'w-full' : 'grow basis-[210px]'}`}>
         <TrackingHeadline order={order} />
       </View>
       <View role="status" className="max-w-full">

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DateField } from '../../../components/form/DateField';
 import { Pill } from '../../../components/form/Pill';
+import { useNarrowScreen } from '../../../components/text-size';
 import { useSession } from '../../../features/session';
 import { t } from '../../../i18n';
 import { toDay } from '../../../i18n/dates';
@@ -26,6 +27,7 @@ export function PeriodPicker({
   onChange(value: Period): void;
 }): ReactNode {
   const now = useSession().clock.now();
+  const narrow = useNarrowScreen();
   return (
     <>
       <View role="radiogroup" aria-label={t('earnings.period.label')} className="flex-row flex-wrap gap-2">
@@ -48,7 +50,7 @@ export function PeriodPicker({
           {(['from', 'to'] as const).map((end) => (
             <DateField
               key={end}
-              className="min-w-[168px] flex-1"
+              className={narrow ? 'w-full' : 'min-w-[168px] flex-1'}
               mode="date"
               label={t(`earnings.${end}`)}
               text={formatDay(value[end])}
