@@ -38,6 +38,10 @@ export function Canvas(props: MapCanvasProps & { styleUrl: string }): ReactNode 
       opened.getContainer().toggleAttribute('data-drawing', opened.isMoving() || !opened.loaded());
     for (const event of ['dataloading', 'movestart', 'render', 'idle'] as const)
       opened.on(event, markDrawing);
+    // MapLibre misses a change of size that comes before its first frame.
+    void opened.once('idle', () => {
+      if (opened.getCanvas().clientHeight !== opened.getContainer().clientHeight) opened.resize();
+    });
     opened.on('style.load', () => setMap(opened));
     // After the lines and markers, whose clean-up runs later and still needs the map.
     return () => void setTimeout(() => opened.remove());
