@@ -1,6 +1,6 @@
 import { join } from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { seriousFindings } from './axe';
 import { withDoubledText } from './text-size';
 
 const PHONE_SIZES = [
@@ -74,11 +74,5 @@ async function savePictures(page, name, sizes) {
 export async function look(page, name, sizes = PHONE_SIZES) {
   await settle(page);
   if (process.env.SCREENS) await savePictures(page, name, sizes);
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  const findings = serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  expect.soft(findings, `accessibility of ${name}`).toEqual([]);
+  expect.soft(await seriousFindings(page), `accessibility of ${name}`).toEqual([]);
 }
