@@ -1,7 +1,7 @@
 import type { LatLng, Leg } from '@frostlane/core';
+import { chequeredFlag } from '@frostlane/core/art';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { chequeredFlag } from '../../assets/art/chequered-flag';
 import { useDevice } from '../../features/session';
 import { t } from '../../i18n';
 import { Art } from '../Art';
