@@ -149,7 +149,7 @@ test('through an outage only the newest items wait, and they are sent in order a
   const sent = [];
   let down = true;
   const send = async (batch) => (down ? Promise.reject(new Error('down')) : sent.push(...batch));
-  const batches = inBatches({ everyMs: 10, size: 10, backlog: 100, send, onError() {} });
+  const batches = inBatches({ everyMs: 10, enough: 10, backlog: 100, send, onError() {} });
 
   for (let item = 0; item < 1000; item++) {
     batches.add(item);
@@ -158,6 +158,23 @@ test('through an outage only the newest items wait, and they are sent in order a
   down = false;
   await vi.runAllTimersAsync();
   expect(sent).toEqual(Array.from({ length: 100 }, (_, index) => 900 + index));
+});
+
+test('a process too busy to run its timers still sends everything', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  const sent = [];
+  const batches = inBatches({
+    everyMs: 10,
+    enough: 10,
+    backlog: 100,
+    send: async (batch) => sent.push(...batch),
+  });
+
+  const items = Array.from({ length: 1000 }, (_, index) => index);
+  for (const item of items) await batches.add(item);
+  await batches.close();
+  expect(sent).toEqual(items);
 });
 
 test('a socket needs a session, and closes with it or on an oversized message', async ({ carrier }) => {

@@ -1,7 +1,8 @@
 interface BatchRules<Item> {
   /** How long an item may wait for company. */
   everyMs: number;
-  size: number;
+  /** This many go without waiting, since a busy process runs its timers late. */
+  enough: number;
   /** Past this many waiting items, the oldest tenth is given up. */
   backlog: number;
   /** If it rejects, the batch is tried again. */
@@ -17,47 +18,56 @@ export interface Batches<Item> {
 
 const RETRY_MS = 1000;
 
-/** Sends items in order, one batch at a time. */
-export function inBatches<Item>({ everyMs, size, backlog, send, onError }: BatchRules<Item>): Batches<Item> {
+/** Sends items in order, one batch at a time. A batch is all that wait. */
+export function inBatches<Item>({
+  everyMs,
+  enough,
+  backlog,
+  send,
+  onError,
+}: BatchRules<Item>): Batches<Item> {
   let waiting: Item[] = [];
   let timer: NodeJS.Timeout | undefined;
-  let sending: Promise<boolean> | undefined;
+  /** After a failure it stays until the next try. */
+  let sending: Promise<void> | undefined;
   let closed = false;
 
-  async function sendOne(): Promise<boolean> {
-    const batch = waiting.splice(0, size);
+  async function sendWaiting(): Promise<void> {
+    const batch = waiting.splice(0);
     try {
       await send(batch);
-      return true;
+      sending = undefined;
+      planNext();
     } catch (error) {
       waiting = batch.concat(waiting);
       onError(error as Error);
-      return false;
+      if (!closed) timer = setTimeout(sendNow, RETRY_MS);
     }
   }
 
-  function sendAfter(delayMs: number): void {
-    if (closed) return;
-    timer ??= setTimeout(async () => {
-      const sent = await (sending = sendOne());
-      timer = undefined;
-      if (!sent) sendAfter(RETRY_MS);
-      else if (waiting.length > 0) sendAfter(waiting.length < size ? everyMs : 0);
-    }, delayMs);
+  function sendNow(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    sending = sendWaiting();
+  }
+
+  function planNext(): void {
+    if (closed || sending || waiting.length === 0) return;
+    if (waiting.length >= enough) sendNow();
+    else timer ??= setTimeout(sendNow, everyMs);
   }
 
   return {
     add(item) {
       if (waiting.length >= backlog) waiting.splice(0, waiting.length - 0.9 * backlog);
       waiting.push(item);
-      sendAfter(everyMs);
+      planNext();
     },
     async close() {
       closed = true;
       clearTimeout(timer);
       await sending;
-      let sent = true;
-      while (sent && waiting.length > 0) sent = await sendOne();
+      if (waiting.length > 0) await sendWaiting();
     },
   };
 }

@@ -50,7 +50,7 @@ export async function openPeers({
   // A batch that fails is not tried again: its positions would be old, or their jobs over.
   const outbox = inBatches<News>({
     everyMs: 20,
-    size: 2000,
+    enough: 500,
     backlog: 10_000,
     send: (batch) => tellProcesses(db, NEWS, toParts(self, batch)).catch(warn),
     onError: warn,

@@ -9,8 +9,6 @@ export interface DriverPosition {
   position: Position;
 }
 
-const MOST_WAITING = 50_000;
-
 /** PostgreSQL's classes for a bad value and a broken constraint: trying again cannot help. */
 const isBadRow = (error: unknown): error is pg.DatabaseError =>
   error instanceof pg.DatabaseError && /^2[23]/.test(error.code ?? '');
@@ -44,9 +42,8 @@ export function openPingStore({ db, log }: Pick<Services, 'db' | 'log'>): Batche
 
   return inBatches({
     everyMs: 200,
-    // All that wait: a busy process gets few turns to write, and smaller batches would fall behind.
-    size: MOST_WAITING,
-    backlog: MOST_WAITING,
+    enough: 1000,
+    backlog: 50_000,
     send: insert,
     onError: ({ message }) => log.warn({ message }, 'Pings wait for the database'),
   });
