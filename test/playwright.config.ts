@@ -1,6 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './support/chromium';
 
+/** A page lives for seconds, which repays neither an imitated graphics card nor an optimising compiler. */
+const SHORT_VISITS = [
+  '--disable-gpu-rasterization',
+  '--disable-gpu-compositing',
+  '--js-flags=--no-turbofan --no-maglev',
+];
+
 export default defineConfig({
   testDir: 'journeys',
   globalSetup: [
@@ -13,5 +20,5 @@ export default defineConfig({
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },
-  use: { launchOptions: launchOptions(), actionTimeout: 30_000 },
+  use: { launchOptions: launchOptions(SHORT_VISITS), actionTimeout: 30_000 },
 });

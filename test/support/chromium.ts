@@ -15,9 +15,9 @@ const UNWANTED_FEATURES = [
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function launchOptions() {
+export function launchOptions(args = []) {
   const executablePath =
     process.env.CHROMIUM_PATH || NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return { executablePath, args: [`--disable-features=${UNWANTED_FEATURES.join()}`] };
+  return { executablePath, args: [`--disable-features=${UNWANTED_FEATURES.join()}`, ...args] };
 }

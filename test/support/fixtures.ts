@@ -13,6 +13,13 @@ export const BARE_MAPS = { streets: Boolean(process.env.SCREENS), reducedMotion:
 
 const withoutStreets = (region) => Object.assign(Object.create(region), { tile: () => undefined });
 
+/** Runs in the page. Playwright's `storageState` would open one more page for each phone. */
+function fillStorageOnce({ origin, stored }) {
+  if (location.origin !== origin || localStorage.filled) return;
+  for (const { name, value } of [...stored, { name: 'filled', value: 'yes' }])
+    localStorage.setItem(name, value);
+}
+
 export const test = base.extend({
   region: [({ geoFile }, provide) => loadRegion(geoFile).then(provide), { scope: 'worker' }],
   geoFile: [BUNDLED_REGION, { scope: 'worker', option: true }],
@@ -32,15 +39,15 @@ export const test = base.extend({
     await provide(async (user, { prepare, gps = {}, ...contextOptions } = {}) => {
       const link = await openLink(carrier.url);
       const address = new URL(`?phone=test&api=${link.url}`, process.env.APP_URL);
-      const localStorage = gpsEntries('test', gps);
-      if (user) localStorage.push({ name: 'test/token', value: user.token });
+      const stored = gpsEntries('test', gps);
+      if (user) stored.push({ name: 'test/token', value: user.token });
       const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
         timezoneId: 'America/Montevideo',
-        storageState: { cookies: [], origins: [{ origin: address.origin, localStorage }] },
         ...contextOptions,
       });
       opened.push(context, link);
+      await context.addInitScript(fillStorageOnce, { origin: address.origin, stored });
       const page = await context.newPage();
       collectErrors(page, errors);
       await prepare?.(page);
