@@ -78,8 +78,11 @@ export function progressOnRoute(route: MeasuredRoute, vehicle: Vehicle, previous
     for (let to = step > 0 ? last : last - 1; to >= 0 && to < metres.length; to += step) {
       const foot = footOnStretch(route, to, vehicle, degreeEastM);
       const { awayM, alongM } = foot;
+      const gainM = alongM - previousM;
+      // This doubt only grows from here on.
+      if (gainM * step > 0 && doubtOfProgress(gainM) >= lowestCost) break;
       if (awayM < lowestCost) {
-        const cost = awayM + doubtOfFacing(vehicle, foot) + doubtOfProgress(alongM - previousM);
+        const cost = awayM + doubtOfFacing(vehicle, foot) + doubtOfProgress(gainM);
         if (cost < lowestCost) travelledM = alongM;
         lowestCost = Math.min(lowestCost, cost);
         nearestM = Math.min(nearestM, awayM);
