@@ -8,9 +8,12 @@ import {
   SECOND,
   toLngLat,
   trackingRoutes,
+  positionSchema,
 } from '@frostlane/core';
 import fc from 'fast-check';
+import { Encoder, PacketType } from 'socket.io-parser';
 import { describe, expect } from 'vitest';
+import { parser } from '../src/realtime/parser';
 import { toIsoTime } from '../src/tracking/iso-time';
 import { MOST_PINGS } from '../src/tracking/limit';
 import { COLD_STORE } from './support/carrier';
@@ -209,4 +212,20 @@ test('every answer and every connection carries the server’s time', async ({ c
 test('a position’s times are written as Date writes them', () => {
   const times = fc.double({ min: 1e12, max: 1e13, noNaN: true });
   fc.assert(fc.property(times, (ms) => toIsoTime(ms) === new Date(ms).toISOString()));
+});
+
+test('a position is encoded as Socket.IO’s own parser encodes it', () => {
+  const time = fc.date({ noInvalidDate: true }).map((date) => date.toISOString());
+  const degrees = fc.double({ min: -180, max: 180, noNaN: true });
+  const positions = fc.record({
+    ...{ orderId: fc.uuid(), lat: degrees, lng: degrees },
+    ...{ heading: fc.option(fc.nat(359)), at: time, arrivesAt: fc.option(time) },
+  });
+  fc.assert(
+    fc.property(positions, (position) => {
+      expect(Object.keys(position).sort()).toEqual(Object.keys(positionSchema.shape).sort());
+      const packet = { type: PacketType.EVENT, nsp: '/', data: ['ping', position] };
+      expect(new parser.Encoder().encode(packet)).toEqual(new Encoder().encode(packet));
+    }),
+  );
 });

@@ -7,6 +7,7 @@ import { bearerToken, type Caller, findCaller } from '../auth/sessions';
 import type { Db } from '../db/tables';
 import { openAdapterPool } from './adapter-pool';
 import { STAFF } from './announce';
+import { parser } from './parser';
 
 /** A client may send anything under a message's name. */
 type Unchecked = Record<keyof ClientEvents, (...sent: unknown[]) => void>;
@@ -28,6 +29,7 @@ export function openSockets(
   const sockets: Sockets = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
+    parser,
     // Together under 30 s: how long a dead link can pass for a live one.
     pingInterval: 15 * SECOND,
     pingTimeout: 10 * SECOND,

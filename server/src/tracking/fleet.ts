@@ -1,10 +1,10 @@
 import type { LatLng, Position, Trail } from '@frostlane/core';
 import { LRUCache } from 'lru-cache';
+import { STAFF } from '../realtime/announce';
 import { tellProcesses } from '../realtime/listener';
 import { CHANGED_JOBS } from '../realtime/peers';
 import type { Services, Work } from '../services';
 import { type ActiveJobs, cacheActiveJobs, MOST_VEHICLES } from './active-jobs';
-import { relayTo } from './relay';
 import { type DriverPosition, openPingStore } from './store';
 
 /** A ping that was taken, with what any process needs to relay it and to judge the next one. */
@@ -32,7 +32,7 @@ export async function forgetJob(work: Work, orderId: string): Promise<void> {
 
 export function openFleet(services: Omit<Services, 'fleet'>): Fleet {
   const { db, sockets, peers } = services;
-  const send = relayTo(sockets);
+  const here = sockets.of('/');
   const jobs = cacheActiveJobs(db);
   const sightings = new LRUCache<string, Sighting>({ max: MOST_VEHICLES });
   const store = openPingStore(services);
@@ -41,6 +41,16 @@ export function openFleet(services: Omit<Services, 'fleet'>): Fleet {
   function lastSighting(orderId: string, driverId: string | null): Sighting | undefined {
     const sighting = sightings.peek(orderId);
     return sighting?.driverId === driverId ? sighting : undefined;
+  }
+
+  /** A broadcast costs more to set up than it saves, in a room of one socket or none. */
+  function emitPing(room: string, position: Position): void {
+    here.adapter.rooms.get(room)?.forEach((id) => here.sockets.get(id)?.emit('ping', position));
+  }
+
+  function send({ customerId, position }: Sighting): void {
+    emitPing(customerId, position);
+    emitPing(STAFF, position);
   }
 
   /** False if it is not the latest: a ping through another process can be overtaken by the next through this. */
