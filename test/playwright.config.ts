@@ -5,6 +5,7 @@ import { launchOptions } from './support/chromium';
 const SHORT_VISITS = [
   '--disable-gpu-rasterization',
   '--disable-gpu-compositing',
+  '--v8-cache-options=none',
   '--js-flags=--no-turbofan --no-maglev',
 ];
 
@@ -20,5 +21,10 @@ export default defineConfig({
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },
-  use: { launchOptions: launchOptions(SHORT_VISITS), actionTimeout: 30_000 },
+  use: {
+    launchOptions: launchOptions(SHORT_VISITS),
+    actionTimeout: 30_000,
+    // The layout is the same, and a quarter of the pixels are drawn.
+    deviceScaleFactor: 0.5,
+  },
 });

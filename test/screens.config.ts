@@ -9,6 +9,7 @@ export default defineConfig(journeys, {
   // Playwright empties this before a run, so no picture outlives its state.
   outputDir: FOLDER,
   timeout: 900_000,
+  use: { deviceScaleFactor: 1 },
   projects: [
     { name: 'journeys', testDir: 'journeys' },
     { name: 'gallery', testDir: 'gallery' },

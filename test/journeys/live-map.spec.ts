@@ -19,6 +19,9 @@ const WAITING = 'Waiting for the driver’s location';
 
 const clockOffBy = (ms) => ({ prepare: (page) => page.clock.install({ time: Date.now() + ms }) });
 
+// These read the colour of single pixels.
+test.use({ deviceScaleFactor: 1 });
+
 test('acceptance check 6: the driver moves, and the next ping moves the customer’s marker', async ({
   carrier,
   openPhone,
