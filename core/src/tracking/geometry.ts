@@ -31,5 +31,10 @@ export function between(from: LatLng, to: LatLng, share: number): LatLng {
   return { lat: from.lat + (to.lat - from.lat) * share, lng: from.lng + (to.lng - from.lng) * share };
 }
 
+/** How far along a stretch, from 0 to 1, it comes nearest to the origin of a flat map. */
+export function nearestShare(startX: number, startY: number, runX: number, runY: number): number {
+  return Math.max(0, Math.min(1, -(startX * runX + startY * runY) / (runX * runX + runY * runY || 1)));
+}
+
 /** The figure that is shown is the figure that is priced. */
 export const toDistanceKm = (metres: number): number => Math.round(metres / 100) / 10;

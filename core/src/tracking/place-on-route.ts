@@ -1,5 +1,5 @@
 import type { RoadRoute, Turn } from '../api/geo';
-import { type LatLng, METRES_A_DEGREE, RADIANS } from './geometry';
+import { type LatLng, METRES_A_DEGREE, nearestShare, RADIANS } from './geometry';
 import { type MeasuredLine, measureRoute, pointAhead, pointAlong, type PointOnLine } from './route-line';
 
 /** Wider than GPS error in a street, and narrower than a city block. */
@@ -57,7 +57,7 @@ function footOnStretch(
   const y = (nth(lats, from) - at.lat) * METRES_A_DEGREE;
   const roadX = (nth(lngs, to) - nth(lngs, from)) * degreeEastM;
   const roadY = (nth(lats, to) - nth(lats, from)) * METRES_A_DEGREE;
-  const share = Math.max(0, Math.min(1, -(x * roadX + y * roadY) / (roadX * roadX + roadY * roadY || 1)));
+  const share = nearestShare(x, y, roadX, roadY);
   const nearX = x + share * roadX;
   const nearY = y + share * roadY;
   const alongM = nth(metres, from) + share * (nth(metres, to) - nth(metres, from));

@@ -1,4 +1,4 @@
-import { bearing, between, type LatLng, metresBetween } from '@frostlane/core';
+import { bearing, between, type LatLng, metresBetween, nearestShare } from '@frostlane/core';
 import { pairsOf } from '../lists';
 import { eastScale } from '../spatial';
 
@@ -15,14 +15,12 @@ export const lengthOf = (points: LatLng[]): number =>
 
 /** Where a line comes nearest to a point. */
 export function footOn(points: LatLng[], at: LatLng): Foot {
-  const scale = eastScale(at) ** 2;
+  const scale = eastScale(at);
   let foot = { along: 0, away: Infinity, bearing: 0 };
   let along = 0;
   for (const [from, to] of pairsOf(points)) {
-    const east = to.lng - from.lng;
-    const north = to.lat - from.lat;
-    const reach = (at.lng - from.lng) * east * scale + (at.lat - from.lat) * north;
-    const share = Math.min(1, Math.max(0, reach / (east ** 2 * scale + north ** 2) || 0));
+    const [x, y] = [(from.lng - at.lng) * scale, from.lat - at.lat];
+    const share = nearestShare(x, y, (to.lng - from.lng) * scale, to.lat - from.lat);
     const away = metresBetween(at, between(from, to, share));
     const step = metresBetween(from, to);
     if (away < foot.away) foot = { along: along + share * step, away, bearing: bearing(from, to) };
