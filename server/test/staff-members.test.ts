@@ -6,7 +6,7 @@ import { outcome } from './support/driving';
 import { test } from './support/fixtures';
 import { allPages } from './support/pages';
 
-const { add, remove, list, log } = staffMemberRoutes;
+const { add, setRole, remove, list, log } = staffMemberRoutes;
 
 test('a removed member is out at once, and the log still names them', async ({ carrier }) => {
   const { admin, server } = carrier;
@@ -25,15 +25,36 @@ test('a removed member is out at once, and the log still names them', async ({ c
   expect(await allPages(admin, log)).toMatchObject([
     { action: 'Removed staff access', by: admin.email, user: { name: desk.email } },
     { action: 'Cancelled an order', by: desk.email },
-    { action: 'Set a staff role', user: { id }, details: { role: 'staff' } },
+    { action: 'Added a member of staff', user: { id }, details: { role: 'staff' } },
   ]);
   expect(await allPages(admin, log, { staffId: id })).toHaveLength(1);
+});
+
+test('adding a member again leaves their role alone, and only a member has one to change', async ({
+  carrier,
+}) => {
+  const { admin } = carrier;
+  const other = await carrier.server.signInStaff('other@frostlane.test');
+  await expect(admin.call(add, { email: ' Other@frostlane.test', role: 'staff' })).rejects.toThrow(
+    'on the staff already',
+  );
+  expect(await other.call(userRoutes.me)).toMatchObject({ role: 'admin' });
+
+  await admin.call(setRole, { id: other.id, role: 'staff' });
+  expect(await outcome(other.call(setRole, { id: other.id, role: 'admin' }))).toBe('forbidden');
+  expect(await allPages(admin, log)).toMatchObject([
+    { action: 'Changed a staff role', user: { id: other.id }, details: { role: 'staff' } },
+  ]);
+
+  const customer = await carrier.customer();
+  expect(await outcome(admin.call(setRole, { id: customer.id, role: 'admin' }))).toBe('not_found');
+  expect(await customer.call(userRoutes.me)).toMatchObject({ role: 'customer' });
 });
 
 test('the last administrator stays, also when two remove each other at once', async ({ carrier }) => {
   const { admin } = carrier;
   expect(await outcome(admin.call(remove, { id: admin.id }))).toBe('last_admin');
-  expect(await outcome(admin.call(add, { email: admin.email, role: 'staff' }))).toBe('last_admin');
+  expect(await outcome(admin.call(setRole, { id: admin.id, role: 'staff' }))).toBe('last_admin');
 
   const other = await carrier.server.signInStaff('other@frostlane.test');
   const outcomes = await Promise.all([

@@ -1,11 +1,13 @@
 import { STAFF_ROLES } from '@frostlane/core';
 import type { Context } from '../services';
 
+export type StaffRole = (typeof STAFF_ROLES)[number];
+
 /** Undefined if the address belongs to a customer or a driver. */
 export function addStaff(
   { db, now }: Pick<Context, 'db' | 'now'>,
   email: string,
-  role: (typeof STAFF_ROLES)[number],
+  role: StaffRole,
 ): Promise<{ id: string } | undefined> {
   return db
     .insertInto('users')

@@ -27,6 +27,8 @@ const logQuery = pageQuery.extend({
 });
 export type LogQuery = z.output<typeof logQuery>;
 
+const roleInput = z.object({ role: z.enum(STAFF_ROLES, 'Choose a role') });
+
 export const staffMemberRoutes = defineRoutes({
   list: {
     ...staffRead,
@@ -37,11 +39,19 @@ export const staffMemberRoutes = defineRoutes({
   add: {
     method: 'POST',
     path: '/staff/members',
-    summary: 'Add a member of staff, or change their role',
+    summary: 'Add a member of staff',
     access: ['admin'],
-    logged: { as: 'Set a staff role', user: 'id' },
-    body: z.object({ email: emailField, role: z.enum(STAFF_ROLES, 'Choose a role') }),
+    logged: { as: 'Added a member of staff', user: 'id' },
+    body: z.object({ email: emailField, ...roleInput.shape }),
     response: idParams,
+  },
+  setRole: {
+    ...staffAction,
+    path: '/staff/members/:id/role',
+    summary: 'Change the role of a member of staff',
+    access: ['admin'],
+    logged: { as: 'Changed a staff role', user: 'id' },
+    body: roleInput,
   },
   remove: {
     ...staffAction,

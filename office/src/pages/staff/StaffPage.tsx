@@ -23,10 +23,7 @@ export function StaffPage(): ReactNode {
   const staffId = useAddress().choice('by', Object.keys(addresses));
 
   return (
-    <Page
-      title="Staff and log"
-      actions={isAdmin && members.data && <AddMember addresses={Object.values(addresses)} />}
-    >
+    <Page title="Staff and log" actions={isAdmin && <AddMember />}>
       <Table
         name="Staff"
         list={members}

@@ -10,15 +10,10 @@ const ROLES = [
   { value: 'admin', label: ROLE_WORDS.admin, hint: 'All of that, and tariffs and staff' },
 ];
 
-export function AddMember({ addresses }: { addresses: string[] }): ReactNode {
-  // The route also changes roles, so adding an administrator again would make them plain staff.
-  const body = staffMemberRoutes.add.body.refine(({ email }) => !addresses.includes(email), {
-    path: ['email'],
-    message: 'They are on the staff already. Use Change role in the list',
-  });
+export function AddMember(): ReactNode {
   return (
     <Action
-      route={{ ...staffMemberRoutes.add, body }}
+      route={staffMemberRoutes.add}
       start={{ role: 'staff' }}
       tone="primary"
       icon={mdiPlus}
@@ -38,8 +33,8 @@ export function MemberActions({ member: { id, authSubject, role } }: { member: P
   return (
     <div className="flex justify-end gap-2">
       <Action
-        route={staffMemberRoutes.add}
-        start={{ email: authSubject ?? '', role: role === 'admin' ? role : 'staff' }}
+        route={staffMemberRoutes.setRole}
+        start={{ id, role: role === 'admin' ? role : 'staff' }}
         tone="quiet"
         label="Change role"
         title="Change the role"
