@@ -1,4 +1,6 @@
 module.exports = (api) => {
   api.cache(true);
-  return { presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'] };
+  // NativeWind's preset brings Reanimated's plugin, which would otherwise run twice.
+  const expo = { jsxImportSource: 'nativewind', reanimated: false };
+  return { presets: [['babel-preset-expo', expo], 'nativewind/babel'] };
 };

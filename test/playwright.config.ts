@@ -6,7 +6,8 @@ const SHORT_VISITS = [
   '--disable-gpu-rasterization',
   '--disable-gpu-compositing',
   '--v8-cache-options=none',
-  '--js-flags=--no-turbofan --no-maglev',
+  // Under a debugger, V8 would parse each function again for its source positions.
+  '--js-flags=--no-turbofan --no-maglev --no-enable-lazy-source-positions',
 ];
 
 export default defineConfig({

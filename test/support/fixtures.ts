@@ -5,6 +5,7 @@ import { test as base, expect } from '@playwright/test';
 import { runningClock, startCarrier } from '../../server/test/support/carrier';
 import { collectErrors } from './errors';
 import { asPhone } from './phone';
+import { startWithStorage } from './storage';
 
 export { expect };
 
@@ -12,13 +13,6 @@ export { expect };
 export const BARE_MAPS = { streets: Boolean(process.env.SCREENS), reducedMotion: 'reduce' };
 
 const withoutStreets = (region) => Object.assign(Object.create(region), { tile: () => undefined });
-
-/** Runs in the page. Playwright's `storageState` would open one more page for each phone. */
-function fillStorageOnce({ origin, stored }) {
-  if (location.origin !== origin || localStorage.filled) return;
-  for (const { name, value } of [...stored, { name: 'filled', value: 'yes' }])
-    localStorage.setItem(name, value);
-}
 
 export const test = base.extend({
   region: [({ geoFile }, provide) => loadRegion(geoFile).then(provide), { scope: 'worker' }],
@@ -47,7 +41,7 @@ export const test = base.extend({
         ...contextOptions,
       });
       opened.push(context, link);
-      await context.addInitScript(fillStorageOnce, { origin: address.origin, stored });
+      await startWithStorage(context, address.origin, stored);
       const page = await context.newPage();
       collectErrors(page, errors);
       await prepare?.(page);

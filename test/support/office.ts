@@ -1,6 +1,7 @@
 import { collectErrors } from './errors';
 import { expect, test as base } from './fixtures';
 import { look } from './look';
+import { startWithStorage } from './storage';
 
 export { expect };
 
@@ -68,13 +69,12 @@ export const test = base.extend({
     const contexts = [];
     const errors = [];
     await provide(async (user, { path = '/', viewport = LAPTOP } = {}) => {
-      const localStorage = user ? [{ name: 'frostlane-office-token', value: user.token }] : [];
-      const storageState = { cookies: [], origins: [{ origin: carrier.url, localStorage }] };
       // Not the operator's zone, which is the one that staff must see.
-      contexts.push(
-        await browser.newContext({ baseURL: carrier.url, viewport, storageState, timezoneId: 'Asia/Tokyo' }),
-      );
-      const page = await contexts.at(-1).newPage();
+      const context = await browser.newContext({ baseURL: carrier.url, viewport, timezoneId: 'Asia/Tokyo' });
+      contexts.push(context);
+      if (user)
+        await startWithStorage(context, carrier.url, [{ name: 'frostlane-office-token', value: user.token }]);
+      const page = await context.newPage();
       collectErrors(page, errors);
       await page.goto(path);
       return asDesk(page);
