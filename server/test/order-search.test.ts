@@ -22,6 +22,7 @@ const SEARCHES = [
   ...Object.keys(SHARES),
   ...['JAMON', 'ake', 'zzar', 'awberri', 'ja', 'я', '0%_', 'hake vaccines', 'ib hake', 'PO-12', 'po-1234'],
   ...['11234', 'FL-10007', 'sorbet', 'mozzarella lobster', 'strawberico', 'freshhake', 'j_m', 'zq'],
+  ...['ja ib', 'Я zz', '%', 'lo b', 'я hake'],
 ];
 
 /** Many pickups share a time, and some fall on the first or last instant of the search's periods. */
@@ -79,7 +80,7 @@ test('a search of years of orders gives the same pages as reading them all', asy
   ];
   for (const q of SEARCHES) {
     for (const [user, route, owner] of searchers) {
-      if (!owner && q.length < 3) continue;
+      if (!owner && !/\S{3}/.test(q)) continue;
       const matches = await plainSearch(carrier.db, q, owner);
       const limit = Math.min(100, 1 + Math.floor(matches.length / 3));
       expect(await pagesOf(user, route, { q, limit }), `${user.email}: ${q}`).toEqual(

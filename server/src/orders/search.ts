@@ -30,7 +30,7 @@ export function latestPickupFirst({ db }: Context, { cursor, limit }: PageQuery)
 function matches(typed: string): Expression<SqlBool> {
   const order = expressionBuilder<Tables, 'orders'>();
   const fragments = sql`covering_fragments(fold_text(${wordsOf(typed).join(' ')}))`;
-  // Short words have no fragments, and asking the index for none would read all of it.
+  // Folding can leave no text, and asking the index for no fragments would read all of it.
   const isCandidate = sql<SqlBool>`(${fragments} = '{}' or all_fragments(search_text) @> ${fragments})`;
   const hasWords = order.and([isCandidate, hasEachWord(order.ref('searchText'), typed)]);
   const serial = parseOrderNumber(typed);

@@ -9,6 +9,7 @@ import { places } from './007-places';
 import { office } from './008-office';
 import { jobs } from './009-jobs';
 import { longHistory } from './010-long-history';
+import { shortWords } from './011-short-words';
 
 const running = (script: string): Migration => ({
   up: async (db) => void (await sql.raw(script).execute(db)),
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   '008-office': running(office),
   '009-jobs': running(jobs),
   '010-long-history': running(longHistory),
+  '011-short-words': running(shortWords),
 };
