@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { describePayment, describePriceLines, paymentActions, priceTrip } from '../src';
+import {
+  describePayment,
+  describePaymentToStaff,
+  describePriceLines,
+  paymentActions,
+  priceTrip,
+} from '../src';
 
 test.for([
   ['wallet', 'unpaid', 'requested', 'Wallet payment refused', ['retry', 'change_method']],
@@ -21,6 +27,12 @@ test.for([
 ])('%s, %s and %s reads “%s”', ([paymentMethod, paymentStatus, status, text, actions]) => {
   const order = { paymentMethod, paymentStatus, status };
   expect([describePayment(order), paymentActions(order)]).toEqual([text, actions]);
+});
+
+test('staff are not asked to pay the driver', () => {
+  const order = { paymentMethod: 'cash', paymentStatus: 'unpaid' };
+  expect(describePaymentToStaff({ ...order, status: 'in_transit' })).toBe('Cash at delivery');
+  expect(describePaymentToStaff({ ...order, status: 'delivered' })).toBe('Cash not received');
 });
 
 test('the surcharge has a line only for frozen cargo', () => {

@@ -58,7 +58,7 @@ const PAYMENT_WORDS: Record<PaymentMethod, Record<'expected' | 'due' | 'paid', s
   invoice: { expected: 'Invoiced after delivery', due: 'Invoice open', paid: 'Invoice paid' },
 };
 
-/** An order's payment state, as the app, the back office and the delivery record all word it. */
+/** An order's payment state, as the app, the statement and the delivery record all word it. */
 export function describePayment(order: PayableOrder): string {
   const { expected, due, paid } = PAYMENT_WORDS[order.paymentMethod];
   if (order.paymentStatus === 'paid') return paid;
@@ -68,6 +68,12 @@ export function describePayment(order: PayableOrder): string {
     return order.holdReleased ? 'Hold released, nothing charged' : 'Nothing charged';
   }
   return order.status === 'delivered' ? due : expected;
+}
+
+/** The same, without asking the reader to pay. */
+export function describePaymentToStaff(order: PayableOrder): string {
+  const told = describePayment(order);
+  return told === PAYMENT_WORDS.cash.expected ? 'Cash at delivery' : told;
 }
 
 export const mayRefund = (order: Payment): boolean => order.paymentStatus === 'paid';

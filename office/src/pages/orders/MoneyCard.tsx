@@ -1,5 +1,5 @@
 import {
-  describePayment,
+  describePaymentToStaff,
   describePriceLines,
   formatMoney,
   type Money,
@@ -29,7 +29,10 @@ export function MoneyCard({ order }: { order: Order }): ReactNode {
     <Card
       title="Money"
       aside={
-        <Chip tone={order.paymentStatus === 'paid' ? 'success' : 'neutral'} label={describePayment(order)} />
+        <Chip
+          tone={order.paymentStatus === 'paid' ? 'success' : 'neutral'}
+          label={describePaymentToStaff(order)}
+        />
       }
     >
       <Facts facts={Object.fromEntries(lines)} />

@@ -1,4 +1,4 @@
-import { describePayment, formatTemperature, staffOrderRoutes } from '@frostlane/core';
+import { describePaymentToStaff, formatTemperature, staffOrderRoutes } from '@frostlane/core';
 import type { ReactNode } from 'react';
 import { LinkButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -38,7 +38,7 @@ export function LinkedOrder({ id }: { id: string }): ReactNode {
             Driver: driverLink(order),
             'Last reading': order.lastReading && formatTemperature(order.lastReading.valueC),
             Price: formatPrice(order),
-            Payment: describePayment(order),
+            Payment: describePaymentToStaff(order),
           }}
         />
       </Card>
