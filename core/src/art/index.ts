@@ -3,10 +3,16 @@ import { largeTruck } from './large-truck';
 import { mediumTruck } from './medium-truck';
 import { smallVan } from './small-van';
 
+export { bell } from './bell';
+export { checklist } from './checklist';
 export { chequeredFlag } from './chequered-flag';
+export { conversation } from './conversation';
 export { logo } from './logo';
 export { heroTruck } from './medium-truck';
+export { noMatch } from './no-match';
 export { roadClosed } from './road-closed';
+export { savedPlace } from './saved-place';
+export { wallet } from './wallet';
 
 export const VEHICLE_ART: Record<VehicleType, string> = {
   small_van: smallVan,

@@ -5,7 +5,7 @@ import { Link, useNavigate } from 'react-router';
 import type { Paged } from '../store/use-paged';
 import { IconButton } from './Button';
 import { CARD } from './Card';
-import { Empty, type EmptyWords, Pending } from './states';
+import { Empty, type EmptyLook, Pending } from './states';
 
 export interface Column<Item> {
   heading: string;
@@ -18,7 +18,7 @@ interface TableProps<Item> {
   name: string;
   list: Paged<Page<Item>>;
   columns: (Column<NoInfer<Item>> | false)[];
-  empty: EmptyWords;
+  empty: EmptyLook;
   /** The first cell becomes a link there, and a click anywhere else on the row follows it. */
   linkTo?: (item: Item) => string;
 }

@@ -1,12 +1,13 @@
 import type { Problem } from '@frostlane/core';
-import { roadClosed, toImageUrl, VEHICLE_ART } from '@frostlane/core/art';
+import { noMatch, roadClosed, toImageUrl, VEHICLE_ART } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import type { Read } from '../store/use-read';
 import { Button } from './Button';
 
-export interface EmptyWords {
+export interface EmptyLook {
   title: string;
   hint: string;
+  art?: string;
 }
 
 export function Empty({
@@ -14,10 +15,12 @@ export function Empty({
   hint,
   art = VEHICLE_ART.small_van,
   children,
-}: EmptyWords & { art?: string; children?: ReactNode }): ReactNode {
+}: EmptyLook & { children?: ReactNode }): ReactNode {
   return (
     <div className="flex flex-col items-center px-6 py-10 text-center">
-      <img src={toImageUrl(art)} alt="" className="mb-4 size-32 rounded-full bg-brand-tint p-3" />
+      <div className="mb-4 rounded-full bg-brand-tint p-4">
+        <img src={toImageUrl(art)} alt="" className="size-24" />
+      </div>
       <p className="text-heading font-semibold">{title}</p>
       <p className="mt-1 max-w-md text-balance text-label text-muted">{hint}</p>
       {children && <div className="mt-5">{children}</div>}
@@ -25,7 +28,7 @@ export function Empty({
   );
 }
 
-export function Blocked(props: EmptyWords & { children?: ReactNode }): ReactNode {
+export function Blocked(props: EmptyLook & { children?: ReactNode }): ReactNode {
   return <Empty art={roadClosed} {...props} />;
 }
 
@@ -42,7 +45,7 @@ export function Failed({ error, retry }: { error: Problem; retry(): void }): Rea
       />
     );
   }
-  if (error.code === 'invalid') return <Empty title="Check the search or filter" hint={hint} />;
+  if (error.code === 'invalid') return <Empty art={noMatch} title="Check the search or filter" hint={hint} />;
   return (
     <div role="alert">
       <Blocked title="That didn’t load" hint={hint}>

@@ -1,4 +1,5 @@
 import { type Board, formatCount, MOST_PROBLEMS, needsAttention } from '@frostlane/core';
+import { bell } from '@frostlane/core/art';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import { CARD, Section } from '../../components/Card';
@@ -35,6 +36,7 @@ export function NeedsAttention({ board }: { board: Board }): ReactNode {
       {concerns.length === 0 ? (
         <div className={`${CARD} grid flex-1 place-items-center`}>
           <Empty
+            art={bell}
             title="All clear"
             hint="Temperature flags, urgent tickets, silent drivers and orders with no driver show up here."
           />

@@ -1,4 +1,5 @@
 import { staffCustomerRoutes } from '@frostlane/core';
+import { noMatch, savedPlace } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { Chip } from '../../components/Chip';
 import { SearchBox } from '../../components/filters';
@@ -9,8 +10,13 @@ import { useSpelling } from '../../shell/context';
 import { useAddress } from '../../store/use-address';
 import { usePaged } from '../../store/use-paged';
 
-const NONE_YET = { title: 'No customers yet', hint: 'They show up here when they sign up in the app.' };
+const NONE_YET = {
+  art: savedPlace,
+  title: 'No customers yet',
+  hint: 'They show up here when they sign up in the app.',
+};
 const NONE_FOUND = {
+  art: noMatch,
   title: 'No customers match',
   hint: 'Try a part of the name, or a reference like WAL-00042.',
 };

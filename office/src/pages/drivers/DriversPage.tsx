@@ -1,4 +1,5 @@
 import { formatPhone, staffDriverRoutes, words } from '@frostlane/core';
+import { noMatch } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { SearchBox, Tabs } from '../../components/filters';
 import { Page } from '../../components/Page';
@@ -12,7 +13,11 @@ const NONE_YET = {
   title: 'No drivers yet',
   hint: 'They sign up in the app, and wait here for your approval.',
 };
-const NONE_FOUND = { title: 'No drivers match', hint: 'Try another tab, or a part of the name or plate.' };
+const NONE_FOUND = {
+  art: noMatch,
+  title: 'No drivers match',
+  hint: 'Try another tab, or a part of the name or plate.',
+};
 
 export function DriversPage(): ReactNode {
   const address = useAddress();

@@ -1,4 +1,5 @@
 import { formatCount, staffDriverRoutes } from '@frostlane/core';
+import { wallet } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { Section } from '../../components/Card';
 import { Figures } from '../../components/Facts';
@@ -30,7 +31,11 @@ export function Earnings({ driverId }: { driverId: string }): ReactNode {
       <Table
         name="Finished jobs"
         list={page}
-        empty={{ title: 'No jobs in these days', hint: 'A job counts on the day that it was delivered.' }}
+        empty={{
+          art: wallet,
+          title: 'No jobs in these days',
+          hint: 'A job counts on the day that it was delivered.',
+        }}
         linkTo={({ id }) => `/orders/${id}`}
         columns={[
           numberColumn(({ finishedAt }) => finishedAt && when(finishedAt)),

@@ -1,4 +1,5 @@
 import { type Account, compareMoney, ERASED_WITHIN_DAYS, staffMoneyRoutes } from '@frostlane/core';
+import { checklist } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { Chip } from '../../components/Chip';
 import { contactColumn, nameAndRole, pageOf } from '../../components/people';
@@ -28,6 +29,7 @@ export function DeletionsTable(): ReactNode {
       name="Deletion requests"
       list={page}
       empty={{
+        art: checklist,
         title: 'No deletion requests',
         hint: `A deleted account waits here for up to ${ERASED_WITHIN_DAYS} days, so that you can settle up.`,
       }}

@@ -1,4 +1,5 @@
-import { describePayment, staffOrderRoutes } from '@frostlane/core';
+import { describePaymentToStaff, staffOrderRoutes } from '@frostlane/core';
+import { wallet } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { Chip } from '../../components/Chip';
 import { Table } from '../../components/Table';
@@ -15,7 +16,7 @@ export function InvoicesTable({ customerId }: { customerId?: string }): ReactNod
     <Table
       name="Open invoices"
       list={page}
-      empty={{ title: 'Nothing is owed', hint: 'An invoice opens when its order is delivered.' }}
+      empty={{ art: wallet, title: 'Nothing is owed', hint: 'An invoice opens when its order is delivered.' }}
       linkTo={({ id }) => `/orders/${id}`}
       columns={[
         numberColumn(({ scheduledAt }) => when(scheduledAt)),
@@ -29,7 +30,7 @@ export function InvoicesTable({ customerId }: { customerId?: string }): ReactNod
             order.paymentMethod === 'invoice' ? (
               <MarkPaid order={order} />
             ) : (
-              <Chip tone="danger" label={describePayment(order)} />
+              <Chip tone="danger" label={describePaymentToStaff(order)} />
             ),
         },
       ]}

@@ -1,4 +1,5 @@
 import { directionOf, type Movement, staffMoneyRoutes, words } from '@frostlane/core';
+import { wallet } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { orderLink, partyLink } from '../../components/people';
 import { Lines, Table } from '../../components/Table';
@@ -24,6 +25,7 @@ export function MovementsTable({ customerId }: { customerId?: string }): ReactNo
       name="Wallet movements"
       list={page}
       empty={{
+        art: wallet,
         title: 'No wallet movements yet',
         hint: 'Credit a customer’s wallet when their transfer arrives.',
       }}

@@ -6,6 +6,7 @@ import {
   toRequest,
   words,
 } from '@frostlane/core';
+import { noMatch } from '@frostlane/core/art';
 import { mdiTrayArrowDown } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -19,7 +20,7 @@ import { OrdersTable } from './OrdersTable';
 import { PeopleFound } from './PeopleFound';
 
 const NONE_YET = { title: 'No orders yet', hint: 'They show up here as soon as customers book.' };
-const NONE_FOUND = { title: 'No orders match', hint: 'Try fewer words, or loosen a filter.' };
+const NONE_FOUND = { art: noMatch, title: 'No orders match', hint: 'Try fewer words, or loosen a filter.' };
 
 export function OrdersPage(): ReactNode {
   const address = useAddress();

@@ -1,6 +1,6 @@
 import { type ArgsOf, staffOrderRoutes, words } from '@frostlane/core';
 import type { ReactNode } from 'react';
-import type { EmptyWords } from '../../components/states';
+import type { EmptyLook } from '../../components/states';
 import { Lines, Table } from '../../components/Table';
 import { useSpelling } from '../../shell/context';
 import { usePaged } from '../../store/use-paged';
@@ -11,7 +11,7 @@ export function OrdersTable({
   empty,
 }: {
   filter: ArgsOf<typeof staffOrderRoutes.list>;
-  empty: EmptyWords;
+  empty: EmptyLook;
 }): ReactNode {
   const { when } = useSpelling();
   const page = usePaged(staffOrderRoutes.list, filter, ['order']);

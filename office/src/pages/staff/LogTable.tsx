@@ -1,4 +1,5 @@
 import { type LogQuery, staffMemberRoutes } from '@frostlane/core';
+import { checklist } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { orderLink, partyLink, TextLink } from '../../components/people';
 import { Lines, Table } from '../../components/Table';
@@ -14,6 +15,7 @@ export function LogTable({ filter }: { filter: Pick<LogQuery, 'staffId' | 'userI
       name="Staff actions"
       list={page}
       empty={{
+        art: checklist,
         title: 'Nothing in the log yet',
         hint: 'Every staff action is recorded here, with who did it and when.',
       }}

@@ -1,4 +1,5 @@
 import { staffTicketRoutes, type TicketsQuery } from '@frostlane/core';
+import { conversation } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
 import { TicketChip } from '../../components/Chip';
 import { nameAndRole, orderLink } from '../../components/people';
@@ -14,6 +15,7 @@ export function TicketsTable({ filter }: { filter: Pick<TicketsQuery, 'status' |
       name="Tickets"
       list={page}
       empty={{
+        art: conversation,
         title: filter.status ? `No ${filter.status} tickets` : 'No tickets',
         hint: 'What customers and drivers write to Support shows up here at once.',
       }}

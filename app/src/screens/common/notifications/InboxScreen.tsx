@@ -1,6 +1,6 @@
 import type { Notification } from '@frostlane/core';
+import { bell } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
-import { bell } from '../../../assets/art/bell';
 import { Art } from '../../../components/Art';
 import { EmptyState } from '../../../components/EmptyState';
 import { Submit } from '../../../components/form/Submit';

@@ -1,6 +1,6 @@
 import type { Ticket } from '@frostlane/core';
+import { conversation } from '@frostlane/core/art';
 import type { ReactElement, ReactNode } from 'react';
-import { conversation } from '../../../assets/art/conversation';
 import { Art } from '../../../components/Art';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';

@@ -1,5 +1,5 @@
+import { noMatch } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
-import { noMatch } from '../../../assets/art/no-match';
 import { Art, VehicleArt } from '../../../components/Art';
 import { EmptyState } from '../../../components/EmptyState';
 import { t } from '../../../i18n';

@@ -1,6 +1,6 @@
 import type { SavedPlace } from '@frostlane/core';
+import { savedPlace } from '@frostlane/core/art';
 import { type ReactNode, useState } from 'react';
-import { savedPlace } from '../../../assets/art/saved-place';
 import { Art } from '../../../components/Art';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';

@@ -1,7 +1,6 @@
 import type { DriverState } from '@frostlane/core';
-import { roadClosed } from '@frostlane/core/art';
+import { checklist, roadClosed } from '@frostlane/core/art';
 import type { ReactNode } from 'react';
-import { checklist } from '../../../assets/art/checklist';
 import { Art, VehicleArt } from '../../../components/Art';
 import type { ButtonProps } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
