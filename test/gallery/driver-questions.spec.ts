@@ -1,7 +1,7 @@
 import { HOUR, staffDriverRoutes } from '@frostlane/core';
 import { moveAsStaff } from '../../server/test/support/back-office';
-import { timeIn } from '../../server/test/support/driving';
-import { tapEach } from '../support/driver-job';
+import { jobAt, timeIn } from '../../server/test/support/driving';
+import { PARKED, tapEach } from '../support/driver-job';
 import { expect, test } from '../support/fixtures';
 import { tour } from '../support/gallery';
 
@@ -48,4 +48,14 @@ test('a suspended driver, whose saved taps can’t be read', async ({ carrier, o
   });
   await phone.sees('Saved taps couldn’t be read');
   await tour(phone, [['job-taps-unreadable'], ['jobs-suspended', 'I understand']]);
+});
+
+test('a tap that the server refuses', async ({ carrier, openPhone }) => {
+  const { driver } = await jobAt(carrier, 'assigned');
+  const json = { code: 'not_started', message: 'Start this job first' };
+  const phone = await openPhone(driver, { gps: PARKED });
+  await phone.route('**/orders/*/stage', (route) => route.fulfill({ status: 409, json }));
+  await tapEach(phone, 'Active job', 'Arrived at pickup');
+  await phone.sees('A tap wasn’t accepted');
+  await phone.look('job-tap-refused');
 });

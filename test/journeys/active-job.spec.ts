@@ -145,6 +145,7 @@ test('a lost job is told on any screen and after a restart, but not one that was
   await moveAsStaff(carrier, active, { to: 'requested' });
   await phone.goto(address);
   await phone.sees('This job is no longer yours');
+  await phone.look('job-reassigned');
   await tapEach(phone, 'I understand', 'Account');
   await moveAsStaff(carrier, upcoming, { to: 'cancelled' });
   await phone.sees('Job cancelled');
