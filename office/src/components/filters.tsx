@@ -1,5 +1,5 @@
 import { mdiChevronDown, mdiMagnify } from '@mdi/js';
-import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
+import { memo, type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { useAddress } from '../store/use-address';
 import { LAST_DAY } from './form';
 import { Icon } from './Icon';
@@ -106,6 +106,14 @@ interface SelectProps extends Options {
   onChoose(value: string): void;
 }
 
+const OptionList = memo(function OptionList({ options }: Options): ReactNode {
+  return Object.entries(options).map(([value, text]) => (
+    <option key={value} value={value}>
+      {text}
+    </option>
+  ));
+});
+
 export function Select({ label, options, chosen, onChoose }: SelectProps): ReactNode {
   return (
     <div className={`${PILL} relative h-10`}>
@@ -115,11 +123,7 @@ export function Select({ label, options, chosen, onChoose }: SelectProps): React
         onChange={({ target }) => onChoose(target.value)}
         className="h-full max-w-64 cursor-pointer appearance-none truncate bg-transparent pl-4 pr-9"
       >
-        {Object.entries(options).map(([value, text]) => (
-          <option key={value} value={value}>
-            {text}
-          </option>
-        ))}
+        <OptionList options={options} />
       </select>
       <Icon path={mdiChevronDown} size={18} className="pointer-events-none absolute right-3" />
     </div>

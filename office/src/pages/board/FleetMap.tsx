@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { IconButton, LinkButton } from '../../components/Button';
 import { CARD } from '../../components/Card';
 import { OrderChips } from '../../components/Chip';
-import { Select } from '../../components/filters';
 import { Lines } from '../../components/Table';
 import { useClock } from '../../live/clock';
 import { latestPosition } from '../../live/positions';
@@ -13,14 +12,10 @@ import { MapView } from '../../map/MapView';
 import { FreshnessChip, pointsOfTrip, TripLayers } from '../../map/TripLayers';
 import { VehicleMarker } from '../../map/VehicleMarker';
 import { useRead } from '../../store/use-read';
+import { VehiclePicker } from './VehiclePicker';
 
 const CROWD = 30;
 const TRIP_CARD_HEIGHT = 110;
-
-const byPlate = (vehicles: BoardOrder[]): Record<string, string> => ({
-  '': 'All vehicles',
-  ...Object.fromEntries(vehicles.map(({ id, plate, number }) => [id, `${plate} · ${number}`])),
-});
 
 interface ChosenProps {
   vehicle: BoardOrder;
@@ -81,11 +76,7 @@ export function FleetMap({ vehicles }: { vehicles: BoardOrder[] }): ReactNode {
         </p>
       )}
       {isCrowded && <Crowd vehicles={vehicles.filter((vehicle) => !standsOut(vehicle))} onChoose={choose} />}
-      {isCrowded && (
-        <div className="absolute bottom-3 right-3 z-10">
-          <Select label="Choose a vehicle" options={byPlate(vehicles)} chosen={id} onChoose={choose} />
-        </div>
-      )}
+      {isCrowded && <VehiclePicker vehicles={vehicles} chosen={id} onChoose={choose} />}
       {vehicles.filter(standsOut).map((vehicle) => (
         <VehicleMarker key={vehicle.id} order={vehicle} chosen={vehicle === chosen} onChoose={choose} />
       ))}
