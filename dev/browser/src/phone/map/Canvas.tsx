@@ -6,6 +6,17 @@ import { addStreets } from './streets';
 
 export const MapContext = createContext<MapLibre | null>(null);
 
+/** MapLibre's own tracking also redraws a map that has just been hidden or closed, which delays the next screen. */
+function followSize(map: MapLibre): ResizeObserver {
+  const [box, canvas] = [map.getContainer(), map.getCanvas()];
+  const sizes = new ResizeObserver(() => {
+    const fits = box.clientWidth === canvas.clientWidth && box.clientHeight === canvas.clientHeight;
+    if (box.clientWidth > 0 && !fits) map.resize().redraw();
+  });
+  sizes.observe(box);
+  return sizes;
+}
+
 export function Canvas(props: MapCanvasProps & { styleUrl: string }): ReactNode {
   const { styleUrl, camera, moveMs, interactive, online, onMove, children } = props;
   const container = useRef<HTMLDivElement>(null);
@@ -27,6 +38,7 @@ export function Canvas(props: MapCanvasProps & { styleUrl: string }): ReactNode 
       dragRotate: false,
       maxPitch: 0,
       fadeDuration: 0,
+      trackResize: false,
     });
     opened.touchZoomRotate.disableRotation();
     opened.keyboard.disableRotation();
@@ -38,13 +50,14 @@ export function Canvas(props: MapCanvasProps & { styleUrl: string }): ReactNode 
       opened.getContainer().toggleAttribute('data-drawing', opened.isMoving() || !opened.loaded());
     for (const event of ['dataloading', 'movestart', 'render', 'idle'] as const)
       opened.on(event, markDrawing);
-    // MapLibre misses a change of size that comes before its first frame.
-    void opened.once('idle', () => {
-      if (opened.getCanvas().clientHeight !== opened.getContainer().clientHeight) opened.resize();
-    });
     opened.on('style.load', () => setMap(opened));
-    // After the lines and markers, whose clean-up runs later and still needs the map.
-    return () => void setTimeout(() => opened.remove());
+    const sizes = followSize(opened);
+    return () => {
+      sizes.disconnect();
+      opened.stop();
+      // After the lines and markers, whose clean-up runs later and still needs the map.
+      setTimeout(() => opened.remove());
+    };
   }, [interactive]);
 
   useEffect(() => {
