@@ -20,25 +20,31 @@ export function JobMap({ job, way }: { job: Order; way: Way }): ReactNode {
   const { icon, title, detail } = instructionFor(job, way, useOnline());
   const waiting = useWaitingCount() > 0;
   const [top, setTop] = useState(0);
+  const [height, setHeight] = useState(0);
   const short = useShortScreen();
   // With large text the chip would cover the vehicle, so the panel says it.
   const large = useLargeText();
   // Where room is short, the map gets it on the road and the panel gets it at a stop.
   const flexBasis = way.driving && !short ? 360 : 0;
-  const belowInstruction = way.driving || !large ? ROOM_FOR_VEHICLE : 8;
+  const givesWay = large && !way.driving;
+  const minHeight = top + UNDER_PANEL + (givesWay ? 0 : ROOM_FOR_VEHICLE);
+  const squeezedOut = givesWay && height < minHeight + ROOM_FOR_VEHICLE;
   return (
     <View
       className="shrink grow"
-      style={{ marginBottom: -UNDER_PANEL, minHeight: top + belowInstruction + UNDER_PANEL, flexBasis }}
+      style={{ marginBottom: -UNDER_PANEL, minHeight, flexBasis }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      <NavigationMap
-        pickup={job.pickup}
-        dropoff={job.dropoff}
-        to={way.to}
-        route={way.route}
-        position={way.position}
-        insets={{ top, bottom: UNDER_PANEL }}
-      />
+      {!squeezedOut && (
+        <NavigationMap
+          pickup={job.pickup}
+          dropoff={job.dropoff}
+          to={way.to}
+          route={way.route}
+          position={way.position}
+          insets={{ top, bottom: UNDER_PANEL }}
+        />
+      )}
       <View
         className="absolute inset-x-3 top-0 pt-3"
         onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
