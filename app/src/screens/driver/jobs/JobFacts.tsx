@@ -31,10 +31,13 @@ export function JobFacts({ job, when }: { job: OrderSummary; when: string }): Re
       <View className="flex-row flex-wrap gap-1.5">
         <ClassChip tempClass={job.tempClass} />
         <Chip label={formatWeight(job.weightKg)} />
-        <Chip label={formatKm(job.distanceKm)} />
-        <Chip
-          label={paymentMethod === 'wallet' ? t('jobs.prepaid') : t(`words.paymentMethod.${paymentMethod}`)}
-        />
+        {/* A pair, so that a narrow screen leaves no chip alone on its line. */}
+        <View className="max-w-full flex-row flex-wrap gap-1.5">
+          <Chip label={formatKm(job.distanceKm)} />
+          <Chip
+            label={paymentMethod === 'wallet' ? t('jobs.prepaid') : t(`words.paymentMethod.${paymentMethod}`)}
+          />
+        </View>
       </View>
     </>
   );
