@@ -1,6 +1,7 @@
 import type { Order } from '@frostlane/core';
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAfterDrawing, useDrawn } from '../../../components/after-drawing';
 import { Header } from '../../../components/Header';
 import { Loadable } from '../../../components/Loadable';
 import { Notice } from '../../../components/Notice';
@@ -40,10 +41,11 @@ function Status({ order }: { order: Order }): ReactNode {
 
 function Particulars({ order }: { order: Order }): ReactNode {
   // These are most of the screen's work and come last on it, so the tap that opens it does not wait for them.
-  if (!useDeferredValue(true, false)) return null;
+  if (!useDrawn()) return null;
   const delivered = order.status === 'delivered';
   return (
     <>
+      <Tiles order={order} />
       {delivered && <ShareRecord id={order.id} />}
       <Timeline order={order} />
       {!delivered && order.readings.length > 0 && <ShareRecord id={order.id} />}
@@ -72,14 +74,15 @@ const OrderPage = memo(function OrderPage({ order, failure, onRetry }: PageProps
       <Problems order={order} />
       {order.status === 'delivered' && <Rating order={order} />}
       <DriverRow order={order} />
-      <Tiles order={order} />
       <Particulars order={order} />
     </MapPage>
   );
 });
 
 export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
-  const query = useOrderQuery({ id: route.params.id });
+  const { id } = route.params;
+  const query = useOrderQuery({ id }, { refetchOnMountOrArgChange: false });
+  useAfterDrawing(query.refetch, id);
   const order = query.currentData;
   const failure = useOnline() && !query.isFetching ? query.error?.message : undefined;
   return order ? (

@@ -1,5 +1,6 @@
 import type { OrderListQuery, OrderSummary } from '@frostlane/core';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { useAfterDrawing } from '../../../components/after-drawing';
 import { Header } from '../../../components/Header';
 import { ListTabs } from '../../../components/ListTabs';
 import { PagedList } from '../../../components/PagedList';
@@ -19,7 +20,9 @@ function OrderList({
   empty,
   ...which
 }: Pick<OrderListQuery, 'list' | 'q'> & { empty: ReactElement }): ReactNode {
-  return <PagedList underTabs query={useOrdersInfiniteQuery(which)} renderItem={drawRow} empty={empty} />;
+  const query = useOrdersInfiniteQuery(which, { refetchOnMountOrArgChange: false });
+  useAfterDrawing(query.refetch, which.q ?? which.list);
+  return <PagedList underTabs query={query} renderItem={drawRow} empty={empty} />;
 }
 
 export function OrdersScreen(): ReactNode {
