@@ -55,8 +55,8 @@ export function Canvas(props: MapCanvasProps & { styleUrl: string }): ReactNode 
     return () => {
       sizes.disconnect();
       opened.stop();
-      // After the lines and markers, whose clean-up runs later and still needs the map.
-      setTimeout(() => opened.remove());
+      // This waits for the graphics card, so the next screen is drawn first.
+      requestAnimationFrame(() => setTimeout(() => opened.remove()));
     };
   }, [interactive]);
 

@@ -11,7 +11,10 @@ export function Line({ id, line, color, width }: MapLineProps): ReactNode {
     map
       ?.addSource(id, { type: 'geojson', data: toShape([]) })
       .addLayer({ id, source: id, type: 'line', layout: { 'line-cap': 'round', 'line-join': 'round' } });
-    return () => void map?.removeLayer(id).removeSource(id);
+    return () => {
+      // A map that has left the page would be drawn once more for this.
+      if (map?.getContainer().isConnected) map.removeLayer(id).removeSource(id);
+    };
   }, [map, id]);
 
   useEffect(() => {
