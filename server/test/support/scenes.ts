@@ -105,12 +105,9 @@ export async function scenesOn(carrier) {
       };
     }
     if (name.includes('/staff/members')) {
-      return {
-        ...(await admin.call(core.staffMemberRoutes.add, { email, role: 'staff' })),
-        email,
-        role: 'staff',
-        spent: true,
-      };
+      const member = { email, role: 'staff' };
+      const added = name.includes(':id') && (await admin.call(core.staffMemberRoutes.add, member));
+      return { ...member, ...added, spent: true };
     }
     if (name.includes('/places/:id')) {
       return {
