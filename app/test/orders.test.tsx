@@ -98,6 +98,26 @@ test('a pull refreshes the list, and a page asked for meanwhile still comes, on 
   expect(list.props).toMatchObject({ refreshing: false, data: [{ id: 'FL-3' }, { id: 'FL-1' }] });
 });
 
+test('a list and an order that are opened again show their saved copy, and then the server’s', async () => {
+  let latest = order;
+  await open('Orders', async ({ url }) => ({
+    data: url.endsWith(order.id) ? latest : { items: url.includes('current') ? [latest] : [], next: null },
+  }));
+  await press(/^FL-10001/);
+  await press('Back');
+  fireEvent.press(screen.getByRole('tab', { name: 'Past' }));
+  await settle();
+
+  latest = { ...order, number: 'FL-20002', driver: { ...order.driver, name: 'Second Driver' } };
+  fireEvent.press(screen.getByRole('tab', { name: 'Current' }));
+  screen.getByText(/^FL-10001/);
+  await settle();
+  fireEvent.press(screen.getByRole('button', { name: /^FL-20002/ }));
+  screen.getByText('Sample Driver');
+  await settle();
+  screen.getByText('Second Driver');
+});
+
 test('a new status is spoken, and Cancel then goes to support with the order', async () => {
   await open('Order', async () => ({ data: { ...order, status: 'assigned' } }));
   await press('Cancel order');
