@@ -41,6 +41,10 @@ describe.each(['android', 'ios'])('the release bundle for %s', (platform) => {
     expect(found(/pk\.from[\w-]+/)).toBe(SETTINGS.EXPO_PUBLIC_MAPBOX_TOKEN);
   });
 
+  test('has its animations compiled for the UI thread', () => {
+    expect(found(/SuccessMark\w+\.__workletHash/)).toBeDefined();
+  });
+
   // With a fault in NativeWind's set-up the app still builds, and draws unstyled.
   test('has the Tailwind styles, at the same scale as in the browser', () => {
     expect(found(/"bg-brand":\{[^}]+/)).toContain(`backgroundColor:"${colors.brand.toLowerCase()}"`);

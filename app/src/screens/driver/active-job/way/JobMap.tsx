@@ -33,7 +33,8 @@ export function JobMap({ job, way }: { job: Order; way: Way }): ReactNode {
     <View
       className="shrink grow"
       style={{ marginBottom: -UNDER_PANEL, minHeight, flexBasis }}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      // A screen that is out of sight may report no size.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setHeight(layout.height)}
     >
       {!squeezedOut && (
         <NavigationMap
